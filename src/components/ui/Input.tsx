@@ -1,0 +1,28 @@
+import type { Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { inputTextStyle, typography, useTheme } from '../../theme';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed TextInput without a box or a label. Pass `aria-label`. */
+export function Input({ style, ...props }: InputProps) {
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.primary}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        inputTextStyle,
+        { color: colors.text },
+        props.multiline && { lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+        style,
+      ]}
+    />
+  );
+}

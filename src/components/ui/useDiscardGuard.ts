@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { confirmAction } from './dialogs';
+
+/** Asks whether to discard unsaved input. Resolves to true for "Discard". */
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    icon: 'create-outline',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
+
+/**
+ * Asks before any navigation removes the screen while `hasUnsavedChanges` is true.
+ * Call the returned `allowLeaving` after a successful save, before navigating away.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean) {
+  const navigation = useNavigation();
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  function allowLeaving() {
+    isLeavingAllowed.current = true;
+  }
+
+  return { allowLeaving };
+}

@@ -1,0 +1,6 @@
+export * from './appearanceStore';
+export * from './colors';
+export * from './metrics';
+export * from './typography';
+export * from './useAppFonts';
+export * from './useTheme';
