@@ -1,0 +1,64 @@
+//! Creates and drops development and test databases.
+
+use anyhow::Context;
+use diesel::{
+    dsl::sql,
+    sql_types::{Bool, Text},
+};
+use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
+use shopbell::db::{Connection, Database, DatabaseAddress, connect};
+
+use crate::options::DevOptions;
+
+pub async fn prepare_database(options: &DevOptions) -> anyhow::Result<Database> {
+    create_missing_database(&options.database_url).await?;
+    let database = Database::new(options.database_url.clone(), options.database_pool_size)?;
+    database.run_migrations().await?;
+    Ok(database)
+}
+
+async fn create_missing_database(address: &DatabaseAddress) -> anyhow::Result<()> {
+    let name = get_database_name(address)?;
+    let mut connection = connect_to_maintenance_database(address).await?;
+    let exists = sql::<Bool>("EXISTS (SELECT FROM pg_database WHERE datname = ")
+        .bind::<Text, _>(name)
+        .sql(")");
+    if !diesel::select(exists)
+        .get_result::<bool>(&mut connection)
+        .await?
+    {
+        let statement = format!(
+            "CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0",
+            quote_identifier(name)
+        );
+        connection
+            .batch_execute(&statement)
+            .await
+            .context("cannot create the database of DATABASE_URL")?;
+    }
+    Ok(())
+}
+
+pub async fn drop_database(address: &DatabaseAddress) -> anyhow::Result<()> {
+    let name = quote_identifier(get_database_name(address)?);
+    let mut connection = connect_to_maintenance_database(address).await?;
+    Ok(connection
+        .batch_execute(&format!("DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+        .await?)
+}
+
+pub async fn connect_to_maintenance_database(
+    address: &DatabaseAddress,
+) -> anyhow::Result<Connection> {
+    connect(address.clone().dbname("postgres")).await
+}
+
+fn get_database_name(address: &DatabaseAddress) -> anyhow::Result<&str> {
+    address
+        .get_dbname()
+        .context("DATABASE_URL names no database")
+}
+
+fn quote_identifier(identifier: &str) -> String {
+    format!("\"{}\"", identifier.replace('"', "\"\""))
+}

@@ -1,0 +1,37 @@
+//! Stand-ins for every provider.
+
+pub mod clock;
+pub mod faults;
+pub mod mail;
+pub mod numbers;
+
+use std::sync::Arc;
+
+use shopbell::{db::Database, providers::Providers};
+
+pub struct Fakes {
+    pub faults: faults::SharedFaults,
+    pub clock: Arc<clock::FakeClock>,
+    pub mail: Arc<mail::FakeMail>,
+    pub numbers: Arc<numbers::FakeNumbers>,
+}
+
+impl Fakes {
+    pub fn new(database: &Database) -> Self {
+        let faults = faults::SharedFaults::default();
+        Self {
+            clock: Arc::default(),
+            mail: Arc::default(),
+            numbers: Arc::new(numbers::FakeNumbers::new(database.clone(), faults.clone())),
+            faults,
+        }
+    }
+
+    pub fn to_providers(&self) -> Providers {
+        Providers {
+            clock: self.clock.clone(),
+            mail: self.mail.clone(),
+            numbers: self.numbers.clone(),
+        }
+    }
+}

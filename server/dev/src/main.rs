@@ -1,0 +1,52 @@
+use std::process::ExitCode;
+
+use clap::{Parser, Subcommand};
+use shopbell::server::{build_openapi_document, install_tls_provider};
+use shopbell_dev::{database::drop_database, options::DevOptions, start_dev_server};
+use tracing_subscriber::EnvFilter;
+
+/// Serves Shopbell with fake providers and the customer simulator.
+#[derive(Parser)]
+struct Arguments {
+    #[command(flatten)]
+    options: DevOptions,
+    #[command(subcommand)]
+    command: Option<Command>,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Prints the OpenAPI document.
+    Openapi,
+    /// Drops the database of DATABASE_URL.
+    DropDatabase,
+}
+
+#[tokio::main]
+async fn main() -> ExitCode {
+    install_tls_provider();
+    let filter =
+        EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,shopbell_dev=info".into());
+    tracing_subscriber::fmt().with_env_filter(filter).init();
+    match run_command(Arguments::parse()).await {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("{error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+async fn run_command(arguments: Arguments) -> anyhow::Result<()> {
+    match arguments.command {
+        Some(Command::Openapi) => println!("{}", build_openapi_document().to_pretty_json()?),
+        Some(Command::DropDatabase) => drop_database(&arguments.options.database_url).await?,
+        None => {
+            let dev_server = start_dev_server(arguments.options).await?;
+            println!("Listening on {}", dev_server.url);
+            tokio::signal::ctrl_c().await?;
+            dev_server.server.abort().await;
+        }
+    }
+    Ok(())
+}

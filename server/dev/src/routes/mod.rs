@@ -1,0 +1,13 @@
+//! The routes under `/dev`, for the simulator page, the browser tests and the benchmarks.
+
+mod accounts;
+mod environment;
+mod simulator;
+
+use actix_web::web::ServiceConfig;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    accounts::configure_routes(config);
+    environment::configure_routes(config);
+    simulator::configure_routes(config);
+}

@@ -1,0 +1,21 @@
+//! Users, sign-in and sessions.
+
+mod client_limit;
+mod email_address;
+mod maintenance;
+mod models;
+mod queries;
+mod routes;
+mod sessions;
+mod sign_in_codes;
+mod sign_up;
+
+pub use self::{
+    client_limit::SignInLimiter,
+    email_address::EmailAddress,
+    maintenance::register_jobs,
+    models::User,
+    queries::{find_user_by_email, get_user, insert_user, lock_user},
+    routes::configure_routes,
+    sessions::{Owner, authenticate_token, create_session},
+};

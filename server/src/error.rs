@@ -1,0 +1,157 @@
+//! The error type of every route and workflow.
+
+use actix_web::{HttpResponse, ResponseError, http::StatusCode};
+use diesel::result::{DatabaseErrorKind, Error as DieselError};
+use serde::Serialize;
+use utoipa::ToSchema;
+
+/// Identifies a failure. The app maps each code to the text that its user sees.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ErrorCode {
+    // General
+    InvalidRequest,
+    Unauthorized,
+    NotFound,
+    PayloadTooLarge,
+    RateLimited,
+    ServiceUnavailable,
+    Internal,
+
+    // Sign-in
+    InvalidEmail,
+    InvalidCode,
+    CodeExpired,
+    InvalidIdentityToken,
+
+    // Line and subscription
+    RegistrationRequired,
+    NumberRequired,
+    NumberUnavailable,
+    NumberAlreadyActive,
+    TrialAlreadyUsed,
+    SubscriptionRequired,
+    AccountSuspended,
+
+    // Remote numbers
+    InvalidNumber,
+    MissingAreaCode,
+    EmergencyNumber,
+    DestinationNotAllowed,
+}
+
+impl ErrorCode {
+    fn get_status(self) -> StatusCode {
+        match self {
+            // General
+            Self::InvalidRequest => StatusCode::BAD_REQUEST,
+            Self::Unauthorized => StatusCode::UNAUTHORIZED,
+            Self::NotFound => StatusCode::NOT_FOUND,
+            Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
+            Self::RateLimited => StatusCode::TOO_MANY_REQUESTS,
+            Self::ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,
+            Self::Internal => StatusCode::INTERNAL_SERVER_ERROR,
+
+            // Sign-in
+            Self::InvalidEmail
+            | Self::InvalidCode
+            | Self::CodeExpired
+            | Self::InvalidIdentityToken => StatusCode::BAD_REQUEST,
+
+            // Line and subscription
+            Self::RegistrationRequired
+            | Self::NumberRequired
+            | Self::NumberUnavailable
+            | Self::NumberAlreadyActive
+            | Self::TrialAlreadyUsed => StatusCode::CONFLICT,
+            Self::SubscriptionRequired => StatusCode::PAYMENT_REQUIRED,
+            Self::AccountSuspended => StatusCode::FORBIDDEN,
+
+            // Remote numbers
+            Self::InvalidNumber
+            | Self::MissingAreaCode
+            | Self::EmergencyNumber
+            | Self::DestinationNotAllowed => StatusCode::BAD_REQUEST,
+        }
+    }
+}
+
+pub type ApiResult<T> = Result<T, ApiError>;
+
+#[derive(Debug, Serialize, ToSchema, thiserror::Error)]
+#[error("{message}")]
+pub struct ApiError {
+    pub code: ErrorCode,
+    /// A technical description for developers, never shown to users.
+    pub message: String,
+    /// Logged, never sent to the client.
+    #[serde(skip)]
+    source: Option<anyhow::Error>,
+}
+
+impl ApiError {
+    pub fn new(code: ErrorCode, message: impl Into<String>) -> Self {
+        Self {
+            code,
+            message: message.into(),
+            source: None,
+        }
+    }
+
+    pub fn invalid_request(message: impl Into<String>) -> Self {
+        Self::new(ErrorCode::InvalidRequest, message)
+    }
+
+    /// Also the answer for a record of another owner.
+    pub fn not_found(resource_name: &str) -> Self {
+        Self::new(
+            ErrorCode::NotFound,
+            format!("{resource_name} does not exist"),
+        )
+    }
+
+    /// A dependency failed, and the same request may succeed later.
+    pub fn service_unavailable(service_name: &str, source: impl Into<anyhow::Error>) -> Self {
+        Self {
+            code: ErrorCode::ServiceUnavailable,
+            message: format!("{service_name} is unavailable"),
+            source: Some(source.into()),
+        }
+    }
+}
+
+impl From<anyhow::Error> for ApiError {
+    fn from(source: anyhow::Error) -> Self {
+        Self {
+            code: ErrorCode::Internal,
+            message: "internal server error".into(),
+            source: Some(source),
+        }
+    }
+}
+
+impl From<DieselError> for ApiError {
+    fn from(error: DieselError) -> Self {
+        match error {
+            DieselError::NotFound => Self::not_found("record"),
+            DieselError::DatabaseError(
+                DatabaseErrorKind::ClosedConnection | DatabaseErrorKind::UnableToSendCommand,
+                _,
+            ) => Self::service_unavailable("database", error),
+            _ => anyhow::Error::new(error).into(),
+        }
+    }
+}
+
+impl ResponseError for ApiError {
+    fn status_code(&self) -> StatusCode {
+        self.code.get_status()
+    }
+
+    fn error_response(&self) -> HttpResponse {
+        if let Some(source) = &self.source {
+            tracing::error!("{}: {source:#}", self.message);
+        }
+        HttpResponse::build(self.status_code()).json(self)
+    }
+}

@@ -1,0 +1,8 @@
+//! HTTP plumbing that every feature shares.
+
+pub mod client_address;
+pub mod extractor_errors;
+pub mod health;
+pub mod openapi;
+pub mod pagination;
+pub mod request_span;

@@ -1,0 +1,24 @@
+//! The Shopbell server. An entry point builds the providers and calls [`server::run_server`].
+//!
+//! `docs/architecture.md` gives the order in which these modules may import each other.
+
+pub mod accounts;
+pub mod auth;
+pub mod blocking;
+pub mod businesses;
+pub mod config;
+pub mod crypto;
+pub mod db;
+pub mod error;
+pub mod events;
+pub mod http;
+pub mod jobs;
+pub mod numbers;
+pub mod phone;
+pub mod providers;
+pub mod server;
+pub mod state;
+pub mod storage;
+pub mod subscriptions;
+pub mod text;
+pub mod transaction;

@@ -1,0 +1,14 @@
+use async_trait::async_trait;
+
+use super::messaging::{DeliveryReceipt, InboundMessage};
+
+/// The entry for all inbound traffic.
+///
+/// `Ok` means that the event is committed, or addressed to no line, and may be acknowledged. After
+/// an error the adapter must have the carrier deliver it again.
+#[async_trait]
+pub trait CarrierEventHandler: Send + Sync {
+    async fn handle_message(&self, message: InboundMessage) -> anyhow::Result<()>;
+
+    async fn handle_receipt(&self, receipt: DeliveryReceipt) -> anyhow::Result<()>;
+}

@@ -1,0 +1,18 @@
+//! Traits for everything outside the process. `adapters` implements them for production.
+
+pub mod carrier_events;
+pub mod clock;
+pub mod mail;
+pub mod messaging;
+pub mod numbers;
+pub mod push;
+pub mod speech;
+
+use std::sync::Arc;
+
+#[derive(Clone)]
+pub struct Providers {
+    pub clock: Arc<dyn clock::Clock>,
+    pub mail: Arc<dyn mail::MailProvider>,
+    pub numbers: Arc<dyn numbers::NumberProvider>,
+}

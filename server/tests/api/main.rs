@@ -1,0 +1,9 @@
+//! HTTP-level tests. Each starts the dev server on its own database.
+
+mod auth;
+mod businesses;
+mod events;
+mod http;
+mod media;
+mod numbers;
+mod support;
