@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { inputTextStyle, typography, useTheme } from '../../theme';
 
@@ -17,12 +17,12 @@ export function Input({ style, ...props }: InputProps) {
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       {...props}
-      style={[
-        inputTextStyle,
-        { color: colors.text },
-        props.multiline && { lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
-        style,
-      ]}
+      style={[styles.input, { color: colors.text }, props.multiline && styles.multiline, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: inputTextStyle,
+  multiline: { lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+});

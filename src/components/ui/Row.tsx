@@ -24,8 +24,8 @@ export function Row({ onPress, onLongPress, disabled, style, ...viewProps }: Row
       {...swipeRow?.accessibilityProps}
       {...viewProps}
       disabled={disabled}
-      onPress={swipeRow?.isOpen ? undefined : () => onPress()}
-      onLongPress={swipeRow?.isOpen ? undefined : (onLongPress ?? swipeRow?.showActions)}
+      onPress={() => onPress()}
+      onLongPress={onLongPress ?? swipeRow?.showActions}
       style={({ pressed }) => [styles.row, (pressed || swipeRow?.isOpen) && styles.pressed, style]}
     />
   );

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ComponentProps, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
@@ -38,7 +38,7 @@ interface ScrollScreenProps extends ScreenProps {
 /** The tab bar already covers the bottom inset of a screen inside the tab navigator. */
 function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return use(TabBarLayoutContext) === undefined ? bottom : 0;
 }
 
 /** A screen whose content scrolls by itself, such as a list. It shrinks above the keyboard. */

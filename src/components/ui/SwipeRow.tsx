@@ -1,12 +1,14 @@
-import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { playHaptic } from '../../lib/haptics';
 import { COMPACT_FONT_SCALE, spacing, tones, useTheme, type Tone } from '../../theme';
 import { showActionSheet } from './dialogs';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useSwipeMotion } from './useSwipeMotion';
 
 const ACTION_WIDTH = 72;
 
@@ -50,15 +52,12 @@ export function SwipeRow({
   rightActions = [],
   children,
 }: SwipeRowProps) {
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [openItemId, setOpenItemId] = useState<string | null>(null);
-  const isOpen = openItemId === itemId;
-  const isRecycled = openItemId !== null && !isOpen;
+  const { isOpen, swipeGesture, rowStyle, closeRow } = useSwipeMotion(
+    itemId,
+    leftActions.length * ACTION_WIDTH,
+    rightActions.length * ACTION_WIDTH,
+  );
   const actions = [...leftActions, ...rightActions];
-
-  useEffect(() => {
-    if (isRecycled) swipeableRef.current?.close();
-  }, [isRecycled]);
 
   const state: SwipeRowState = {
     isOpen,
@@ -73,35 +72,38 @@ export function SwipeRow({
     },
   };
 
-  // A closed row reserves the width that Swipeable measures but mounts no buttons.
-  function renderActions(sideActions: SwipeAction[], swipeable: SwipeableMethods) {
+  function renderActions(sideActions: SwipeAction[]) {
     return (
-      <View style={[styles.actions, { width: sideActions.length * ACTION_WIDTH }]}>
-        {isOpen &&
-          sideActions.map((action) => (
-            <ActionButton key={action.label} action={action} onClose={swipeable.close} />
-          ))}
+      <View style={styles.side}>
+        {sideActions.map((action) => (
+          <ActionButton key={action.label} action={action} onClose={closeRow} />
+        ))}
       </View>
     );
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootLeft={false}
-      overshootRight={false}
-      renderLeftActions={(_progress, _translation, swipeable) =>
-        renderActions(leftActions, swipeable)
-      }
-      renderRightActions={(_progress, _translation, swipeable) =>
-        renderActions(rightActions, swipeable)
-      }
-      onSwipeableOpenStartDrag={() => setOpenItemId(itemId)}
-      onSwipeableWillOpen={() => playHaptic('light')}
-      onSwipeableClose={() => setOpenItemId(null)}
-    >
-      <SwipeRowContext value={actions.length > 0 ? state : null}>{children}</SwipeRowContext>
-    </Swipeable>
+    <View style={styles.container}>
+      {isOpen && (
+        <View style={[StyleSheet.absoluteFill, styles.actions]}>
+          {renderActions(leftActions)}
+          {renderActions(rightActions)}
+        </View>
+      )}
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <Animated.View style={rowStyle}>
+          <SwipeRowContext value={actions.length > 0 ? state : null}>{children}</SwipeRowContext>
+          {isOpen && (
+            <Pressable
+              role="button"
+              aria-label="Hide actions"
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
@@ -142,7 +144,9 @@ function ActionButton({ action, onClose }: { action: SwipeAction; onClose: () =>
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
+  container: { overflow: 'hidden' },
+  actions: { flexDirection: 'row', justifyContent: 'space-between' },
+  side: { flexDirection: 'row' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   pressed: { opacity: 0.8 },
 });
