@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import {
@@ -10,6 +11,8 @@ import {
   SwipeRow,
   Text,
 } from '.';
+
+beforeAll(() => Ionicons.loadFont());
 
 describe('confirmAction', () => {
   test.each([
