@@ -1,0 +1,15 @@
+import { createElement, pollValue, sendRequest } from './page.js';
+
+function renderMail({ to, subject, body }) {
+  return createElement(
+    'li',
+    { title: body },
+    createElement('strong', {}, subject),
+    createElement('p', { className: 'muted' }, `To ${to}`),
+  );
+}
+
+pollValue(
+  () => sendRequest('GET', '/dev/mail'),
+  ({ items }) => document.querySelector('#mail .log').replaceChildren(...items.map(renderMail)),
+);
