@@ -7,6 +7,7 @@ pub mod auth;
 pub mod blocking;
 pub mod businesses;
 pub mod config;
+pub mod contacts;
 pub mod crypto;
 pub mod db;
 pub mod error;

@@ -20,6 +20,40 @@ diesel::table! {
 }
 
 diesel::table! {
+    contact_labels (contact_id, label_id) {
+        contact_id -> Uuid,
+        label_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    contact_phones (user_id, e164) {
+        user_id -> Uuid,
+        e164 -> Text,
+        contact_id -> Uuid,
+        position -> Int4,
+    }
+}
+
+diesel::table! {
+    contacts (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        name -> Text,
+        email -> Nullable<Text>,
+        notes -> Nullable<Text>,
+        source -> Text,
+        external_id -> Nullable<Text>,
+        vip -> Bool,
+        muted -> Bool,
+        sort_name -> Text,
+        search_text -> Text,
+        last_activity_at -> Timestamptz,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     jobs (id) {
         id -> Int8,
         user_id -> Nullable<Uuid>,
@@ -31,6 +65,26 @@ diesel::table! {
         deduplication_key -> Nullable<Text>,
         attempt_count -> Int4,
         leased_until -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    labels (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        name -> Text,
+        lowercase_name -> Text,
+        color -> Text,
+    }
+}
+
+diesel::table! {
+    number_flags (user_id, remote_number) {
+        user_id -> Uuid,
+        remote_number -> Text,
+        blocked -> Bool,
+        opt_out_source -> Nullable<Text>,
+        not_spam -> Bool,
     }
 }
 
@@ -111,7 +165,14 @@ diesel::table! {
 }
 
 diesel::joinable!(businesses -> users (user_id));
+diesel::joinable!(contact_labels -> contacts (contact_id));
+diesel::joinable!(contact_labels -> labels (label_id));
+diesel::joinable!(contact_phones -> contacts (contact_id));
+diesel::joinable!(contact_phones -> users (user_id));
+diesel::joinable!(contacts -> users (user_id));
 diesel::joinable!(jobs -> users (user_id));
+diesel::joinable!(labels -> users (user_id));
+diesel::joinable!(number_flags -> users (user_id));
 diesel::joinable!(phone_numbers -> users (user_id));
 diesel::joinable!(platform_identities -> users (user_id));
 diesel::joinable!(sessions -> users (user_id));
@@ -119,7 +180,12 @@ diesel::joinable!(subscriptions -> users (user_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     businesses,
+    contact_labels,
+    contact_phones,
+    contacts,
     jobs,
+    labels,
+    number_flags,
     phone_numbers,
     platform_identities,
     rate_limits,
