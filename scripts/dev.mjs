@@ -1,5 +1,6 @@
 // Starts the dev server, then Metro for the browser preview or, with --phone, for a phone.
 import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
@@ -11,8 +12,20 @@ const POLL_INTERVAL_MS = 100;
 
 const { values: options } = parseArgs({ options: { phone: { type: 'boolean' } } });
 const serverPort = process.env.PORT ?? '8080';
-const serverUrl = `http://127.0.0.1:${serverPort}`;
+const serverHost = process.env.HOST ?? (options.phone ? findNetworkAddress() : '127.0.0.1');
+const serverUrl = `http://${serverHost}:${serverPort}`;
 const children = [];
+
+function findNetworkAddress() {
+  const networkInterface = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  if (!networkInterface) {
+    console.error('This machine has no network address that a phone can reach. Set HOST.');
+    process.exit(1);
+  }
+  return networkInterface.address;
+}
 
 function stopProcesses(exitCode) {
   children.forEach((child) => child.kill());
@@ -38,7 +51,7 @@ buildDevServer();
 process.on('SIGINT', () => stopProcesses(0));
 process.on('SIGTERM', () => stopProcesses(0));
 
-startProcess(DEV_SERVER_PATH, [], options.phone ? { HOST: '0.0.0.0' } : {});
+startProcess(DEV_SERVER_PATH, [], { HOST: serverHost });
 await waitUntilReachable(`${serverUrl}/health`);
 
 const metroPort = await getPort({ port: portNumbers(8081, 8089) });
@@ -48,7 +61,7 @@ startProcess(
   process.execPath,
   ['node_modules/expo/bin/cli', 'start', ...projectArgs, '--port', String(metroPort)],
   {
-    EXPO_PUBLIC_API_PORT: serverPort,
+    EXPO_PUBLIC_API_URL: serverUrl,
     // Without these, Expo contacts its own servers and downloads its debugger.
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -31,4 +32,25 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
-beforeEach(() => AsyncStorage.clear());
+// Query updates arrive from timers, which React would report as updates outside `act`.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// TanStack Query's timers (cache expiry, throttled writes) must not outlive their test.
+const queryTimers = new Set<NodeJS.Timeout>();
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delay) {
+    const timer = setTimeout(callback, delay);
+    queryTimers.add(timer);
+    return timer.unref();
+  },
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  queryTimers.forEach((timer) => clearTimeout(timer));
+  queryTimers.clear();
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
 const registeredStores: { reset: () => void; rehydrate: () => Promise<void> | void }[] = [];
 let activeUserId: string | null = null;
@@ -11,12 +11,20 @@ function getAccountStorageKey(userId: string, name: string): string {
 
 /** Reads and writes the active account's keys, and does nothing while nobody is signed in. */
 export const activeAccountStorage = {
-  getItem: (name) => activeUserId && AsyncStorage.getItem(getAccountStorageKey(activeUserId, name)),
-  setItem: (name, value) =>
-    activeUserId && AsyncStorage.setItem(getAccountStorageKey(activeUserId, name), value),
-  removeItem: (name) =>
-    activeUserId && AsyncStorage.removeItem(getAccountStorageKey(activeUserId, name)),
-} satisfies StateStorage;
+  async getItem(name: string) {
+    return activeUserId && AsyncStorage.getItem(getAccountStorageKey(activeUserId, name));
+  },
+  async setItem(name: string, value: string) {
+    if (activeUserId) {
+      await AsyncStorage.setItem(getAccountStorageKey(activeUserId, name), value);
+    }
+  },
+  async removeItem(name: string) {
+    if (activeUserId) {
+      await AsyncStorage.removeItem(getAccountStorageKey(activeUserId, name));
+    }
+  },
+};
 
 /**
  * Creates a Zustand store that is persisted separately for each account. It is loaded before any

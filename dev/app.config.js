@@ -1,0 +1,3 @@
+const { buildBaseConfig } = require('../app.base.config');
+
+module.exports = buildBaseConfig('../assets');

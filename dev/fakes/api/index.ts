@@ -1,0 +1,15 @@
+import type { Schemas } from '../../../src/api/types';
+import { installAccountRoutes } from './account';
+import { InMemoryServer } from './InMemoryServer';
+
+/**
+ * Creates the in-memory API. Each area installs its routes and returns the records that they
+ * serve, which a test changes in place. The routes store records and apply no business rules.
+ */
+export function createInMemoryApi(account: Schemas['Account']) {
+  const server = new InMemoryServer();
+  const records = {
+    ...installAccountRoutes(server, account),
+  };
+  return { server, records };
+}

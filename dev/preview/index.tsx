@@ -1,0 +1,22 @@
+import { createNetworkTransport } from '../../src/api/transport';
+import { registerApp } from '../../src/registerApp';
+import { createServerSubscriptionService } from '../../src/services/serverSubscription';
+import { FakePushService } from '../fakes/FakePushService';
+import { previewFiles } from './files';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { API_URL_KEY, PUSH_DENIED_KEY } from './storageKeys';
+import { previewSystem } from './system';
+import { previewTokenStorage } from './tokenStorage';
+
+const apiUrl = localStorage.getItem(API_URL_KEY) ?? process.env.EXPO_PUBLIC_API_URL;
+const isPushDenied = localStorage.getItem(PUSH_DENIED_KEY) === 'true';
+
+registerApp({
+  transport: createNetworkTransport(apiUrl),
+  tokenStorage: previewTokenStorage,
+  push: new FakePushService(isPushDenied ? 'denied' : 'granted'),
+  createSubscriptionService: (api) => createServerSubscriptionService(api, previewSystem),
+  system: previewSystem,
+  files: previewFiles,
+  DateTimePicker: PreviewDateTimePicker,
+});

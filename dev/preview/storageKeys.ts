@@ -1,0 +1,7 @@
+// The localStorage keys through which a browser test configures the preview.
+
+/** Overrides the API address, because each test worker has its own server. */
+export const API_URL_KEY = 'preview/apiUrl';
+export const SESSION_KEY = 'preview/session';
+/** The value `true` makes the push fake report that notifications are denied. */
+export const PUSH_DENIED_KEY = 'preview/pushDenied';

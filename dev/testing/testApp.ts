@@ -1,0 +1,44 @@
+import type { Schemas } from '../../src/api/types';
+import type { Services } from '../../src/services/services';
+import { createInMemoryApi } from '../fakes/api';
+import { buildAccount, TEST_SESSION } from '../fakes/api/account';
+import { FakePushService } from '../fakes/FakePushService';
+import { FakeSubscriptionService } from '../fakes/FakeSubscriptionService';
+import { FakeTokenStorage } from '../fakes/FakeTokenStorage';
+import { PreviewDateTimePicker } from '../preview/PreviewDateTimePicker';
+
+interface TestAppOptions {
+  /** Overrides for `buildAccount`. */
+  account?: Partial<Schemas['Account']>;
+  isSignedIn?: boolean;
+}
+
+export type TestApp = ReturnType<typeof createTestApp>;
+
+/** Creates the in-memory API and a fake of every service. Arrange them, then render. */
+export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {}) {
+  const { server, records } = createInMemoryApi(buildAccount(account));
+  const subscriptions = new FakeSubscriptionService(records.account);
+  const services = {
+    transport: server,
+    tokenStorage: new FakeTokenStorage(isSignedIn ? { ...TEST_SESSION } : null),
+    push: new FakePushService(),
+    createSubscriptionService: () => subscriptions,
+    system: {
+      openSettings: jest.fn(async () => {}),
+      openUrl: jest.fn(async () => {}),
+      openPhoneDialer: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
+    files: {
+      readFile: jest.fn(async (uri: string) => new Blob([uri])),
+      persistFile: jest.fn(async (uri: string) => uri),
+      deleteFile: jest.fn(async () => {}),
+      deleteAllFiles: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+    },
+    DateTimePicker: PreviewDateTimePicker,
+  } satisfies Services;
+
+  return { server, records, services, subscriptions };
+}

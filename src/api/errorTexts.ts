@@ -1,0 +1,44 @@
+import { ApiError, NetworkError, type ErrorCode } from './errors';
+
+const DEFAULT_TEXT = 'Something went wrong. Please try again.';
+
+const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
+  // General
+  unauthorized: 'Please sign in again.',
+  not_found: 'This is no longer available.',
+  payload_too_large: 'This is too large to send.',
+  rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  service_unavailable: 'Shopbell is having trouble right now. Try again in a moment.',
+
+  // Sign-in
+  invalid_email: 'Enter a valid e-mail address',
+  invalid_code: 'That code isn’t right. Check it and try again.',
+  code_expired: 'That code has expired. Ask for a new one.',
+  invalid_identity_token: 'We couldn’t confirm that sign-in. Try again, or use your e-mail.',
+
+  // Line and subscription
+  registration_required: 'Register your business first.',
+  number_required: 'Pick a business number first.',
+  number_unavailable: 'That number was just taken. Pick another one.',
+  number_already_active: 'You already have a business number.',
+  trial_already_used: 'You’ve already had your free trial.',
+  subscription_required: 'Your subscription has expired. Renew it to call and text.',
+  account_suspended: 'Your account is suspended. Contact support.',
+
+  // Remote numbers
+  invalid_number: 'Enter a valid number',
+  missing_area_code: 'Enter a valid number. Include the area code.',
+  emergency_number: 'Use your phone’s own dialer for emergency numbers.',
+  destination_not_allowed: 'Your business line can’t reach this number.',
+};
+
+/** Returns the sentence that the owner sees for any thrown error. */
+export function getErrorText(error: unknown): string {
+  if (error instanceof NetworkError) {
+    return 'No connection. Check your internet and try again.';
+  }
+  if (error instanceof ApiError && error.code) {
+    return ERROR_TEXTS[error.code] ?? DEFAULT_TEXT;
+  }
+  return DEFAULT_TEXT;
+}

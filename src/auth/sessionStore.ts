@@ -1,0 +1,68 @@
+import { create } from 'zustand';
+
+import { eraseAccountStorage, loadAccountStores } from '../lib/accountStore';
+import type { Services } from '../services/services';
+import type { Session, TokenStorage } from '../services/tokenStorage';
+
+type SessionState =
+  | { status: 'restoring' }
+  /** The keychain could not be read. That is not a sign-out, so nothing is erased. */
+  | { status: 'unreadable' }
+  | { status: 'signedOut'; wasExpired: boolean }
+  | { status: 'signedIn'; session: Session };
+
+export const useSessionStore = create<SessionState>(() => ({ status: 'restoring' }));
+
+function setSessionState(state: SessionState) {
+  useSessionStore.setState(state, true);
+}
+
+export function showSignIn(): void {
+  setSessionState({ status: 'signedOut', wasExpired: false });
+}
+
+async function activateSession(session: Session) {
+  await loadAccountStores(session.userId);
+  setSessionState({ status: 'signedIn', session });
+}
+
+export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
+  try {
+    const session = await tokenStorage.readSession();
+    if (session) {
+      await activateSession(session);
+    } else {
+      showSignIn();
+    }
+  } catch {
+    setSessionState({ status: 'unreadable' });
+  }
+}
+
+export async function startSession(tokenStorage: TokenStorage, session: Session): Promise<void> {
+  await tokenStorage.writeSession(session);
+  await activateSession(session);
+}
+
+/** Returns to Sign in after a 401. The account's outbox stays on the phone for its next session. */
+export async function expireSession(tokenStorage: TokenStorage, session: Session): Promise<void> {
+  const state = useSessionStore.getState();
+  // A late response can belong to a session that has already ended.
+  if (state.status !== 'signedIn' || state.session !== session) {
+    return;
+  }
+  setSessionState({ status: 'signedOut', wasExpired: true });
+  await Promise.all([loadAccountStores(null), tokenStorage.deleteSession()]);
+}
+
+/** Returns to Sign in and removes everything of the account from the phone. */
+export async function endSession(services: Services, userId: string): Promise<void> {
+  showSignIn();
+  await loadAccountStores(null);
+  await Promise.all([
+    services.tokenStorage.deleteSession(),
+    eraseAccountStorage(userId),
+    services.files.deleteAllFiles(),
+    services.push.clearNotifications(),
+  ]);
+}

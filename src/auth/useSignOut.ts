@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useAccount } from '../account/useAccount';
+import { useApi } from '../api/useApi';
+import { useServices } from '../services/useServices';
+import { endSession } from './sessionStore';
+
+/**
+ * Revokes the session, then erases the account from the phone. It fails offline, because a session
+ * that the server still knows would keep sending its customers' texts to this phone.
+ */
+export function useSignOut() {
+  const api = useApi();
+  const services = useServices();
+  const { user } = useAccount();
+  return useMutation({
+    mutationFn: () => api.POST('/auth/sign-out'),
+    onSuccess: () => endSession(services, user.id),
+  });
+}

@@ -1,0 +1,54 @@
+import * as Clipboard from 'expo-clipboard';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount, useBusinessNumber } from '../../account/useAccount';
+import { useShareNumber } from '../../account/useShareNumber';
+import { formatPhoneNumber } from '../../lib/phone';
+import { spacing } from '../../theme';
+import { Button, HeroCard, showToast, Text } from '../ui';
+
+async function copyNumber(e164: string) {
+  await Clipboard.setStringAsync(formatPhoneNumber(e164));
+  showToast('Number copied');
+}
+
+/** The business's name and number, with Share and Copy. */
+export function NumberCard() {
+  const { business } = useAccount();
+  const number = useBusinessNumber();
+  const shareNumber = useShareNumber();
+
+  return (
+    <HeroCard hasWatermark>
+      <Text variant="subhead" weight="medium" color="onHeroMuted" numberOfLines={1}>
+        {business?.displayName}
+      </Text>
+      <Text variant="title1" color="onHero" style={styles.number}>
+        {number ? formatPhoneNumber(number.e164) : 'No number'}
+      </Text>
+      {number && (
+        <View style={styles.actions}>
+          <Button
+            size="small"
+            variant="onHero"
+            icon="share-outline"
+            label="Share"
+            onPress={() => shareNumber(number.e164)}
+          />
+          <Button
+            size="small"
+            variant="onHeroSoft"
+            icon="copy-outline"
+            label="Copy"
+            onPress={() => copyNumber(number.e164)}
+          />
+        </View>
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { marginTop: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: 20 },
+});

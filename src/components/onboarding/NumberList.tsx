@@ -1,0 +1,98 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '../../account/useAccount';
+import { formatPhoneNumber } from '../../lib/phone';
+import { formatDuration } from '../../lib/time';
+import { useCountdown } from '../../lib/useNow';
+import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../theme';
+import { Divider, Icon, RADIO_ROW_DIVIDER_INSET, RadioRow, SectionHeader, Text } from '../ui';
+
+export interface NumberSelection {
+  selectedNumber?: string;
+  onSelect: (e164: string) => void;
+}
+
+interface NumberListProps extends NumberSelection {
+  title: string;
+  detail?: string;
+  numbers: { e164: string; locality: string }[];
+}
+
+export function NumberList({ title, detail, numbers, selectedNumber, onSelect }: NumberListProps) {
+  const styles = useStyles();
+  const reservation = useAccount().phoneNumber;
+
+  return (
+    <View>
+      <SectionHeader title={title} detail={detail} style={styles.header} />
+      <View role="radiogroup" aria-label={title}>
+        {numbers.map(({ e164, locality }, index) => {
+          const isSelected = e164 === selectedNumber;
+          const followsSelection = numbers[index - 1]?.e164 === selectedNumber;
+          const reservedUntil = e164 === reservation?.e164 ? reservation.reservedUntil : null;
+          return (
+            <Fragment key={e164}>
+              <View style={(index === 0 || isSelected || followsSelection) && styles.hidden}>
+                <Divider inset={RADIO_ROW_DIVIDER_INSET} />
+              </View>
+              <RadioRow
+                title={formatPhoneNumber(e164)}
+                subtitle={locality}
+                isSelected={isSelected}
+                onPress={() => onSelect(e164)}
+                trailing={
+                  isSelected && reservedUntil ? (
+                    <ReservationTimer reservedUntil={reservedUntil} />
+                  ) : null
+                }
+                style={[styles.row, isSelected && styles.selectedRow]}
+              />
+            </Fragment>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+function ReservationTimer({ reservedUntil }: { reservedUntil: string }) {
+  const styles = useStyles();
+  const remainingSeconds = useCountdown(Date.parse(reservedUntil));
+  return (
+    <View style={styles.timer}>
+      <Icon name="timer-outline" size={12} color="primaryText" />
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="primaryText"
+        isTabular
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {remainingSeconds > 0 ? `Held for ${formatDuration(remainingSeconds)}` : 'Hold ended'}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { paddingHorizontal: 0 },
+  hidden: { opacity: 0 },
+  row: {
+    minHeight: 66,
+    paddingHorizontal: spacing.md,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    borderRadius: radii.card,
+  },
+  selectedRow: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+  timer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 22,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,20 @@
+import { createNetworkTransport } from './api/transport';
+import { SystemDateTimePicker } from './components/system/SystemDateTimePicker';
+import { nativeFiles } from './services/native/files';
+import { nativePush } from './services/native/push';
+import { nativeSystem } from './services/native/system';
+import { nativeTokenStorage } from './services/native/tokenStorage';
+import { createServerSubscriptionService } from './services/serverSubscription';
+import type { Services } from './services/services';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    transport: createNetworkTransport(apiUrl),
+    tokenStorage: nativeTokenStorage,
+    push: nativePush,
+    createSubscriptionService: (api) => createServerSubscriptionService(api, nativeSystem),
+    system: nativeSystem,
+    files: nativeFiles,
+    DateTimePicker: SystemDateTimePicker,
+  };
+}

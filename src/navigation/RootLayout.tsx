@@ -1,0 +1,22 @@
+import type { PropsWithChildren } from 'react';
+
+import { useAppStage } from '../account/appStage';
+import { useOpenNumberReady } from '../account/useOpenNumberReady';
+
+/** Surrounds the root navigator. Its hooks and overlays can call `useNavigation`. */
+export function RootLayout({ children }: PropsWithChildren) {
+  const stage = useAppStage();
+  useOpenNumberReady();
+
+  return (
+    <>
+      {children}
+      {stage === 'main' && <MainOverlay />}
+    </>
+  );
+}
+
+/** Runs each area's event handlers, and draws what covers every screen. */
+function MainOverlay() {
+  return null;
+}

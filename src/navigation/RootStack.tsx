@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useAppStage } from '../account/appStage';
+import { accountScreens, onboardingScreens, signInScreens } from './accountScreens';
+import { RootLayout } from './RootLayout';
+import { Tabs } from './Tabs';
+
+const useIsSigningIn = () => useAppStage() === 'signIn';
+const useIsOnboarding = () => useAppStage() === 'onboarding';
+const useIsOnboarded = () => useAppStage() === 'main';
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+  groups: {
+    SignIn: { if: useIsSigningIn, screens: signInScreens },
+    Onboarding: { if: useIsOnboarding, screens: onboardingScreens },
+    Main: {
+      if: useIsOnboarded,
+      screens: {
+        Tabs,
+        ...accountScreens,
+      },
+    },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useAccount, useBusinessNumber } from '../../account/useAccount';
+import { PlanCard } from '../../components/account/PlanCard';
+import { PurchaseLinks } from '../../components/account/PurchaseLinks';
+import { ReleaseNotice } from '../../components/account/ReleaseNotice';
+import {
+  confirmAction,
+  Heading,
+  IconButton,
+  NavBar,
+  ScrollScreen,
+  showToast,
+  TextLink,
+} from '../../components/ui';
+import { useServices } from '../../services/useServices';
+import { spacing } from '../../theme';
+
+const EMERGENCY_NUMBER = '911';
+
+/** Opens in place of any outbound action while the subscription is expired. */
+export function PaywallScreen() {
+  const navigation = useNavigation();
+  const { system } = useServices();
+  const isExpired = useAccount().subscription.state === 'expired';
+  const hasNumber = useBusinessNumber() !== null;
+
+  useEffect(() => {
+    if (!isExpired) {
+      showToast('Your line is back on');
+      navigation.goBack();
+    }
+  }, [isExpired, navigation]);
+
+  async function callEmergencyNumber() {
+    const isConfirmed = await confirmAction({
+      icon: 'medkit',
+      title: `Call ${EMERGENCY_NUMBER}?`,
+      message: 'Emergency calls use your phone’s own dialer and your personal number.',
+      confirmLabel: `Call ${EMERGENCY_NUMBER}`,
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await system.openPhoneDialer(EMERGENCY_NUMBER);
+    }
+  }
+
+  return (
+    <ScrollScreen
+      margin={spacing.xl}
+      gap={spacing.lg}
+      header={
+        <NavBar
+          leading="none"
+          trailing={
+            <IconButton variant="neutral" icon="close" label="Close" onPress={navigation.goBack} />
+          }
+        >
+          <TextLink
+            icon="medkit-outline"
+            label="Emergency call"
+            color="danger"
+            onPress={callEmergencyNumber}
+          />
+        </NavBar>
+      }
+      footer={
+        <>
+          <PurchaseLinks />
+        </>
+      }
+    >
+      <Heading
+        icon="pause"
+        tone="warning"
+        title="Your line is paused"
+        message={
+          hasNumber
+            ? 'Your subscription has expired. Calls go to voicemail, and you can’t call or text.'
+            : 'Your subscription has expired, so you can’t call or text.'
+        }
+      />
+      <ReleaseNotice />
+      <PlanCard />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { PushMessage, PushService } from '../push';
+
+/** Android channel names by the `channelId` that the server sends. */
+const CHANNEL_NAMES = {
+  messages: 'Texts',
+  calls: 'Missed calls',
+  voicemail: 'Voicemail',
+  account: 'Account and subscription',
+};
+
+async function createAndroidChannels() {
+  await Promise.all(
+    Object.entries(CHANNEL_NAMES).map(([channelId, name]) =>
+      Notifications.setNotificationChannelAsync(channelId, {
+        name,
+        importance: Notifications.AndroidImportance.HIGH,
+      }),
+    ),
+  );
+}
+
+function toPushMessage({ request: { content } }: Notifications.Notification): PushMessage {
+  return { title: content.title, body: content.body, data: content.data ?? {} };
+}
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: true,
+  }),
+});
+
+export const nativePush: PushService = {
+  async getPermission() {
+    return (await Notifications.getPermissionsAsync()).status;
+  },
+
+  async register() {
+    // Android 13 shows the permission prompt only once a channel exists.
+    if (Platform.OS === 'android') {
+      await createAndroidChannels();
+    }
+    const { granted } = await Notifications.requestPermissionsAsync();
+    if (!granted) {
+      return null;
+    }
+    const { type, data } = await Notifications.getDevicePushTokenAsync();
+    return { token: data, platform: type === 'ios' ? 'ios' : 'android' };
+  },
+
+  onMessage(handler) {
+    const subscription = Notifications.addNotificationReceivedListener((notification) =>
+      handler(toPushMessage(notification)),
+    );
+    return () => subscription.remove();
+  },
+
+  onOpen(handler) {
+    function handleResponse(response: Notifications.NotificationResponse) {
+      Notifications.clearLastNotificationResponse();
+      handler(toPushMessage(response.notification));
+    }
+
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) {
+      handleResponse(launchResponse);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+
+  async clearNotifications() {
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.setBadgeCountAsync(0);
+  },
+};

@@ -1,0 +1,18 @@
+import * as Linking from 'expo-linking';
+import * as WebBrowser from 'expo-web-browser';
+import { Share } from 'react-native';
+
+import type { SystemService } from '../system';
+
+export const nativeSystem: SystemService = {
+  openSettings: () => Linking.openSettings(),
+  async openUrl(url) {
+    await WebBrowser.openBrowserAsync(url);
+  },
+  async openPhoneDialer(number) {
+    await Linking.openURL(`tel:${number}`);
+  },
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+};

@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+
+import type { ApiClient } from '../api/client';
+import type { ServerTransport } from '../api/transport';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { FileService } from './files';
+import type { PushService } from './push';
+import type { SubscriptionService } from './subscription';
+import type { SystemService } from './system';
+import type { TokenStorage } from './tokenStorage';
+
+/**
+ * Everything that differs between a phone, the browser preview and a test. The interfaces are
+ * declared in this directory without native imports; `native/` implements them for a phone.
+ */
+export interface Services {
+  transport: ServerTransport;
+  tokenStorage: TokenStorage;
+  push: PushService;
+  createSubscriptionService: (api: ApiClient) => SubscriptionService;
+  system: SystemService;
+  files: FileService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

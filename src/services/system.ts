@@ -1,0 +1,10 @@
+/** Actions that leave the app. */
+export interface SystemService {
+  /** Opens Shopbell's page in the phone's Settings. */
+  openSettings(): Promise<void>;
+  /** Opens a web page in the in-app browser. */
+  openUrl(url: string): Promise<void>;
+  /** Opens the phone's own dialer, which calls from the personal number. For emergencies only. */
+  openPhoneDialer(number: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
