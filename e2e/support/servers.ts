@@ -66,8 +66,7 @@ export async function startDevServer(hasDemoData: boolean): Promise<RunningServe
 
 /** Serves the output of `npm run build:preview`. */
 export async function startPreviewServer(): Promise<RunningServer> {
-  // Fonts from node_modules are exported below a directory whose name starts with a dot.
-  const server = createServer(sirv('dev/preview/dist', { dotfiles: true }));
+  const server = createServer(sirv('dev/preview/dist'));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
   return {
