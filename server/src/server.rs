@@ -29,6 +29,7 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::http::health::configure_routes(config);
     crate::auth::configure_routes(config);
     crate::businesses::configure_routes(config);
+    crate::notifications::configure_routes(config);
     crate::numbers::configure_routes(config);
     crate::subscriptions::configure_routes(config);
     crate::accounts::configure_routes(config);
@@ -38,6 +39,7 @@ pub fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
     crate::auth::register_jobs(&mut registry);
     crate::businesses::register_jobs(&mut registry);
+    crate::notifications::register_jobs(&mut registry);
     crate::numbers::register_jobs(&mut registry);
     registry
 }

@@ -1,6 +1,7 @@
 //! PostgreSQL connections, migrations and the generated schema.
 
 pub mod ids;
+mod prepared_query;
 pub mod rate_limit;
 pub mod schema;
 
@@ -25,6 +26,7 @@ use tokio_postgres::{
 };
 use tokio_postgres_rustls::MakeRustlsConnect;
 
+pub use self::prepared_query::prepare_query;
 use crate::error::{ApiError, ApiResult};
 
 pub type Connection = AsyncPgConnection;

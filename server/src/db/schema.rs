@@ -1,6 +1,22 @@
 // @generated automatically by Diesel CLI.
 
 diesel::table! {
+    attachments (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        file_key -> Text,
+        thumbnail_key -> Nullable<Text>,
+        carrier_copy_key -> Nullable<Text>,
+        width -> Nullable<Int4>,
+        height -> Nullable<Int4>,
+        content_type -> Text,
+        file_name -> Nullable<Text>,
+        byte_size -> Int4,
+        expires_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     businesses (id) {
         id -> Uuid,
         user_id -> Uuid,
@@ -54,6 +70,25 @@ diesel::table! {
 }
 
 diesel::table! {
+    daily_text_counts (user_id) {
+        user_id -> Uuid,
+        text_count -> Int4,
+        resets_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    devices (token) {
+        token -> Text,
+        user_id -> Uuid,
+        session_id -> Uuid,
+        platform -> Text,
+        voip_token -> Nullable<Text>,
+        registered_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     jobs (id) {
         id -> Int8,
         user_id -> Nullable<Uuid>,
@@ -75,6 +110,33 @@ diesel::table! {
         name -> Text,
         lowercase_name -> Text,
         color -> Text,
+    }
+}
+
+diesel::table! {
+    messages (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        thread_id -> Uuid,
+        remote_number -> Text,
+        direction -> Text,
+        body -> Text,
+        search_text -> Text,
+        attachment_ids -> Array<Nullable<Uuid>>,
+        status -> Text,
+        failure_reason -> Nullable<Text>,
+        attempt -> Int4,
+        is_submitted -> Bool,
+        inbound_carrier_ref -> Nullable<Text>,
+        outbound_carrier_ref -> Nullable<Text>,
+        auto_reply_kind -> Nullable<Text>,
+        keyword -> Nullable<Text>,
+        campaign_id -> Nullable<Uuid>,
+        replied_campaign_id -> Nullable<Uuid>,
+        is_read -> Bool,
+        at -> Timestamptz,
+        sent_at -> Nullable<Timestamptz>,
+        delivered_at -> Nullable<Timestamptz>,
     }
 }
 
@@ -119,6 +181,15 @@ diesel::table! {
 }
 
 diesel::table! {
+    saved_replies (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        title -> Text,
+        body -> Text,
+    }
+}
+
+diesel::table! {
     sessions (id) {
         id -> Uuid,
         user_id -> Uuid,
@@ -154,6 +225,30 @@ diesel::table! {
 }
 
 diesel::table! {
+    threads (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        remote_number -> Text,
+        last_message_id -> Nullable<Uuid>,
+        last_message_at -> Nullable<Timestamptz>,
+        unread_count -> Int4,
+        is_unread -> Bool,
+        reply_expected_at -> Nullable<Timestamptz>,
+        last_manual_text_at -> Nullable<Timestamptz>,
+        last_auto_reply_at -> Nullable<Timestamptz>,
+        needs_reply -> Bool,
+    }
+}
+
+diesel::table! {
+    unmatched_receipts (carrier_ref, is_delivered) {
+        carrier_ref -> Text,
+        is_delivered -> Bool,
+        received_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     users (id) {
         id -> Uuid,
         auth_id -> Text,
@@ -164,34 +259,49 @@ diesel::table! {
     }
 }
 
+diesel::joinable!(attachments -> users (user_id));
 diesel::joinable!(businesses -> users (user_id));
 diesel::joinable!(contact_labels -> contacts (contact_id));
 diesel::joinable!(contact_labels -> labels (label_id));
 diesel::joinable!(contact_phones -> contacts (contact_id));
 diesel::joinable!(contact_phones -> users (user_id));
 diesel::joinable!(contacts -> users (user_id));
+diesel::joinable!(daily_text_counts -> users (user_id));
+diesel::joinable!(devices -> sessions (session_id));
+diesel::joinable!(devices -> users (user_id));
 diesel::joinable!(jobs -> users (user_id));
 diesel::joinable!(labels -> users (user_id));
+diesel::joinable!(messages -> threads (thread_id));
+diesel::joinable!(messages -> users (user_id));
 diesel::joinable!(number_flags -> users (user_id));
 diesel::joinable!(phone_numbers -> users (user_id));
 diesel::joinable!(platform_identities -> users (user_id));
+diesel::joinable!(saved_replies -> users (user_id));
 diesel::joinable!(sessions -> users (user_id));
 diesel::joinable!(subscriptions -> users (user_id));
+diesel::joinable!(threads -> users (user_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
+    attachments,
     businesses,
     contact_labels,
     contact_phones,
     contacts,
+    daily_text_counts,
+    devices,
     jobs,
     labels,
+    messages,
     number_flags,
     phone_numbers,
     platform_identities,
     rate_limits,
+    saved_replies,
     sessions,
     sign_in_codes,
     sign_in_nonces,
     subscriptions,
+    threads,
+    unmatched_receipts,
     users,
 );

@@ -15,4 +15,5 @@ pub struct Providers {
     pub clock: Arc<dyn clock::Clock>,
     pub mail: Arc<dyn mail::MailProvider>,
     pub numbers: Arc<dyn numbers::NumberProvider>,
+    pub push: Arc<dyn push::PushProvider>,
 }

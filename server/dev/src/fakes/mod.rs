@@ -4,6 +4,7 @@ pub mod clock;
 pub mod faults;
 pub mod mail;
 pub mod numbers;
+pub mod push;
 
 use std::sync::Arc;
 
@@ -14,6 +15,7 @@ pub struct Fakes {
     pub clock: Arc<clock::FakeClock>,
     pub mail: Arc<mail::FakeMail>,
     pub numbers: Arc<numbers::FakeNumbers>,
+    pub push: Arc<push::FakePush>,
 }
 
 impl Fakes {
@@ -22,6 +24,7 @@ impl Fakes {
         Self {
             clock: Arc::default(),
             mail: Arc::default(),
+            push: Arc::default(),
             numbers: Arc::new(numbers::FakeNumbers::new(database.clone(), faults.clone())),
             faults,
         }
@@ -32,6 +35,7 @@ impl Fakes {
             clock: self.clock.clone(),
             mail: self.mail.clone(),
             numbers: self.numbers.clone(),
+            push: self.push.clone(),
         }
     }
 }
