@@ -36,6 +36,48 @@ diesel::table! {
 }
 
 diesel::table! {
+    call_commands (id) {
+        id -> Int8,
+        call_id -> Uuid,
+        command -> Jsonb,
+        is_claimed -> Bool,
+        result -> Nullable<Jsonb>,
+    }
+}
+
+diesel::table! {
+    call_screenings (call_id) {
+        call_id -> Uuid,
+        audio_key -> Text,
+        duration_seconds -> Int4,
+        peaks -> Bytea,
+        transcript -> Nullable<Text>,
+    }
+}
+
+diesel::table! {
+    calls (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        thread_id -> Uuid,
+        remote_number -> Text,
+        direction -> Text,
+        routing_reason -> Nullable<Text>,
+        is_silent -> Bool,
+        spam_score -> Float8,
+        at -> Timestamptz,
+        state -> Text,
+        end_reason -> Nullable<Text>,
+        ring_expires_at -> Nullable<Timestamptz>,
+        connected_at -> Nullable<Timestamptz>,
+        duration_seconds -> Int4,
+        outcome -> Nullable<Text>,
+        is_read -> Bool,
+        lease_expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     contact_labels (contact_id, label_id) {
         contact_id -> Uuid,
         label_id -> Uuid,
@@ -85,6 +127,16 @@ diesel::table! {
         platform -> Text,
         voip_token -> Nullable<Text>,
         registered_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    greetings (user_id) {
+        user_id -> Uuid,
+        typed_text -> Nullable<Text>,
+        audio_key -> Text,
+        duration_seconds -> Int4,
+        updated_at -> Timestamptz,
     }
 }
 
@@ -259,8 +311,31 @@ diesel::table! {
     }
 }
 
+diesel::table! {
+    voicemails (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        thread_id -> Uuid,
+        call_id -> Uuid,
+        remote_number -> Text,
+        routing_reason -> Nullable<Text>,
+        audio_key -> Text,
+        duration_seconds -> Int4,
+        peaks -> Bytea,
+        transcript -> Nullable<Text>,
+        search_text -> Nullable<Text>,
+        transcript_status -> Text,
+        is_read -> Bool,
+        at -> Timestamptz,
+    }
+}
+
 diesel::joinable!(attachments -> users (user_id));
 diesel::joinable!(businesses -> users (user_id));
+diesel::joinable!(call_commands -> calls (call_id));
+diesel::joinable!(call_screenings -> calls (call_id));
+diesel::joinable!(calls -> threads (thread_id));
+diesel::joinable!(calls -> users (user_id));
 diesel::joinable!(contact_labels -> contacts (contact_id));
 diesel::joinable!(contact_labels -> labels (label_id));
 diesel::joinable!(contact_phones -> contacts (contact_id));
@@ -269,6 +344,7 @@ diesel::joinable!(contacts -> users (user_id));
 diesel::joinable!(daily_text_counts -> users (user_id));
 diesel::joinable!(devices -> sessions (session_id));
 diesel::joinable!(devices -> users (user_id));
+diesel::joinable!(greetings -> users (user_id));
 diesel::joinable!(jobs -> users (user_id));
 diesel::joinable!(labels -> users (user_id));
 diesel::joinable!(messages -> threads (thread_id));
@@ -280,15 +356,22 @@ diesel::joinable!(saved_replies -> users (user_id));
 diesel::joinable!(sessions -> users (user_id));
 diesel::joinable!(subscriptions -> users (user_id));
 diesel::joinable!(threads -> users (user_id));
+diesel::joinable!(voicemails -> calls (call_id));
+diesel::joinable!(voicemails -> threads (thread_id));
+diesel::joinable!(voicemails -> users (user_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     attachments,
     businesses,
+    call_commands,
+    call_screenings,
+    calls,
     contact_labels,
     contact_phones,
     contacts,
     daily_text_counts,
     devices,
+    greetings,
     jobs,
     labels,
     messages,
@@ -304,4 +387,5 @@ diesel::allow_tables_to_appear_in_same_query!(
     threads,
     unmatched_receipts,
     users,
+    voicemails,
 );

@@ -1,0 +1,1 @@
+DROP TABLE call_commands, call_screenings, calls CASCADE;
