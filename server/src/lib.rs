@@ -3,6 +3,7 @@
 //! `docs/architecture.md` gives the order in which these modules may import each other.
 
 pub mod accounts;
+pub mod adapters;
 pub mod auth;
 pub mod blocking;
 pub mod businesses;

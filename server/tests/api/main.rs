@@ -1,5 +1,6 @@
 //! HTTP-level tests. Each starts the dev server on its own database.
 
+mod adapters;
 mod auth;
 mod businesses;
 mod events;

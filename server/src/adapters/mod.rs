@@ -1,0 +1,6 @@
+//! Production implementations of the `providers` traits. An adapter imports no feature.
+
+mod http_client;
+pub mod push;
+pub mod smtp;
+pub mod speech;
