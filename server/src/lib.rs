@@ -5,6 +5,7 @@
 pub mod accounts;
 pub mod adapters;
 pub mod auth;
+pub mod availability;
 pub mod blocking;
 pub mod businesses;
 pub mod config;
@@ -19,6 +20,7 @@ pub mod notifications;
 pub mod numbers;
 pub mod phone;
 pub mod providers;
+pub mod routing;
 pub mod server;
 pub mod state;
 pub mod storage;

@@ -17,6 +17,23 @@ diesel::table! {
 }
 
 diesel::table! {
+    availability_settings (user_id) {
+        user_id -> Uuid,
+        office_hours_enabled -> Bool,
+        weekly -> Jsonb,
+        off_hours_action -> Text,
+        off_hours_reply -> Nullable<Text>,
+        dnd_on -> Bool,
+        dnd_until -> Nullable<Timestamptz>,
+        dnd_reply -> Nullable<Text>,
+        missed_call_reply_on -> Bool,
+        missed_call_reply -> Nullable<Text>,
+        screening -> Text,
+        spam_block -> Bool,
+    }
+}
+
+diesel::table! {
     businesses (id) {
         id -> Uuid,
         user_id -> Uuid,
@@ -331,6 +348,7 @@ diesel::table! {
 }
 
 diesel::joinable!(attachments -> users (user_id));
+diesel::joinable!(availability_settings -> users (user_id));
 diesel::joinable!(businesses -> users (user_id));
 diesel::joinable!(call_commands -> calls (call_id));
 diesel::joinable!(call_screenings -> calls (call_id));
@@ -362,6 +380,7 @@ diesel::joinable!(voicemails -> users (user_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     attachments,
+    availability_settings,
     businesses,
     call_commands,
     call_screenings,
