@@ -38,6 +38,13 @@ pub enum ErrorCode {
     MissingAreaCode,
     EmergencyNumber,
     DestinationNotAllowed,
+
+    // Contacts
+    NumberAlreadySaved,
+    ContactLimitReached,
+    LabelLimitReached,
+    LabelNameTaken,
+    OptedOutByCustomer,
 }
 
 impl ErrorCode {
@@ -72,6 +79,13 @@ impl ErrorCode {
             | Self::MissingAreaCode
             | Self::EmergencyNumber
             | Self::DestinationNotAllowed => StatusCode::BAD_REQUEST,
+
+            // Contacts
+            Self::NumberAlreadySaved
+            | Self::ContactLimitReached
+            | Self::LabelLimitReached
+            | Self::LabelNameTaken
+            | Self::OptedOutByCustomer => StatusCode::CONFLICT,
         }
     }
 }

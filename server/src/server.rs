@@ -32,6 +32,7 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::notifications::configure_routes(config);
     crate::numbers::configure_routes(config);
     crate::subscriptions::configure_routes(config);
+    crate::contacts::configure_routes(config);
     crate::availability::configure_routes(config);
     crate::accounts::configure_routes(config);
 }

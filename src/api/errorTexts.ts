@@ -30,6 +30,13 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   missing_area_code: 'Enter a valid number. Include the area code.',
   emergency_number: 'Use your phone’s own dialer for emergency numbers.',
   destination_not_allowed: 'Your business line can’t reach this number.',
+
+  // Contacts
+  number_already_saved: 'Another contact already has this number.',
+  contact_limit_reached: 'You can keep up to 50,000 contacts. Delete some to add more.',
+  label_limit_reached: 'You can have up to 50 labels. Delete one to add another.',
+  label_name_taken: 'You already have a label with this name',
+  opted_out_by_customer: 'This customer opted out by text. They can text START to opt back in.',
 };
 
 /** Returns the sentence that the owner sees for any thrown error. */

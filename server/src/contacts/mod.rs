@@ -1,15 +1,25 @@
-//! Contacts, their labels, and the flags of remote numbers.
+//! Contacts, their labels, the flags of remote numbers, and import.
 
+mod details;
+mod editing;
+mod import;
+mod labels;
 mod listing;
 mod models;
 mod number_flags;
 mod queries;
+mod routes;
+mod storing;
 
 pub use self::{
+    editing::{ContactChanges, ContactRequest, OptionalContactFields, create_contact},
+    import::{ImportRecord, ImportRequest, import_contacts},
+    labels::{Label, LabelRequest, check_labels_exist, create_label},
     listing::search_contacts,
     models::{Contact, ContactSource, ContactSummary},
     number_flags::{
         NumberFlags, OptOutSource, RemoteParty, get_remote_party, set_customer_opt_out,
     },
     queries::{find_contact_summaries, get_contact, record_contact_activity},
+    routes::configure_routes,
 };

@@ -11,7 +11,7 @@ use crate::{
         ids::{ContactId, UserId},
         schema::{contact_phones, contacts},
     },
-    phone::RemoteAddress,
+    phone::{E164, RemoteAddress},
 };
 
 pub async fn get_contact(
@@ -24,6 +24,34 @@ pub async fn get_contact(
         .filter(contacts::user_id.eq(user_id))
         .select(Contact::as_select())
         .get_result(connection)
+        .await
+}
+
+/// Returns every contact that has one of `phones`.
+pub async fn find_contacts_by_phones(
+    connection: &mut Connection,
+    user_id: UserId,
+    phones: &[&E164],
+) -> QueryResult<Vec<Contact>> {
+    let contact_ids = contact_phones::table
+        .filter(contact_phones::user_id.eq(user_id))
+        .filter(contact_phones::e164.eq_any(phones))
+        .select(contact_phones::contact_id);
+    contacts::table
+        .filter(contacts::id.eq_any(contact_ids))
+        .select(Contact::as_select())
+        .load(connection)
+        .await
+}
+
+pub async fn load_saved_numbers(
+    connection: &mut Connection,
+    user_id: UserId,
+) -> QueryResult<Vec<E164>> {
+    contact_phones::table
+        .filter(contact_phones::user_id.eq(user_id))
+        .select(contact_phones::e164)
+        .load(connection)
         .await
 }
 

@@ -1,8 +1,8 @@
 use diesel::{prelude::*, sql_types::Text};
-use serde::Serialize;
-use utoipa::ToSchema;
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
 
-use crate::{contacts::ContactSummary, db::schema::number_flags};
+use crate::{contacts::ContactSummary, db::schema::number_flags, phone::RemoteAddress};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, diesel::types::Enum)]
 #[diesel(sql_type = Text, rename_all = "snake_case")]
@@ -37,4 +37,31 @@ pub struct RemoteParty {
     #[schema(required)]
     pub contact: Option<ContactSummary>,
     pub flags: NumberFlags,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct BlockedNumber {
+    pub remote_number: RemoteAddress,
+    #[schema(required)]
+    pub contact: Option<ContactSummary>,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+pub struct RemoteNumberQuery {
+    pub remote_number: String,
+}
+
+/// An omitted flag keeps its value.
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct NumberFlagChanges {
+    /// A number as typed, a short code, a sender name, or `anonymous` for withheld callers.
+    pub remote_number: String,
+    /// For a saved number, applies to every number of its contact.
+    pub blocked: Option<bool>,
+    /// Records or undoes the owner's opt-out, with the same scope as `blocked`.
+    pub opted_out: Option<bool>,
+    pub not_spam: Option<bool>,
 }

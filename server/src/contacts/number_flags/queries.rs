@@ -1,7 +1,7 @@
-use diesel::{prelude::*, query_dsl::methods::FilterDsl};
+use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 
-use super::{NumberFlags, OptOutSource, RemoteParty};
+use super::models::{BlockedNumber, NumberFlags, RemoteParty};
 use crate::{
     contacts::ContactSummary,
     db::{
@@ -9,9 +9,10 @@ use crate::{
         ids::UserId,
         schema::{contact_phones, contacts, number_flags, users},
     },
-    events::Event,
+    error::ApiResult,
+    http::pagination::{Page, PageQuery},
     phone::RemoteAddress,
-    transaction::Transaction,
+    text::remove_nul,
 };
 
 /// Reads the contact and the flags of `remote_number` in one query.
@@ -43,39 +44,34 @@ pub async fn get_remote_party(
     })
 }
 
-/// Applies a customer's opt-out or opt-in keyword. Returns false when it changes nothing.
-pub async fn set_customer_opt_out(
-    transaction: &mut Transaction,
+pub async fn load_blocked_numbers(
+    connection: &mut Connection,
     user_id: UserId,
-    remote_number: &RemoteAddress,
-    is_opted_out: bool,
-) -> QueryResult<bool> {
-    let changed_count = if is_opted_out {
-        let source = OptOutSource::Customer;
-        let upsert = diesel::insert_into(number_flags::table)
-            .values((
-                number_flags::user_id.eq(user_id),
-                number_flags::remote_number.eq(remote_number),
-                number_flags::opt_out_source.eq(source),
-            ))
-            .on_conflict((number_flags::user_id, number_flags::remote_number))
-            .do_update()
-            .set(number_flags::opt_out_source.eq(source));
-        FilterDsl::filter(
-            upsert,
-            number_flags::opt_out_source.is_distinct_from(source),
-        )
-        .execute(transaction)
+    page: &PageQuery,
+) -> ApiResult<Page<BlockedNumber>> {
+    let last_number = remove_nul(&page.decode_cursor::<String>()?.unwrap_or_default());
+    let is_its_phone = contact_phones::user_id
+        .eq(number_flags::user_id)
+        .and(contact_phones::e164.eq(number_flags::remote_number));
+    let rows: Vec<BlockedNumber> = number_flags::table
+        .left_join(contact_phones::table.on(is_its_phone))
+        .left_join(contacts::table.on(contacts::id.eq(contact_phones::contact_id)))
+        .filter(number_flags::user_id.eq(user_id))
+        .filter(number_flags::blocked)
+        .filter(number_flags::remote_number.gt(last_number))
+        .order(number_flags::remote_number)
+        .limit(page.get_row_limit())
+        .select((
+            number_flags::remote_number,
+            Option::<ContactSummary>::as_select(),
+        ))
+        .load::<(RemoteAddress, Option<ContactSummary>)>(connection)
         .await?
-    } else {
-        diesel::update(number_flags::table.find((user_id, remote_number)))
-            .filter(number_flags::opt_out_source.is_not_null())
-            .set(number_flags::opt_out_source.eq(None::<OptOutSource>))
-            .execute(transaction)
-            .await?
-    };
-    if changed_count > 0 {
-        transaction.publish_event(user_id, Event::ContactsChanged);
-    }
-    Ok(changed_count > 0)
+        .into_iter()
+        .map(|(remote_number, contact)| BlockedNumber {
+            remote_number,
+            contact,
+        })
+        .collect();
+    Ok(Page::from_rows(rows, page, |row| row.remote_number.clone()))
 }
