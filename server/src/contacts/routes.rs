@@ -101,7 +101,7 @@ async fn create_contact(
     Ok(Json(contact))
 }
 
-#[utoipa::path(responses((status = OK, body = Contact)))]
+#[utoipa::path(params(("id" = ContactId, Path)), responses((status = OK, body = Contact)))]
 #[get("/contacts/{id}")]
 async fn get_contact(
     state: AppState,
@@ -113,7 +113,7 @@ async fn get_contact(
     Ok(Json(contact))
 }
 
-#[utoipa::path(responses((status = OK, body = Contact)))]
+#[utoipa::path(params(("id" = ContactId, Path)), responses((status = OK, body = Contact)))]
 #[patch("/contacts/{id}")]
 async fn update_contact(
     state: AppState,
@@ -126,7 +126,7 @@ async fn update_contact(
 }
 
 /// Calls, texts, blocks and opt-outs stay under the contact's numbers.
-#[utoipa::path(responses((status = NO_CONTENT)))]
+#[utoipa::path(params(("id" = ContactId, Path)), responses((status = NO_CONTENT)))]
 #[delete("/contacts/{id}")]
 async fn delete_contact(
     state: AppState,

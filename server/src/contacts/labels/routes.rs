@@ -53,7 +53,7 @@ async fn create_label(
     Ok(Json(label))
 }
 
-#[utoipa::path(responses((status = OK, body = Label)))]
+#[utoipa::path(params(("id" = LabelId, Path)), responses((status = OK, body = Label)))]
 #[patch("/labels/{id}")]
 async fn update_label(
     state: AppState,
@@ -66,7 +66,7 @@ async fn update_label(
 }
 
 /// The label's contacts stay.
-#[utoipa::path(responses((status = NO_CONTENT)))]
+#[utoipa::path(params(("id" = LabelId, Path)), responses((status = NO_CONTENT)))]
 #[delete("/labels/{id}")]
 async fn delete_label(state: AppState, owner: Owner, id: Path<LabelId>) -> ApiResult<HttpResponse> {
     editing::delete_label(&state, owner.user_id, *id).await?;
