@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { useAppStage } from '../account/appStage';
 import { useOpenNumberReady } from '../account/useOpenNumberReady';
+import { useContactEvents } from '../contacts/contactCache';
 
 /** Surrounds the root navigator. Its hooks and overlays can call `useNavigation`. */
 export function RootLayout({ children }: PropsWithChildren) {
@@ -18,5 +19,6 @@ export function RootLayout({ children }: PropsWithChildren) {
 
 /** Runs each area's event handlers, and draws what covers every screen. */
 function MainOverlay() {
+  useContactEvents();
   return null;
 }
