@@ -35,6 +35,8 @@ export interface BottomSheetProps extends SheetHeaderProps {
   /** False omits the padded ScrollView, for content that is a list. */
   isScrollable?: boolean;
   isFullHeight?: boolean;
+  /** Reports the sheet's height, bottom inset included, after each layout. */
+  onHeightChange?: (height: number) => void;
   children?: ReactNode;
 }
 
@@ -61,6 +63,7 @@ function Sheet({
   hasScrim = true,
   isScrollable = true,
   isFullHeight,
+  onHeightChange,
   children,
   ...headerProps
 }: BottomSheetProps) {
@@ -89,7 +92,10 @@ function Sheet({
           style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
         >
           <Animated.View
-            onLayout={handleSheetLayout}
+            onLayout={(event) => {
+              handleSheetLayout(event);
+              onHeightChange?.(event.nativeEvent.layout.height);
+            }}
             style={[
               styles.sheet,
               isFullHeight && styles.fill,
