@@ -7,6 +7,8 @@ mod line_status;
 mod message;
 mod office_hours;
 mod rules;
+#[cfg(test)]
+mod tests;
 mod time_of_day;
 
 pub use self::{

@@ -2,9 +2,11 @@
 
 mod adapters;
 mod auth;
+mod availability;
 mod businesses;
 mod events;
 mod http;
 mod media;
 mod numbers;
+mod routing_evaluation;
 mod support;

@@ -1,5 +1,6 @@
 //! The demo business, and generated accounts for tests and benchmarks.
 
+mod availability;
 mod contacts;
 pub mod owners;
 
@@ -20,6 +21,7 @@ pub async fn seed_demo_business(dev_server: &DevServer) -> anyhow::Result<()> {
     }
     let owner = owners::create_owner(state, DEMO_EMAIL, Some(DEMO_NUMBER.parse()?)).await?;
     contacts::seed_contacts(state, owner.user_id).await?;
+    availability::seed_availability(state, owner.user_id).await?;
     tracing::debug!(user_id = %owner.user_id, "demo business seeded");
     Ok(())
 }
