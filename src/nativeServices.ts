@@ -1,5 +1,7 @@
 import { createNetworkTransport } from './api/transport';
 import { SystemDateTimePicker } from './components/system/SystemDateTimePicker';
+import { nativeAudioPlayback } from './services/native/audioPlayback';
+import { nativeAudioRecorder } from './services/native/audioRecorder';
 import { nativeFiles } from './services/native/files';
 import { nativePush } from './services/native/push';
 import { nativeSystem } from './services/native/system';
@@ -15,6 +17,8 @@ export function createNativeServices(apiUrl: string): Services {
     createSubscriptionService: (api) => createServerSubscriptionService(api, nativeSystem),
     system: nativeSystem,
     files: nativeFiles,
+    audioPlayback: nativeAudioPlayback,
+    audioRecorder: nativeAudioRecorder,
     DateTimePicker: SystemDateTimePicker,
   };
 }

@@ -1,7 +1,9 @@
 import { createNetworkTransport } from '../../src/api/transport';
 import { registerApp } from '../../src/registerApp';
+import { nativeAudioPlayback } from '../../src/services/native/audioPlayback';
 import { createServerSubscriptionService } from '../../src/services/serverSubscription';
 import { FakePushService } from '../fakes/FakePushService';
+import { previewAudioRecorder } from './audioRecorder';
 import { previewFiles } from './files';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { API_URL_KEY, PUSH_DENIED_KEY } from './storageKeys';
@@ -18,5 +20,7 @@ registerApp({
   createSubscriptionService: (api) => createServerSubscriptionService(api, previewSystem),
   system: previewSystem,
   files: previewFiles,
+  audioPlayback: nativeAudioPlayback,
+  audioRecorder: previewAudioRecorder,
   DateTimePicker: PreviewDateTimePicker,
 });

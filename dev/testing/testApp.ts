@@ -2,6 +2,8 @@ import type { Schemas } from '../../src/api/types';
 import type { Services } from '../../src/services/services';
 import { createInMemoryApi } from '../fakes/api';
 import { buildAccount, TEST_SESSION } from '../fakes/api/account';
+import { FakeAudioPlayback } from '../fakes/FakeAudioPlayback';
+import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { FakePushService } from '../fakes/FakePushService';
 import { FakeSubscriptionService } from '../fakes/FakeSubscriptionService';
 import { FakeTokenStorage } from '../fakes/FakeTokenStorage';
@@ -37,6 +39,8 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
       deleteAllFiles: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
     },
+    audioPlayback: new FakeAudioPlayback(),
+    audioRecorder: new FakeAudioRecorder(),
     DateTimePicker: PreviewDateTimePicker,
   } satisfies Services;
 

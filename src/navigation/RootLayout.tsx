@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { useAppStage } from '../account/appStage';
 import { useOpenNumberReady } from '../account/useOpenNumberReady';
+import { useAvailabilitySync } from '../availability/useAvailability';
 import { useContactEvents } from '../contacts/contactCache';
 
 /** Surrounds the root navigator. Its hooks and overlays can call `useNavigation`. */
@@ -19,6 +20,7 @@ export function RootLayout({ children }: PropsWithChildren) {
 
 /** Runs each area's event handlers, and draws what covers every screen. */
 function MainOverlay() {
+  useAvailabilitySync();
   useContactEvents();
   return null;
 }

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { ApiClient } from '../api/client';
 import type { ServerTransport } from '../api/transport';
+import type { AudioPlaybackService } from './audioPlayback';
+import type { AudioRecorderService } from './audioRecorder';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileService } from './files';
 import type { PushService } from './push';
@@ -20,5 +22,7 @@ export interface Services {
   createSubscriptionService: (api: ApiClient) => SubscriptionService;
   system: SystemService;
   files: FileService;
+  audioPlayback: AudioPlaybackService;
+  audioRecorder: AudioRecorderService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../src/api/types';
 import { installAccountRoutes } from './account';
+import { installAvailabilityRoutes } from './availability';
 import { InMemoryServer } from './InMemoryServer';
 
 /**
@@ -10,6 +11,7 @@ export function createInMemoryApi(account: Schemas['Account']) {
   const server = new InMemoryServer();
   const records = {
     ...installAccountRoutes(server, account),
+    ...installAvailabilityRoutes(server),
   };
   return { server, records };
 }

@@ -1,0 +1,97 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+
+import {
+  AUTO_REPLIES,
+  MAX_AUTO_REPLY_LENGTH,
+  type AutoReplyField,
+} from '../../availability/autoReplies';
+import { useUpdateAvailability, type Availability } from '../../availability/useAvailability';
+import { AvailabilityGate } from '../../components/availability/AvailabilityGate';
+import { RequestError } from '../../components/system/RequestError';
+import { showRequestError } from '../../components/system/showRequestError';
+import {
+  Button,
+  formatCounter,
+  NavBar,
+  ScrollScreen,
+  Section,
+  SettingsGroup,
+  SwitchRow,
+  TextCard,
+  useDiscardGuard,
+} from '../../components/ui';
+
+export function AutoReplyScreen({ route }: StaticScreenProps<{ field: AutoReplyField }>) {
+  const { field } = route.params;
+  return (
+    <AvailabilityGate title={AUTO_REPLIES[field].title}>
+      {(availability) => <AutoReplyEditor field={field} availability={availability} />}
+    </AvailabilityGate>
+  );
+}
+
+interface AutoReplyEditorProps {
+  field: AutoReplyField;
+  availability: Availability;
+}
+
+function AutoReplyEditor({ field, availability }: AutoReplyEditorProps) {
+  const navigation = useNavigation();
+  const textUpdate = useUpdateAvailability();
+  const switchUpdate = useUpdateAvailability(showRequestError);
+  const [initialText] = useState(availability[field]);
+  const [text, setText] = useState(initialText);
+  const { allowLeaving } = useDiscardGuard(text !== initialText);
+  const { title, explanation } = AUTO_REPLIES[field];
+  const isTooLong = Array.from(text).length > MAX_AUTO_REPLY_LENGTH;
+
+  function saveReply() {
+    textUpdate.mutate(
+      { [field]: text },
+      {
+        onSuccess() {
+          allowLeaving();
+          navigation.goBack();
+        },
+      },
+    );
+  }
+
+  const footer = (
+    <>
+      <RequestError error={textUpdate.error} />
+      <Button
+        label="Save auto-reply"
+        isLoading={textUpdate.isPending}
+        isDisabled={isTooLong}
+        onPress={saveReply}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen background="grouped" header={<NavBar title={title} />} footer={footer}>
+      {field === 'missedCallReply' && (
+        <SettingsGroup>
+          <SwitchRow
+            icon="flash"
+            title="Text callers you miss"
+            value={availability.missedCallReplyOn}
+            onValueChange={(missedCallReplyOn) => switchUpdate.mutate({ missedCallReplyOn })}
+          />
+        </SettingsGroup>
+      )}
+      <Section footer={`${explanation} Each number gets at most one auto-reply in 12 hours.`}>
+        <TextCard
+          label="Auto-reply text"
+          placeholder="Leave this empty to use the standard reply."
+          value={text}
+          onChangeText={setText}
+          detail={formatCounter(text, MAX_AUTO_REPLY_LENGTH)}
+          error={isTooLong ? 'This reply is too long to send.' : undefined}
+        />
+      </Section>
+    </ScrollScreen>
+  );
+}
