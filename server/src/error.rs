@@ -45,6 +45,16 @@ pub enum ErrorCode {
     LabelLimitReached,
     LabelNameTaken,
     OptedOutByCustomer,
+
+    // Texts
+    MessageTooLong,
+    DailyLimitReached,
+    MessageNotDeletable,
+    MessageNotRetryable,
+    SavedReplyLimitReached,
+    InvalidImage,
+    ImageTooLarge,
+    ImageDimensionsTooLarge,
 }
 
 impl ErrorCode {
@@ -86,6 +96,16 @@ impl ErrorCode {
             | Self::LabelLimitReached
             | Self::LabelNameTaken
             | Self::OptedOutByCustomer => StatusCode::CONFLICT,
+
+            // Texts
+            Self::MessageTooLong | Self::InvalidImage | Self::ImageDimensionsTooLarge => {
+                StatusCode::BAD_REQUEST
+            }
+            Self::DailyLimitReached => StatusCode::TOO_MANY_REQUESTS,
+            Self::MessageNotDeletable
+            | Self::MessageNotRetryable
+            | Self::SavedReplyLimitReached => StatusCode::CONFLICT,
+            Self::ImageTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
         }
     }
 }

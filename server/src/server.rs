@@ -18,8 +18,9 @@ use crate::{
     db::Database,
     error::ApiError,
     http::{extractor_errors::configure_extractors, openapi, request_span::RequestSpan},
+    inbound::InboundHandler,
     jobs::{self, JobRegistry},
-    providers::Providers,
+    providers::{Providers, carrier_events::CarrierEventHandler},
     state::AppState,
 };
 
@@ -34,6 +35,8 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::subscriptions::configure_routes(config);
     crate::contacts::configure_routes(config);
     crate::availability::configure_routes(config);
+    crate::messages::configure_routes(config);
+    crate::timeline::configure_routes(config);
     crate::accounts::configure_routes(config);
 }
 
@@ -43,6 +46,7 @@ pub fn build_job_registry() -> JobRegistry {
     crate::businesses::register_jobs(&mut registry);
     crate::notifications::register_jobs(&mut registry);
     crate::numbers::register_jobs(&mut registry);
+    crate::messages::register_jobs(&mut registry);
     registry
 }
 
@@ -66,6 +70,8 @@ pub struct ServerOptions {
 
 pub struct RunningServer {
     pub state: AppState,
+    /// The entry point connects its carrier adapters to this.
+    pub carrier_event_handler: Arc<dyn CarrierEventHandler>,
     http_handle: ServerHandle,
     scheduler: JobScheduler,
 }
@@ -85,13 +91,18 @@ pub async fn run_server(
     let sign_in_limiter = Data::new(crate::auth::SignInLimiter::new(
         state.config.http.trusted_proxy_count,
     ));
+    let carrier_event_handler: Arc<dyn CarrierEventHandler> =
+        Arc::new(InboundHandler::new(state.clone()));
+    let handler_data = Data::from(carrier_event_handler.clone());
     let http_handle = start_http_server(&state, options.listener, move |config| {
         config.app_data(sign_in_limiter.clone());
+        config.app_data(handler_data.clone());
         configure_routes(&mut ServiceConfig::new(config));
         extra_routes(config);
     })?;
     Ok(RunningServer {
         state,
+        carrier_event_handler,
         http_handle,
         scheduler,
     })

@@ -37,6 +37,16 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   label_limit_reached: 'You can have up to 50 labels. Delete one to add another.',
   label_name_taken: 'You already have a label with this name',
   opted_out_by_customer: 'This customer opted out by text. They can text START to opt back in.',
+
+  // Texts
+  message_too_long: 'A text can have up to 1,600 characters.',
+  daily_limit_reached: 'Daily sending limit reached, try tomorrow.',
+  message_not_deletable: 'This text is already on its way.',
+  message_not_retryable: 'A campaign text can’t be sent again.',
+  saved_reply_limit_reached: 'You can keep up to 100 saved replies.',
+  invalid_image: 'This picture can’t be opened. Choose another one.',
+  image_too_large: 'This picture is larger than 5 MB. Choose a smaller one.',
+  image_dimensions_too_large: 'This picture has too many pixels. Choose a smaller one.',
 };
 
 /** Returns the sentence that the owner sees for any thrown error. */

@@ -8,12 +8,13 @@ use diesel::{
 use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
 use shopbell::db::{Connection, Database, DatabaseAddress, connect};
 
-use crate::options::DevOptions;
+use crate::{fakes::messaging::create_carrier_table, options::DevOptions};
 
 pub async fn prepare_database(options: &DevOptions) -> anyhow::Result<Database> {
     create_missing_database(&options.database_url).await?;
     let database = Database::new(options.database_url.clone(), options.database_pool_size)?;
     database.run_migrations().await?;
+    create_carrier_table(&database).await?;
     Ok(database)
 }
 

@@ -44,6 +44,8 @@ pub async fn start_dev_server(options: DevOptions) -> anyhow::Result<DevServer> 
     })
     .await?;
 
+    fakes.messaging.connect(&server.carrier_event_handler);
+
     let dev_server = DevServer { url, server, fakes };
     if options.seed_demo {
         seed::seed_demo_business(&dev_server).await?;

@@ -26,7 +26,7 @@ use tokio_postgres::{
 };
 use tokio_postgres_rustls::MakeRustlsConnect;
 
-pub use self::prepared_query::prepare_query;
+pub use self::prepared_query::{PreparedQuery, prepare_query};
 use crate::error::{ApiError, ApiResult};
 
 pub type Connection = AsyncPgConnection;

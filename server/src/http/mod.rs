@@ -6,3 +6,4 @@ pub mod health;
 pub mod openapi;
 pub mod pagination;
 pub mod request_span;
+pub mod upload;

@@ -19,7 +19,7 @@ pub struct PageQuery {
 }
 
 impl PageQuery {
-    fn get_page_size(&self) -> u32 {
+    pub fn get_page_size(&self) -> u32 {
         self.limit.unwrap_or(DEFAULT_LIMIT).clamp(1, MAX_LIMIT)
     }
 

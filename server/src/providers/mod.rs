@@ -14,6 +14,7 @@ use std::sync::Arc;
 pub struct Providers {
     pub clock: Arc<dyn clock::Clock>,
     pub mail: Arc<dyn mail::MailProvider>,
+    pub messaging: Arc<dyn messaging::MessagingProvider>,
     pub numbers: Arc<dyn numbers::NumberProvider>,
     pub push: Arc<dyn push::PushProvider>,
 }

@@ -3,6 +3,7 @@
 pub mod clock;
 pub mod faults;
 pub mod mail;
+pub mod messaging;
 pub mod numbers;
 pub mod push;
 
@@ -14,6 +15,7 @@ pub struct Fakes {
     pub faults: faults::SharedFaults,
     pub clock: Arc<clock::FakeClock>,
     pub mail: Arc<mail::FakeMail>,
+    pub messaging: Arc<messaging::FakeMessaging>,
     pub numbers: Arc<numbers::FakeNumbers>,
     pub push: Arc<push::FakePush>,
 }
@@ -21,11 +23,17 @@ pub struct Fakes {
 impl Fakes {
     pub fn new(database: &Database) -> Self {
         let faults = faults::SharedFaults::default();
+        let clock = Arc::<clock::FakeClock>::default();
         Self {
-            clock: Arc::default(),
             mail: Arc::default(),
+            messaging: Arc::new(messaging::FakeMessaging::new(
+                database.clone(),
+                faults.clone(),
+                clock.clone(),
+            )),
             push: Arc::default(),
             numbers: Arc::new(numbers::FakeNumbers::new(database.clone(), faults.clone())),
+            clock,
             faults,
         }
     }
@@ -34,6 +42,7 @@ impl Fakes {
         Providers {
             clock: self.clock.clone(),
             mail: self.mail.clone(),
+            messaging: self.messaging.clone(),
             numbers: self.numbers.clone(),
             push: self.push.clone(),
         }

@@ -2,6 +2,7 @@
 
 mod accounts;
 mod environment;
+mod messages;
 mod simulator;
 
 use actix_web::web::ServiceConfig;
@@ -9,5 +10,6 @@ use actix_web::web::ServiceConfig;
 pub fn configure_routes(config: &mut ServiceConfig) {
     accounts::configure_routes(config);
     environment::configure_routes(config);
+    messages::configure_routes(config);
     simulator::configure_routes(config);
 }

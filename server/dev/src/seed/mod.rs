@@ -2,6 +2,7 @@
 
 mod availability;
 mod contacts;
+pub mod media;
 pub mod owners;
 
 use shopbell::auth::find_user_by_email;

@@ -1,0 +1,132 @@
+use std::cmp::Reverse;
+
+use diesel::prelude::*;
+use diesel_async::RunQueryDsl;
+use jiff::Timestamp;
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+use super::models::TimelineItem;
+use crate::{
+    db::{
+        Connection,
+        ids::{ThreadId, UserId},
+        schema::{messages, threads},
+    },
+    error::ApiResult,
+    messages::{MessageRow, build_messages},
+    phone::E164,
+    state::AppState,
+};
+
+/// The time and ID of a message or call.
+pub type SortKey = (Timestamp, Uuid);
+
+/// Where a read starts and in which direction it goes. The key itself is excluded.
+#[derive(Clone, Copy, Serialize, Deserialize)]
+pub enum ItemRange {
+    Newest,
+    Before(SortKey),
+    After(SortKey),
+}
+
+impl TimelineItem {
+    pub fn get_sort_key(&self) -> SortKey {
+        match self {
+            Self::Message { message } => (message.at, message.id.0),
+        }
+    }
+}
+
+/// Returns the first `limit` items of `range`, nearest to its start first.
+pub async fn load_items(
+    state: &AppState,
+    user_id: UserId,
+    thread_ids: &[ThreadId],
+    range: ItemRange,
+    limit: i64,
+) -> ApiResult<Vec<TimelineItem>> {
+    let mut connection = state.get_connection().await?;
+    let mut message_rows = Vec::new();
+    // One query per thread reads its index in order. `= ANY` would sort the whole history.
+    for &thread_id in thread_ids {
+        message_rows
+            .extend(load_message_rows(&mut connection, user_id, thread_id, range, limit).await?);
+    }
+    drop(connection);
+
+    let messages = build_messages(state, message_rows).await?.into_iter();
+    let mut items: Vec<_> = messages
+        .map(|message| TimelineItem::Message {
+            message: message.into(),
+        })
+        .collect();
+    match range {
+        ItemRange::After(_) => items.sort_by_key(TimelineItem::get_sort_key),
+        _ => items.sort_by_key(|item| Reverse(item.get_sort_key())),
+    }
+    items.truncate(limit as usize);
+    Ok(items)
+}
+
+/// Selects from `messages` or `calls`, whose columns have the same names.
+macro_rules! query_range {
+    ($table:ident, $user_id:expr, $thread_id:expr, $range:expr) => {{
+        let query = $table::table
+            .filter($table::thread_id.eq($thread_id))
+            .filter($table::user_id.eq($user_id))
+            .order(($table::at.desc(), $table::id.desc()))
+            .into_boxed();
+        match $range {
+            ItemRange::Newest => query,
+            ItemRange::Before((time, id)) => query
+                .filter($table::at.le(time))
+                .filter($table::at.lt(time).or($table::id.lt(id))),
+            ItemRange::After((time, id)) => query
+                .filter($table::at.ge(time))
+                .filter($table::at.gt(time).or($table::id.gt(id)))
+                .order(($table::at, $table::id)),
+        }
+    }};
+}
+
+async fn load_message_rows(
+    connection: &mut Connection,
+    user_id: UserId,
+    thread_id: ThreadId,
+    range: ItemRange,
+    limit: i64,
+) -> QueryResult<Vec<MessageRow>> {
+    query_range!(messages, user_id, thread_id, range)
+        .limit(limit)
+        .select(MessageRow::as_select())
+        .load(connection)
+        .await
+}
+
+pub async fn check_thread_owner(
+    connection: &mut Connection,
+    user_id: UserId,
+    thread_id: ThreadId,
+) -> QueryResult<()> {
+    threads::table
+        .find(thread_id)
+        .filter(threads::user_id.eq(user_id))
+        .select(threads::id)
+        .get_result::<ThreadId>(connection)
+        .await?;
+    Ok(())
+}
+
+pub async fn load_thread_ids(
+    connection: &mut Connection,
+    user_id: UserId,
+    numbers: &[E164],
+) -> QueryResult<Vec<ThreadId>> {
+    threads::table
+        .filter(threads::user_id.eq(user_id))
+        .filter(threads::remote_number.eq_any(numbers))
+        .select(threads::id)
+        .load(connection)
+        .await
+}
