@@ -29,7 +29,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['server', '**/dist', '**/.expo', 'playwright-report', 'src/api/schema.ts']),
+  globalIgnores(['server/target', '**/dist', '**/.expo', 'playwright-report', 'src/api/schema.ts']),
   expoConfig,
   {
     linterOptions: { noInlineConfig: true },

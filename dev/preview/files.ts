@@ -13,10 +13,11 @@ function encodeDataUrl(blob: Blob): Promise<string> {
   });
 }
 
-/** A persisted file is a data URL, which survives a reload and leaves nothing to delete. */
+/** A persisted file's name is its data URL, which survives a reload and leaves nothing to delete. */
 export const previewFiles: FileService = {
   readFile,
   persistFile: async (uri) => encodeDataUrl(await readFile(uri)),
+  getFileUri: (name) => name,
   deleteFile: async () => {},
   deleteAllFiles: async () => {},
   async shareFile({ name, mimeType, content }) {

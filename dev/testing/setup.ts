@@ -20,6 +20,10 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'US' }],
+  getCalendars: () => [{ timeZone: 'America/Los_Angeles' }],
+}));
 
 // FlashList renders no rows until it has measured a viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -35,7 +35,8 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
     files: {
       readFile: jest.fn(async (uri: string) => new Blob([uri])),
       persistFile: jest.fn(async (uri: string) => uri),
-      deleteFile: jest.fn(async () => {}),
+      getFileUri: (name: string) => name,
+      deleteFile: jest.fn(async (_name: string) => {}),
       deleteAllFiles: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
     },

@@ -17,7 +17,9 @@ interface ApiClientOptions {
   onUnauthorized?: () => void;
 }
 
-async function fetchWithTimeout(transport: ServerTransport, request: Request): Promise<Response> {
+type HttpTransport = Pick<ServerTransport, 'fetch'>;
+
+async function fetchWithTimeout(transport: HttpTransport, request: Request): Promise<Response> {
   const isRead = request.method === 'GET';
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
@@ -38,6 +40,23 @@ async function fetchWithTimeout(transport: ServerTransport, request: Request): P
   }
 }
 
+/** Sends `request` with a timeout. Rejects with `ApiError` or `NetworkError` unless it gets a 2xx. */
+export async function sendRequest(
+  transport: HttpTransport,
+  request: Request,
+  onUnauthorized?: () => void,
+): Promise<Response> {
+  const response = await fetchWithTimeout(transport, request);
+  if (response.status === 401) {
+    onUnauthorized?.();
+  }
+  if (!response.ok) {
+    // A proxy's error page is not JSON.
+    throw new ApiError(response.status, await response.json().catch(() => undefined));
+  }
+  return response;
+}
+
 export function createApiClient(
   transport: ServerTransport,
   { token, onUnauthorized }: ApiClientOptions = {},
@@ -45,17 +64,7 @@ export function createApiClient(
   return createClient<paths>({
     baseUrl: transport.url,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
-    async fetch(request) {
-      const response = await fetchWithTimeout(transport, request);
-      if (response.status === 401) {
-        onUnauthorized?.();
-      }
-      if (!response.ok) {
-        // A proxy's error page is not JSON.
-        throw new ApiError(response.status, await response.json().catch(() => undefined));
-      }
-      return response;
-    },
+    fetch: (request) => sendRequest(transport, request, onUnauthorized),
   });
 }
 

@@ -49,13 +49,17 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   image_dimensions_too_large: 'This picture has too many pixels. Choose a smaller one.',
 };
 
+export function getErrorCodeText(code: ErrorCode): string {
+  return ERROR_TEXTS[code] ?? DEFAULT_TEXT;
+}
+
 /** Returns the sentence that the owner sees for any thrown error. */
 export function getErrorText(error: unknown): string {
   if (error instanceof NetworkError) {
     return 'No connection. Check your internet and try again.';
   }
   if (error instanceof ApiError && error.code) {
-    return ERROR_TEXTS[error.code] ?? DEFAULT_TEXT;
+    return getErrorCodeText(error.code);
   }
   return DEFAULT_TEXT;
 }

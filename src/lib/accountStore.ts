@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
 
 const registeredStores: { reset: () => void; rehydrate: () => Promise<void> | void }[] = [];
 let activeUserId: string | null = null;
@@ -31,9 +31,17 @@ export const activeAccountStorage = {
  * signed-in screen renders, survives a 401, and is erased at sign-out.
  * `await store.setState(...)` resolves once the new state is on disk.
  */
-export function createAccountStore<State extends object>(name: string, initialState: State) {
+export function createAccountStore<State extends object>(
+  name: string,
+  initialState: State,
+  options?: Pick<PersistOptions<State>, 'version' | 'migrate'>,
+) {
   const store = create<State>()(
-    persist(() => initialState, { name, storage: createJSONStorage(() => activeAccountStorage) }),
+    persist(() => initialState, {
+      ...options,
+      name,
+      storage: createJSONStorage(() => activeAccountStorage),
+    }),
   );
   registeredStores.push({
     reset: () => store.setState(initialState, true),

@@ -25,6 +25,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* A wide window shows a phone-sized column. `contain` keeps sheets inside it. */
       @media (min-width: 600px) {
         html {

@@ -4,8 +4,10 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileService } from '../files';
 
+const DIRECTORY_NAME = 'account-files';
+
 function openAccountDirectory(): Directory {
-  const directory = new Directory(Paths.document, 'account-files');
+  const directory = new Directory(Paths.document, DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return directory;
 }
@@ -17,11 +19,13 @@ export const nativeFiles: FileService = {
     const source = new File(uri);
     const copy = new File(openAccountDirectory(), `${randomUUID()}${source.extension}`);
     await source.copy(copy);
-    return copy.uri;
+    return copy.name;
   },
 
-  async deleteFile(uri) {
-    const file = new File(uri);
+  getFileUri: (name) => new File(Paths.document, DIRECTORY_NAME, name).uri,
+
+  async deleteFile(name) {
+    const file = new File(openAccountDirectory(), name);
     if (file.exists) {
       file.delete();
     }

@@ -3,19 +3,20 @@ import { Platform } from 'react-native';
 
 import type { PushMessage, PushService } from '../push';
 
-/** Android channel names by the `channelId` that the server sends. */
-const CHANNEL_NAMES = {
-  messages: 'Texts',
-  calls: 'Missed calls',
-  voicemail: 'Voicemail',
-  account: 'Account and subscription',
+/** Android channels by the `channelId` that the server sends. */
+const CHANNELS = {
+  messages: { name: 'Texts' },
+  calls: { name: 'Missed calls' },
+  silent_calls: { name: 'Calls from muted contacts', sound: null, enableVibrate: false },
+  voicemail: { name: 'Voicemail' },
+  account: { name: 'Account and campaigns' },
 };
 
 async function createAndroidChannels() {
   await Promise.all(
-    Object.entries(CHANNEL_NAMES).map(([channelId, name]) =>
+    Object.entries(CHANNELS).map(([channelId, channel]) =>
       Notifications.setNotificationChannelAsync(channelId, {
-        name,
+        ...channel,
         importance: Notifications.AndroidImportance.HIGH,
       }),
     ),

@@ -1,0 +1,49 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { nativeFiles } from './files';
+
+jest.mock('expo-sharing');
+
+async function persistPicture() {
+  const temporaryFile = new File(Paths.cache, 'picture.jpg');
+  temporaryFile.write('pixels');
+  const name = await nativeFiles.persistFile(temporaryFile.uri);
+  temporaryFile.delete();
+  return name;
+}
+
+test('a persisted file outlives its temporary source', async () => {
+  const name = await persistPicture();
+
+  expect(await (await nativeFiles.readFile(nativeFiles.getFileUri(name))).text()).toBe('pixels');
+});
+
+test('deleting a file twice is not an error', async () => {
+  const name = await persistPicture();
+
+  await nativeFiles.deleteFile(name);
+  await nativeFiles.deleteFile(name);
+
+  expect(new File(nativeFiles.getFileUri(name)).exists).toBe(false);
+});
+
+test('deleteAllFiles removes persisted files', async () => {
+  const name = await persistPicture();
+
+  await nativeFiles.deleteAllFiles();
+
+  expect(new File(nativeFiles.getFileUri(name)).exists).toBe(false);
+});
+
+test('a shared file keeps its name and type', async () => {
+  await nativeFiles.shareFile({
+    name: 'calls.csv',
+    mimeType: 'text/csv',
+    content: new ArrayBuffer(4),
+  });
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/calls\.csv$/), {
+    mimeType: 'text/csv',
+  });
+});
