@@ -4,6 +4,7 @@ use clap::Args;
 use secrecy::SecretString;
 use url::Url;
 
+use crate::auth::IdentityConfig;
 use crate::phone::Country;
 
 #[derive(Args, Clone, Debug)]
@@ -29,6 +30,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub billing: BillingConfig,
+
+    #[command(flatten)]
+    pub identity: IdentityConfig,
 }
 
 #[derive(Args, Clone, Debug)]

@@ -17,10 +17,15 @@ pub struct Keys {
     pub link_tokens: JwtKey,
     pub media_urls: SignatureKey,
     pub stored_secrets: EncryptionKey,
+    /// Not derived: the billing system holds it too.
+    pub billing: SignatureKey,
 }
 
 impl Keys {
-    pub fn derive_from(secret: &SecretString) -> anyhow::Result<Self> {
+    pub fn derive_from(
+        secret: &SecretString,
+        billing_secret: &SecretString,
+    ) -> anyhow::Result<Self> {
         let root_key = SignatureKey::from_secret("SECRET_KEY", secret)?;
         let derive_key = |purpose: &str| hmac::sign(&root_key.0, purpose.as_bytes());
         Ok(Self {
@@ -28,6 +33,7 @@ impl Keys {
             link_tokens: JwtKey::new(derive_key("link tokens").as_ref())?,
             media_urls: SignatureKey::new(derive_key("media urls").as_ref()),
             stored_secrets: EncryptionKey::new(derive_key("stored secrets").as_ref())?,
+            billing: SignatureKey::from_secret("BILLING_SECRET", billing_secret)?,
         })
     }
 }
@@ -126,12 +132,15 @@ mod tests {
     use super::*;
 
     fn build_keys(secret_character: &str) -> Keys {
-        Keys::derive_from(&secret_character.repeat(32).into()).unwrap()
+        let secret = secret_character.repeat(32).into();
+        Keys::derive_from(&secret, &secret).unwrap()
     }
 
     #[test]
     fn short_secret_is_refused_with_the_variable_name() {
-        let error = Keys::derive_from(&"short".into()).err().unwrap();
+        let error = SignatureKey::from_secret("SECRET_KEY", &"short".into())
+            .err()
+            .unwrap();
 
         assert_eq!(
             error.to_string(),

@@ -47,6 +47,7 @@ pub fn build_job_registry() -> JobRegistry {
     crate::notifications::register_jobs(&mut registry);
     crate::numbers::register_jobs(&mut registry);
     crate::messages::register_jobs(&mut registry);
+    crate::subscriptions::register_jobs(&mut registry);
     registry
 }
 
@@ -97,6 +98,10 @@ pub async fn run_server(
     let http_handle = start_http_server(&state, options.listener, move |config| {
         config.app_data(sign_in_limiter.clone());
         config.app_data(handler_data.clone());
+    let id_token_verifier = Data::new(crate::auth::IdTokenVerifier::new(&state.config.identity));
+    let http_handle = start_http_server(&state, options.listener, move |config| {
+        config.app_data(sign_in_limiter.clone());
+        config.app_data(id_token_verifier.clone());
         configure_routes(&mut ServiceConfig::new(config));
         extra_routes(config);
     })?;

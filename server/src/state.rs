@@ -54,7 +54,7 @@ impl AppState {
     /// Must be called on the multi-threaded runtime that background tasks will use.
     pub fn new(config: Config, database: Database, providers: Providers) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(SharedState {
-            keys: Keys::derive_from(&config.secret_key)?,
+            keys: Keys::derive_from(&config.secret_key, &config.billing.billing_secret)?,
             storage: Storage::open(&config.storage_url)?,
             events: EventBus::new(database.clone()),
             jobs: JobNotifier::default(),

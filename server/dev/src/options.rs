@@ -2,11 +2,14 @@ use std::{net::IpAddr, num::NonZeroUsize};
 
 use clap::{ArgAction, Args};
 use shopbell::{
+    auth::IdentityConfig,
     config::{BillingConfig, Config, HttpConfig},
     db::DatabaseAddress,
     phone::Country,
 };
 use url::Url;
+
+use crate::fakes::identity;
 
 pub const DEFAULT_DATABASE_URL: &str = "postgres://localhost/shopbell_dev";
 const DEFAULT_STORAGE_URL: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/../.data/storage");
@@ -53,6 +56,13 @@ impl DevOptions {
                 http_worker_count: self.http_worker_count,
                 trusted_proxy_count: 0,
                 allows_any_origin: true,
+            },
+            identity: IdentityConfig {
+                apple_client_id: Some(identity::CLIENT_ID.into()),
+                apple_jwks_url: public_url.join("/dev/identity/keys")?,
+                google_ios_client_id: Some(identity::CLIENT_ID.into()),
+                google_android_client_id: Some(identity::CLIENT_ID.into()),
+                google_jwks_url: public_url.join("/dev/identity/keys")?,
             },
             billing: BillingConfig {
                 billing_url: public_url.join("/dev/simulator/billing.html")?,

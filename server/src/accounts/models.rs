@@ -1,7 +1,12 @@
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use crate::{auth::User, businesses::Business, numbers::PhoneNumber, subscriptions::Subscription};
+use crate::{
+    auth::{SignInProviders, User},
+    businesses::Business,
+    numbers::PhoneNumber,
+    subscriptions::Subscription,
+};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -24,4 +29,5 @@ pub struct AppConfig {
     pub privacy_url: String,
     /// ISO 3166-1 alpha-2 codes in which a business can register.
     pub countries: Vec<String>,
+    pub sign_in_providers: SignInProviders,
 }

@@ -48,6 +48,7 @@ async fn get_account(state: AppState, owner: Owner) -> ApiResult<Json<Account>> 
 async fn get_app_config(state: AppState) -> Json<AppConfig> {
     let billing = &state.config.billing;
     Json(AppConfig {
+        sign_in_providers: state.config.identity.to_sign_in_providers(),
         price: billing.subscription_price.clone(),
         terms_url: billing.terms_url.to_string(),
         privacy_url: billing.privacy_url.to_string(),

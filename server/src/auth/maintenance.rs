@@ -1,6 +1,6 @@
 use serde::{Deserialize, Serialize};
 
-use super::sign_in_codes::delete_expired_codes;
+use super::{platform::delete_expired_nonces, sign_in_codes::delete_expired_codes};
 use crate::{
     db::rate_limit::delete_ended_windows,
     jobs::{Job, JobRegistry},
@@ -20,6 +20,7 @@ impl Job for DeleteExpiredSignInData {
     async fn run(&self, state: &AppState) -> anyhow::Result<()> {
         let mut connection = state.get_connection().await?;
         delete_expired_codes(&mut connection, state.now()).await?;
+        delete_expired_nonces(&mut connection, state.now()).await?;
         delete_ended_windows(&mut connection, state.now()).await?;
         Ok(())
     }

@@ -4,6 +4,7 @@ mod client_limit;
 mod email_address;
 mod maintenance;
 mod models;
+mod platform;
 mod queries;
 mod routes;
 mod sessions;
@@ -15,6 +16,7 @@ pub use self::{
     email_address::EmailAddress,
     maintenance::register_jobs,
     models::User,
+    platform::{IdTokenVerifier, IdentityConfig, IdentityProvider, SignInProviders},
     queries::{find_user_by_email, get_user, insert_user, lock_user},
     routes::configure_routes,
     sessions::{Owner, authenticate_token, create_session},

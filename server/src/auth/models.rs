@@ -27,6 +27,8 @@ pub struct SignInCodeRequest {
 pub struct VerifyCodeRequest {
     pub email: String,
     pub code: String,
+    /// From `POST /auth/platform`: links that identity to this address's account.
+    pub link_token: Option<String>,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -5,6 +5,7 @@ use super::{
     EmailAddress, Owner,
     client_limit::SignInClient,
     models::{SessionToken, SignInCodeRequest, VerifyCodeRequest},
+    platform::{self, link_identity, parse_link_token},
     queries::find_user_by_email,
     sessions::{create_session, revoke_session},
     sign_in_codes::{consume_code, send_code},
@@ -16,7 +17,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(request_sign_in_code)
         .service(verify_sign_in_code)
-        .service(sign_out);
+        .service(sign_out)
+        .configure(platform::configure_routes);
 }
 
 /// Sends a 6-digit code to the address.
@@ -40,6 +42,11 @@ async fn verify_sign_in_code(
     request: Json<VerifyCodeRequest>,
 ) -> ApiResult<Json<SessionToken>> {
     let email: EmailAddress = request.email.parse()?;
+    let identity = request
+        .link_token
+        .as_deref()
+        .map(|token| parse_link_token(&state, token))
+        .transpose()?;
     consume_code(&state, &email, &request.code).await?;
     let mut connection = state.get_connection().await?;
     let auth_id = format!("email|{}", email.as_str());
@@ -47,6 +54,9 @@ async fn verify_sign_in_code(
         Some(user) => user,
         None => sign_up(&state, &mut connection, client, email, auth_id).await?,
     };
+    if let Some(identity) = identity {
+        link_identity(&mut connection, user.id, &identity).await?;
+    }
     let token = create_session(&state, &mut connection, user.id).await?;
     Ok(Json(SessionToken {
         user_id: user.id,

@@ -35,3 +35,8 @@ pub struct Subscription {
     /// When the number is or was released. Set only while `expired`.
     pub releases_at: Option<Timestamp>,
 }
+
+#[derive(Serialize, ToSchema)]
+pub struct BillingLink {
+    pub url: String,
+}

@@ -1,7 +1,8 @@
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
+use jiff::Timestamp;
 
-use super::SubscriptionTerms;
+use super::{SubscriptionTerms, milestones::list_milestone_times};
 use crate::{
     db::{Connection, ids::UserId, schema::subscriptions},
     events::Event,
@@ -24,12 +25,21 @@ pub async fn store_terms(
     transaction: &mut Transaction,
     user_id: UserId,
     terms: SubscriptionTerms,
+    now: Timestamp,
 ) -> QueryResult<()> {
+    // With no milestone ahead, the release may still be outstanding.
+    let next_milestone_at = list_milestone_times(&terms)
+        .find(|time| *time >= now)
+        .unwrap_or(now);
+    let values = (
+        terms,
+        subscriptions::next_milestone_at.eq(next_milestone_at),
+    );
     diesel::insert_into(subscriptions::table)
-        .values((subscriptions::user_id.eq(user_id), terms))
+        .values((subscriptions::user_id.eq(user_id), values))
         .on_conflict(subscriptions::user_id)
         .do_update()
-        .set(terms)
+        .set(values)
         .execute(transaction)
         .await?;
     transaction.publish_event(user_id, Event::AccountChanged);

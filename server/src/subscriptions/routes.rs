@@ -1,7 +1,20 @@
-use actix_web::{get, post, web::Json};
+use actix_web::{
+    HttpRequest, HttpResponse, get, post,
+    web::{Bytes, Json},
+};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::{Subscription, get_terms, line::check_subscription, start_trial};
+use super::{
+    Subscription,
+    billing::{
+        BillingEvent, SIGNATURE_HEADER, TIMESTAMP_HEADER, apply_billing_event, build_billing_link,
+        parse_billing_event, verify_webhook,
+    },
+    get_terms,
+    line::check_subscription,
+    models::BillingLink,
+    start_trial,
+};
 use crate::{
     auth::{Owner, lock_user},
     error::ApiResult,
@@ -13,7 +26,9 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(get_subscription)
         .service(create_trial)
-        .service(activate_number);
+        .service(activate_number)
+        .service(get_billing_link)
+        .service(receive_billing_event);
 }
 
 #[utoipa::path(responses((status = OK, body = Subscription)))]
@@ -43,4 +58,38 @@ async fn activate_number(state: AppState, owner: Owner) -> ApiResult<Json<PhoneN
     let number = activate_reserved_number(&state, &mut transaction, owner.user_id).await?;
     transaction.commit().await?;
     Ok(Json(number))
+}
+
+/// Returns the operator's billing page for this owner. The link works for an hour.
+#[utoipa::path(responses((status = OK, body = BillingLink)))]
+#[get("/subscription/billing-link")]
+async fn get_billing_link(state: AppState, owner: Owner) -> Json<BillingLink> {
+    Json(BillingLink {
+        url: build_billing_link(&state, owner.user_id).into(),
+    })
+}
+
+/// Called by the operator's billing system, with `Shopbell-Timestamp` and `Shopbell-Signature`.
+#[utoipa::path(security(()), request_body = BillingEvent, responses((status = NO_CONTENT)))]
+#[post("/billing/webhook")]
+async fn receive_billing_event(
+    state: AppState,
+    request: HttpRequest,
+    body: Bytes,
+) -> ApiResult<HttpResponse> {
+    let [timestamp, signature] = [TIMESTAMP_HEADER, SIGNATURE_HEADER].map(|name| {
+        let value = request.headers().get(name);
+        value
+            .and_then(|value| value.to_str().ok())
+            .unwrap_or_default()
+    });
+    verify_webhook(
+        &state.keys.billing,
+        timestamp,
+        signature,
+        &body,
+        state.now(),
+    )?;
+    apply_billing_event(&state, parse_billing_event(&body, state.now())?).await?;
+    Ok(HttpResponse::NoContent().finish())
 }

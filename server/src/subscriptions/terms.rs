@@ -48,6 +48,24 @@ impl SubscriptionTerms {
         self.paid_until.filter(|_| self.will_renew)
     }
 
+    /// A cancellation or refund never backdates the expiry, so the owner gets every release warning.
+    pub fn with_payment(self, paid_until: Timestamp, will_renew: bool, now: Timestamp) -> Self {
+        let terms = Self {
+            paid_until: Some(paid_until),
+            will_renew,
+            ..self
+        };
+        let earliest_expiry = self.get_expiry().map(|expires_at| expires_at.min(now));
+        if terms.get_expiry() < earliest_expiry {
+            return Self {
+                paid_until: earliest_expiry,
+                will_renew: false,
+                ..self
+            };
+        }
+        terms
+    }
+
     pub fn to_subscription(self, now: Timestamp) -> Subscription {
         let (state, expires_at) = (self.get_state(now), self.get_expiry());
         let expired_at = expires_at.filter(|_| state == SubscriptionState::Expired);
@@ -142,6 +160,26 @@ mod tests {
         assert_eq!(
             get_states_around(terms, DEADLINE),
             [SubscriptionState::Active, SubscriptionState::Expired]
+        );
+    }
+
+    #[test]
+    fn cancellation_after_expiry_keeps_the_expiry() {
+        let now = DEADLINE + SignedDuration::from_hours(35 * 24);
+
+        assert_eq!(
+            PAID.with_payment(DEADLINE, false, now).get_expiry(),
+            PAID.get_expiry()
+        );
+    }
+
+    #[test]
+    fn cancellation_during_grace_expires_at_that_moment() {
+        let now = DEADLINE + SignedDuration::from_hours(48);
+
+        assert_eq!(
+            PAID.with_payment(DEADLINE, false, now).get_expiry(),
+            Some(now)
         );
     }
 }

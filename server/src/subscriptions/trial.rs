@@ -25,7 +25,7 @@ pub async fn start_trial(state: &AppState, user_id: UserId) -> ApiResult<Subscri
     }
     activate_reserved_number(state, &mut transaction, user_id).await?;
     terms.trial_ends_at.get_or_insert(now + TRIAL_DURATION);
-    store_terms(&mut transaction, user_id, terms).await?;
+    store_terms(&mut transaction, user_id, terms, now).await?;
     transaction.commit().await?;
     Ok(terms.to_subscription(now))
 }

@@ -2,6 +2,7 @@
 
 pub mod clock;
 pub mod faults;
+pub mod identity;
 pub mod mail;
 pub mod messaging;
 pub mod numbers;
@@ -14,6 +15,7 @@ use shopbell::{db::Database, providers::Providers};
 pub struct Fakes {
     pub faults: faults::SharedFaults,
     pub clock: Arc<clock::FakeClock>,
+    pub issuer: identity::FakeIssuer,
     pub mail: Arc<mail::FakeMail>,
     pub messaging: Arc<messaging::FakeMessaging>,
     pub numbers: Arc<numbers::FakeNumbers>,
@@ -25,6 +27,8 @@ impl Fakes {
         let faults = faults::SharedFaults::default();
         let clock = Arc::<clock::FakeClock>::default();
         Self {
+            clock: Arc::default(),
+            issuer: identity::FakeIssuer::default(),
             mail: Arc::default(),
             messaging: Arc::new(messaging::FakeMessaging::new(
                 database.clone(),

@@ -91,6 +91,7 @@ async fn update_account(
             &mut transaction,
             *user_id,
             build_terms(subscription_state, state.now()),
+            state.now(),
         )
         .await?;
         transaction.commit().await?;

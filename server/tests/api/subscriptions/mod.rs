@@ -1,0 +1,3 @@
+mod billing;
+mod lifecycle;
+mod trial;
