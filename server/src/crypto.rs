@@ -26,16 +26,19 @@ impl Keys {
         secret: &SecretString,
         billing_secret: &SecretString,
     ) -> anyhow::Result<Self> {
-        let root_key = SignatureKey::from_secret("SECRET_KEY", secret)?;
-        let derive_key = |purpose: &str| hmac::sign(&root_key.0, purpose.as_bytes());
         Ok(Self {
-            session_tokens: JwtKey::new(derive_key("session tokens").as_ref())?,
-            link_tokens: JwtKey::new(derive_key("link tokens").as_ref())?,
-            media_urls: SignatureKey::new(derive_key("media urls").as_ref()),
-            stored_secrets: EncryptionKey::new(derive_key("stored secrets").as_ref())?,
+            session_tokens: JwtKey::new(derive_key(secret, "session tokens")?.as_ref())?,
+            link_tokens: JwtKey::new(derive_key(secret, "link tokens")?.as_ref())?,
+            media_urls: SignatureKey::new(derive_key(secret, "media urls")?.as_ref()),
+            stored_secrets: EncryptionKey::derive_from(secret)?,
             billing: SignatureKey::from_secret("BILLING_SECRET", billing_secret)?,
         })
     }
+}
+
+fn derive_key(secret: &SecretString, purpose: &str) -> anyhow::Result<hmac::Tag> {
+    let root_key = SignatureKey::from_secret("SECRET_KEY", secret)?;
+    Ok(hmac::sign(&root_key.0, purpose.as_bytes()))
 }
 
 /// HMAC-SHA256 with hexadecimal signatures.
@@ -104,8 +107,12 @@ impl JwtKey {
 pub struct EncryptionKey(RandomizedNonceKey);
 
 impl EncryptionKey {
-    fn new(key_bytes: &[u8]) -> anyhow::Result<Self> {
-        Ok(Self(RandomizedNonceKey::new(&AES_256_GCM, key_bytes)?))
+    pub fn derive_from(secret: &SecretString) -> anyhow::Result<Self> {
+        let key_bytes = derive_key(secret, "stored secrets")?;
+        Ok(Self(RandomizedNonceKey::new(
+            &AES_256_GCM,
+            key_bytes.as_ref(),
+        )?))
     }
 
     pub fn encrypt(&self, plaintext: &str) -> anyhow::Result<Vec<u8>> {

@@ -17,7 +17,7 @@ pub use self::{
     maintenance::register_jobs,
     models::User,
     platform::{IdTokenVerifier, IdentityConfig, IdentityProvider, SignInProviders},
-    queries::{find_user_by_email, get_user, insert_user, lock_user},
+    queries::{find_user_by_email, get_user, insert_user, lock_user, set_suspension},
     routes::configure_routes,
     sessions::{Owner, authenticate_token, create_session},
 };

@@ -55,3 +55,14 @@ pub async fn lock_user(connection: &mut Connection, user_id: UserId) -> QueryRes
         .await?;
     Ok(())
 }
+
+pub async fn set_suspension(
+    connection: &mut Connection,
+    user_id: UserId,
+    suspended_at: Option<Timestamp>,
+) -> QueryResult<usize> {
+    diesel::update(users::table.find(user_id))
+        .set(users::suspended_at.eq(suspended_at))
+        .execute(connection)
+        .await
+}

@@ -8,6 +8,8 @@ mod routes;
 pub use self::{
     models::{Business, BusinessField, BusinessRequest, BusinessType, RegistrationStatus},
     queries::{find_business, get_country, set_timezone},
-    registration::{Review, parse_timezone, record_review, register_jobs, submit_registration},
+    registration::{
+        Review, parse_timezone, record_review, register_jobs, store_review, submit_registration,
+    },
     routes::configure_routes,
 };

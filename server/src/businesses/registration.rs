@@ -9,7 +9,7 @@ use super::models::{
     Business, BusinessField, BusinessId, BusinessRequest, BusinessType, RegistrationStatus,
 };
 use crate::{
-    db::{ids::UserId, schema::businesses},
+    db::{Connection, ids::UserId, schema::businesses},
     error::{ApiError, ApiResult},
     events::Event,
     jobs::{Job, JobRegistry, NewJob},
@@ -143,14 +143,24 @@ pub fn parse_timezone(name: &str) -> ApiResult<String> {
         .ok_or_else(|| ApiError::invalid_request("timezone is not an IANA time zone name"))
 }
 
-pub async fn record_review(state: &AppState, user_id: UserId, review: Review) -> ApiResult<()> {
+pub async fn store_review(
+    connection: &mut Connection,
+    user_id: UserId,
+    review: Review,
+) -> ApiResult<()> {
     let updated_count = diesel::update(businesses::table.filter(businesses::user_id.eq(user_id)))
         .set(review)
-        .execute(&mut state.get_connection().await?)
+        .execute(connection)
         .await?;
     if updated_count == 0 {
         return Err(ApiError::not_found("registration"));
     }
+    Ok(())
+}
+
+/// Stores the review and tells the owner's phones.
+pub async fn record_review(state: &AppState, user_id: UserId, review: Review) -> ApiResult<()> {
+    store_review(&mut *state.get_connection().await?, user_id, review).await?;
     state.events.publish(user_id, Event::AccountChanged);
     Ok(())
 }

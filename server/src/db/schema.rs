@@ -220,6 +220,17 @@ diesel::table! {
 }
 
 diesel::table! {
+    number_inventory (e164) {
+        e164 -> Text,
+        country -> Text,
+        national_number -> Text,
+        locality -> Text,
+        search_text -> Text,
+        is_provisioned -> Bool,
+    }
+}
+
+diesel::table! {
     phone_numbers (id) {
         id -> Uuid,
         user_id -> Nullable<Uuid>,
@@ -395,6 +406,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     labels,
     messages,
     number_flags,
+    number_inventory,
     phone_numbers,
     platform_identities,
     rate_limits,

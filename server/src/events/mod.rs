@@ -9,6 +9,7 @@ use utoipa::ToSchema;
 
 pub use self::{
     bus::EventBus,
+    relay::notify_instances,
     socket::{SOCKET_PROTOCOL, start_socket},
 };
 use crate::db::ids::{CallId, CampaignId, MessageId, ThreadId, VoicemailId};

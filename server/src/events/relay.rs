@@ -13,8 +13,11 @@ use tokio::{
 use tokio_util::task::AbortOnDropHandle;
 use uuid::Uuid;
 
-use super::bus::{BusMessage, Subscribers};
-use crate::db::{Connection, Database};
+use super::{
+    Event,
+    bus::{BusMessage, Subscribers},
+};
+use crate::db::{Connection, Database, ids::UserId};
 
 const CHANNEL: &str = "shopbell_events";
 /// Keeps a batch of ID-only messages under PostgreSQL's payload limit of 8,000 bytes.
@@ -85,19 +88,33 @@ async fn send_batches(
         .await
         > 0
     {
-        if let Err(error) = send_batch(&database, &batch).await {
+        let notification =
+            async { send_batch(&mut *database.get_connection().await?, &batch).await };
+        if let Err(error) = notification.await {
             tracing::warn!("NOTIFY failed: {error:#}");
         }
         batch.messages.clear();
     }
 }
 
-async fn send_batch(database: &Database, batch: &Batch) -> anyhow::Result<()> {
-    let mut connection = database.get_connection().await?;
+async fn send_batch(connection: &mut Connection, batch: &Batch) -> anyhow::Result<()> {
     diesel::select(pg_notify(CHANNEL, serde_json::to_string(batch)?))
-        .execute(&mut connection)
+        .execute(connection)
         .await?;
     Ok(())
+}
+
+/// Publishes `event` from a process that runs no bus, such as an operator's command.
+pub async fn notify_instances(
+    connection: &mut Connection,
+    user_id: UserId,
+    event: Event,
+) -> anyhow::Result<()> {
+    let batch = Batch {
+        instance_id: Uuid::new_v4(),
+        messages: vec![BusMessage::Event(user_id, event)],
+    };
+    send_batch(connection, &batch).await
 }
 
 struct Listener {

@@ -57,6 +57,13 @@ impl E164 {
         )
     }
 
+    /// Returns the digits after the country code.
+    pub fn get_national_number(&self) -> String {
+        self.to_library_number()
+            .map(|number| number.get_national_significant_number())
+            .unwrap_or_default()
+    }
+
     /// Returns `None` for an area code that the metadata lacks.
     pub fn find_country(&self) -> Option<Country> {
         self.to_library_number()?.get_region_code().map(Country)
