@@ -95,12 +95,10 @@ pub async fn run_server(
     let carrier_event_handler: Arc<dyn CarrierEventHandler> =
         Arc::new(InboundHandler::new(state.clone()));
     let handler_data = Data::from(carrier_event_handler.clone());
-    let http_handle = start_http_server(&state, options.listener, move |config| {
-        config.app_data(sign_in_limiter.clone());
-        config.app_data(handler_data.clone());
     let id_token_verifier = Data::new(crate::auth::IdTokenVerifier::new(&state.config.identity));
     let http_handle = start_http_server(&state, options.listener, move |config| {
         config.app_data(sign_in_limiter.clone());
+        config.app_data(handler_data.clone());
         config.app_data(id_token_verifier.clone());
         configure_routes(&mut ServiceConfig::new(config));
         extra_routes(config);

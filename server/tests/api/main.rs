@@ -9,7 +9,7 @@ mod http;
 mod jobs;
 mod media;
 mod numbers;
-mod routing_evaluation;
 mod platform_sign_in;
+mod routing_evaluation;
 mod subscriptions;
 mod support;

@@ -27,7 +27,6 @@ impl Fakes {
         let faults = faults::SharedFaults::default();
         let clock = Arc::<clock::FakeClock>::default();
         Self {
-            clock: Arc::default(),
             issuer: identity::FakeIssuer::default(),
             mail: Arc::default(),
             messaging: Arc::new(messaging::FakeMessaging::new(

@@ -3,8 +3,8 @@
 mod accounts;
 mod billing;
 mod environment;
-mod messages;
 mod identity;
+mod messages;
 mod simulator;
 
 use actix_web::web::ServiceConfig;
