@@ -1,5 +1,7 @@
 //! Settings that every entry point supplies. Adapter settings are declared beside each adapter.
 
+use std::net::IpAddr;
+
 use clap::Args;
 use secrecy::SecretString;
 use url::Url;
@@ -29,6 +31,9 @@ pub struct Config {
     pub http: HttpConfig,
 
     #[command(flatten)]
+    pub calls: CallConfig,
+
+    #[command(flatten)]
     pub billing: BillingConfig,
 
     #[command(flatten)]
@@ -48,6 +53,33 @@ pub struct HttpConfig {
     /// Lets web pages call the API. Phones don't need it.
     #[arg(skip)]
     pub allows_any_origin: bool,
+}
+
+#[derive(Args, Clone, Debug)]
+pub struct CallConfig {
+    /// Address at which phones reach this instance's MEDIA_PORT.
+    #[arg(long, env)]
+    pub media_public_ip: IpAddr,
+
+    /// Local address of MEDIA_PORT.
+    #[arg(long, env, default_value = "0.0.0.0")]
+    pub media_bind_ip: IpAddr,
+
+    /// UDP port of all call audio to and from phones.
+    #[arg(long, env, default_value_t = 8090)]
+    pub media_port: u16,
+
+    /// TURN server for phones on networks that block UDP, such as turns:turn.example.com:443.
+    #[arg(long, env, value_delimiter = ',', requires = "turn_secret")]
+    pub turn_urls: Vec<String>,
+
+    /// The TURN server's shared secret (static-auth-secret in coturn).
+    #[arg(long, env, hide_env_values = true, requires = "turn_urls")]
+    pub turn_secret: Option<SecretString>,
+
+    /// How long a shutdown waits for calls before it ends them.
+    #[arg(long, env, default_value_t = 600)]
+    pub call_drain_timeout_seconds: u16,
 }
 
 #[derive(Args, Clone, Debug)]

@@ -39,6 +39,15 @@ pub enum ErrorCode {
     EmergencyNumber,
     DestinationNotAllowed,
 
+    // Calls and greetings
+    CallInProgress,
+    CallNotRinging,
+    CallEnded,
+    InvalidAudio,
+    GreetingTooLong,
+    GreetingSilent,
+    SpeechNotConfigured,
+
     // Contacts
     NumberAlreadySaved,
     ContactLimitReached,
@@ -89,6 +98,15 @@ impl ErrorCode {
             | Self::MissingAreaCode
             | Self::EmergencyNumber
             | Self::DestinationNotAllowed => StatusCode::BAD_REQUEST,
+
+            // Calls and greetings
+            Self::CallInProgress
+            | Self::CallNotRinging
+            | Self::CallEnded
+            | Self::SpeechNotConfigured => StatusCode::CONFLICT,
+            Self::InvalidAudio | Self::GreetingTooLong | Self::GreetingSilent => {
+                StatusCode::BAD_REQUEST
+            }
 
             // Contacts
             Self::NumberAlreadySaved

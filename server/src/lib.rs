@@ -4,10 +4,12 @@
 
 pub mod accounts;
 pub mod adapters;
+pub mod audio;
 pub mod auth;
 pub mod availability;
 pub mod blocking;
 pub mod businesses;
+pub mod calls;
 pub mod config;
 pub mod contacts;
 pub mod crypto;
@@ -31,3 +33,4 @@ pub mod text;
 pub mod threads;
 pub mod timeline;
 pub mod transaction;
+pub mod voicemails;

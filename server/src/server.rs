@@ -14,6 +14,7 @@ use tracing_actix_web::TracingLogger;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::{
+    calls::CallEngine,
     config::Config,
     db::Database,
     error::ApiError,
@@ -36,6 +37,8 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::contacts::configure_routes(config);
     crate::availability::configure_routes(config);
     crate::messages::configure_routes(config);
+    crate::voicemails::configure_routes(config);
+    crate::calls::configure_routes(config);
     crate::timeline::configure_routes(config);
     crate::accounts::configure_routes(config);
 }
@@ -48,6 +51,7 @@ pub fn build_job_registry() -> JobRegistry {
     crate::numbers::register_jobs(&mut registry);
     crate::messages::register_jobs(&mut registry);
     crate::subscriptions::register_jobs(&mut registry);
+    crate::voicemails::register_jobs(&mut registry);
     registry
 }
 
@@ -73,6 +77,7 @@ pub struct RunningServer {
     pub state: AppState,
     /// The entry point connects its carrier adapters to this.
     pub carrier_event_handler: Arc<dyn CarrierEventHandler>,
+    pub call_engine: CallEngine,
     http_handle: ServerHandle,
     scheduler: JobScheduler,
 }
@@ -84,6 +89,7 @@ pub async fn run_server(
 ) -> anyhow::Result<RunningServer> {
     let state = AppState::new(options.config, options.database, options.providers)?;
     state.events.wait_until_listening().await;
+    let call_engine = CallEngine::start_engine(&state).await?;
 
     let registry = Arc::new(build_job_registry());
     jobs::start_workers(&state, &registry);
@@ -93,19 +99,22 @@ pub async fn run_server(
         state.config.http.trusted_proxy_count,
     ));
     let carrier_event_handler: Arc<dyn CarrierEventHandler> =
-        Arc::new(InboundHandler::new(state.clone()));
+        Arc::new(InboundHandler::new(state.clone(), call_engine.clone()));
     let handler_data = Data::from(carrier_event_handler.clone());
+    let engine_data = Data::new(call_engine.clone());
     let id_token_verifier = Data::new(crate::auth::IdTokenVerifier::new(&state.config.identity));
     let http_handle = start_http_server(&state, options.listener, move |config| {
         config.app_data(sign_in_limiter.clone());
         config.app_data(handler_data.clone());
         config.app_data(id_token_verifier.clone());
+        config.app_data(engine_data.clone());
         configure_routes(&mut ServiceConfig::new(config));
         extra_routes(config);
     })?;
     Ok(RunningServer {
         state,
         carrier_event_handler,
+        call_engine,
         http_handle,
         scheduler,
     })

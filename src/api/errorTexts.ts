@@ -31,6 +31,15 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   emergency_number: 'Use your phone’s own dialer for emergency numbers.',
   destination_not_allowed: 'Your business line can’t reach this number.',
 
+  // Calls and greetings
+  call_in_progress: 'Your business line is already on a call.',
+  call_not_ringing: 'This call is no longer ringing.',
+  call_ended: 'This call has ended.',
+  invalid_audio: 'We couldn’t read that recording. Please record it again.',
+  greeting_too_long: 'A greeting can be up to 1 minute long.',
+  greeting_silent: 'We couldn’t hear anything. Please record it again.',
+  speech_not_configured: 'Typed greetings aren’t available. Record one instead.',
+
   // Contacts
   number_already_saved: 'Another contact already has this number.',
   contact_limit_reached: 'You can keep up to 50,000 contacts. Delete some to add more.',

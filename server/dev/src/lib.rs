@@ -4,6 +4,7 @@ pub mod database;
 pub mod event_client;
 pub mod fakes;
 pub mod options;
+pub mod phone_client;
 mod routes;
 pub mod seed;
 

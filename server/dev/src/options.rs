@@ -3,7 +3,7 @@ use std::{net::IpAddr, num::NonZeroUsize};
 use clap::{ArgAction, Args};
 use shopbell::{
     auth::IdentityConfig,
-    config::{BillingConfig, Config, HttpConfig},
+    config::{BillingConfig, CallConfig, Config, HttpConfig},
     db::DatabaseAddress,
     phone::Country,
 };
@@ -63,6 +63,14 @@ impl DevOptions {
                 google_ios_client_id: Some(identity::CLIENT_ID.into()),
                 google_android_client_id: Some(identity::CLIENT_ID.into()),
                 google_jwks_url: public_url.join("/dev/identity/keys")?,
+            },
+            calls: CallConfig {
+                media_public_ip: self.host,
+                media_bind_ip: self.host,
+                media_port: self.media_port,
+                turn_urls: Vec::new(),
+                turn_secret: None,
+                call_drain_timeout_seconds: 600,
             },
             billing: BillingConfig {
                 billing_url: public_url.join("/dev/simulator/billing.html")?,

@@ -2,6 +2,7 @@
 
 pub mod client_address;
 pub mod extractor_errors;
+pub mod file_response;
 pub mod health;
 pub mod openapi;
 pub mod pagination;

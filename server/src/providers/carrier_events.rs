@@ -1,6 +1,9 @@
 use async_trait::async_trait;
 
-use super::messaging::{DeliveryReceipt, InboundMessage};
+use super::{
+    messaging::{DeliveryReceipt, InboundMessage},
+    voice::InboundCall,
+};
 
 /// The entry for all inbound traffic.
 ///
@@ -11,4 +14,7 @@ pub trait CarrierEventHandler: Send + Sync {
     async fn handle_message(&self, message: InboundMessage) -> anyhow::Result<()>;
 
     async fn handle_receipt(&self, receipt: DeliveryReceipt) -> anyhow::Result<()>;
+
+    /// Returns once the call is routed. The leg carries the result, so an error is only for logs.
+    async fn handle_call(&self, call: InboundCall) -> anyhow::Result<()>;
 }

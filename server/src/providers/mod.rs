@@ -7,6 +7,7 @@ pub mod messaging;
 pub mod numbers;
 pub mod push;
 pub mod speech;
+pub mod voice;
 
 use std::sync::Arc;
 
@@ -17,4 +18,7 @@ pub struct Providers {
     pub messaging: Arc<dyn messaging::MessagingProvider>,
     pub numbers: Arc<dyn numbers::NumberProvider>,
     pub push: Arc<dyn push::PushProvider>,
+    /// Without it, voicemails have no transcript and greetings cannot be typed.
+    pub speech: Option<Arc<dyn speech::SpeechProvider>>,
+    pub voice: Arc<dyn voice::VoiceProvider>,
 }

@@ -7,6 +7,9 @@ pub mod mail;
 pub mod messaging;
 pub mod numbers;
 pub mod push;
+pub mod speech;
+pub mod speech_clips;
+pub mod voice;
 
 use std::sync::Arc;
 
@@ -20,6 +23,7 @@ pub struct Fakes {
     pub messaging: Arc<messaging::FakeMessaging>,
     pub numbers: Arc<numbers::FakeNumbers>,
     pub push: Arc<push::FakePush>,
+    pub voice: Arc<voice::FakeVoice>,
 }
 
 impl Fakes {
@@ -35,6 +39,7 @@ impl Fakes {
                 clock.clone(),
             )),
             push: Arc::default(),
+            voice: Arc::new(voice::FakeVoice::new(faults.clone())),
             numbers: Arc::new(numbers::FakeNumbers::new(database.clone(), faults.clone())),
             clock,
             faults,
@@ -48,6 +53,8 @@ impl Fakes {
             messaging: self.messaging.clone(),
             numbers: self.numbers.clone(),
             push: self.push.clone(),
+            speech: Some(Arc::new(speech::FakeSpeech(self.faults.clone()))),
+            voice: self.voice.clone(),
         }
     }
 }

@@ -2,6 +2,7 @@
 
 mod accounts;
 mod billing;
+mod calls;
 mod environment;
 mod identity;
 mod messages;
@@ -12,6 +13,7 @@ use actix_web::web::ServiceConfig;
 pub fn configure_routes(config: &mut ServiceConfig) {
     accounts::configure_routes(config);
     billing::configure_routes(config);
+    calls::configure_routes(config);
     environment::configure_routes(config);
     messages::configure_routes(config);
     identity::configure_routes(config);

@@ -1,0 +1,71 @@
+//! The notifications of calls.
+
+use jiff::Timestamp;
+
+use super::models::CallHeader;
+use crate::{
+    contacts::{ContactSummary, get_remote_party},
+    db::ids::VoicemailId,
+    error::ApiResult,
+    notifications::send_push_now,
+    providers::push::{PushData, PushNotification},
+    state::AppState,
+};
+
+/// Bypasses the job queue, because a late ring is worthless.
+pub async fn send_ring_push(
+    state: &AppState,
+    header: &CallHeader,
+    expires_at: Timestamp,
+) -> ApiResult<()> {
+    let caller = get_remote_party(
+        &mut *state.get_connection().await?,
+        header.user_id,
+        &header.remote_number,
+    )
+    .await?;
+    let caller_name = get_caller_name(header, caller.contact.as_ref());
+    let notification = PushNotification {
+        title: caller_name.clone(),
+        body: "Incoming call on your business line".into(),
+        badge_count: None,
+        data: PushData::IncomingCall {
+            call_id: header.id,
+            remote_number: header.remote_number.clone(),
+            caller_name,
+            is_silent: header.is_silent,
+            expires_at,
+        },
+    };
+    send_push_now(state, header.user_id, &notification).await
+}
+
+pub fn build_unanswered_call_push(
+    header: &CallHeader,
+    contact: Option<&ContactSummary>,
+    voicemail_id: Option<VoicemailId>,
+) -> PushNotification {
+    let (body, data) = match voicemail_id {
+        Some(voicemail_id) => ("New voicemail", PushData::Voicemail { voicemail_id }),
+        None => (
+            "Missed call",
+            PushData::MissedCall {
+                call_id: header.id,
+                remote_number: header.remote_number.clone(),
+            },
+        ),
+    };
+    PushNotification {
+        title: get_caller_name(header, contact),
+        body: body.into(),
+        badge_count: None,
+        data,
+    }
+}
+
+fn get_caller_name(header: &CallHeader, contact: Option<&ContactSummary>) -> String {
+    match contact {
+        Some(contact) if !contact.name.is_empty() => contact.name.clone(),
+        _ => header.remote_number.format_for_display(),
+    }
+}
