@@ -3,6 +3,7 @@ import { SystemDateTimePicker } from './components/system/SystemDateTimePicker';
 import { nativeAudioPlayback } from './services/native/audioPlayback';
 import { nativeAudioRecorder } from './services/native/audioRecorder';
 import { nativeFiles } from './services/native/files';
+import { nativeIdentity } from './services/native/identity';
 import { nativePush } from './services/native/push';
 import { nativeSystem } from './services/native/system';
 import { nativeTokenStorage } from './services/native/tokenStorage';
@@ -13,6 +14,7 @@ export function createNativeServices(apiUrl: string): Services {
   return {
     transport: createNetworkTransport(apiUrl),
     tokenStorage: nativeTokenStorage,
+    identity: nativeIdentity,
     push: nativePush,
     createSubscriptionService: (api) => createServerSubscriptionService(api, nativeSystem),
     system: nativeSystem,

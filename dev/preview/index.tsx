@@ -2,6 +2,7 @@ import { createNetworkTransport } from '../../src/api/transport';
 import { registerApp } from '../../src/registerApp';
 import { nativeAudioPlayback } from '../../src/services/native/audioPlayback';
 import { createServerSubscriptionService } from '../../src/services/serverSubscription';
+import { createDevIdentityService, DEMO_EMAIL } from '../fakes/devIdentity';
 import { FakePushService } from '../fakes/FakePushService';
 import { previewAudioRecorder } from './audioRecorder';
 import { previewFiles } from './files';
@@ -16,6 +17,9 @@ const isPushDenied = localStorage.getItem(PUSH_DENIED_KEY) === 'true';
 registerApp({
   transport: createNetworkTransport(apiUrl),
   tokenStorage: previewTokenStorage,
+  identity: createDevIdentityService(apiUrl, () =>
+    prompt('E-mail address of the test Apple or Google account', DEMO_EMAIL),
+  ),
   push: new FakePushService(isPushDenied ? 'denied' : 'granted'),
   createSubscriptionService: (api) => createServerSubscriptionService(api, previewSystem),
   system: previewSystem,

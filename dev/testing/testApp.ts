@@ -1,4 +1,5 @@
 import type { Schemas } from '../../src/api/types';
+import type { IdentityProvider } from '../../src/services/identity';
 import type { Services } from '../../src/services/services';
 import { createInMemoryApi } from '../fakes/api';
 import { buildAccount, TEST_SESSION } from '../fakes/api/account';
@@ -24,6 +25,10 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
   const services = {
     transport: server,
     tokenStorage: new FakeTokenStorage(isSignedIn ? { ...TEST_SESSION } : null),
+    identity: {
+      listProviders: jest.fn((): IdentityProvider[] => ['apple', 'google']),
+      requestIdToken: jest.fn(async (): Promise<string | null> => 'test-id-token'),
+    },
     push: new FakePushService(),
     createSubscriptionService: () => subscriptions,
     system: {

@@ -1,9 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { DEMO_EMAIL } from '../../dev/fakes/devIdentity';
 import { test as base, createApi, expect } from './fixtures';
-
-const DEMO_EMAIL = 'sam@example.com';
 
 /** Resolves once two consecutive frames are equal. Reanimated's animations are not CSS ones. */
 async function waitUntilStable(page: Page) {

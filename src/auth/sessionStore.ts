@@ -4,11 +4,14 @@ import { eraseAccountStorage, loadAccountStores } from '../lib/accountStore';
 import type { Services } from '../services/services';
 import type { Session, TokenStorage } from '../services/tokenStorage';
 
+/** Why a session ended, when the owner did not sign out. */
+type EndReason = 'expired' | 'accountDeleted';
+
 type SessionState =
   | { status: 'restoring' }
   /** The keychain could not be read. That is not a sign-out, so nothing is erased. */
   | { status: 'unreadable' }
-  | { status: 'signedOut'; wasExpired: boolean }
+  | { status: 'signedOut'; endReason?: EndReason }
   | { status: 'signedIn'; session: Session };
 
 export const useSessionStore = create<SessionState>(() => ({ status: 'restoring' }));
@@ -18,7 +21,7 @@ function setSessionState(state: SessionState) {
 }
 
 export function showSignIn(): void {
-  setSessionState({ status: 'signedOut', wasExpired: false });
+  setSessionState({ status: 'signedOut' });
 }
 
 async function activateSession(session: Session) {
@@ -51,13 +54,17 @@ export async function expireSession(tokenStorage: TokenStorage, session: Session
   if (state.status !== 'signedIn' || state.session !== session) {
     return;
   }
-  setSessionState({ status: 'signedOut', wasExpired: true });
+  setSessionState({ status: 'signedOut', endReason: 'expired' });
   await Promise.all([loadAccountStores(null), tokenStorage.deleteSession()]);
 }
 
 /** Returns to Sign in and removes everything of the account from the phone. */
-export async function endSession(services: Services, userId: string): Promise<void> {
-  showSignIn();
+export async function endSession(
+  services: Services,
+  userId: string,
+  endReason?: EndReason,
+): Promise<void> {
+  setSessionState({ status: 'signedOut', endReason });
   await loadAccountStores(null);
   await Promise.all([
     services.tokenStorage.deleteSession(),

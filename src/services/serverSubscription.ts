@@ -12,5 +12,10 @@ export function createServerSubscriptionService(
     startTrial: () => getData(api.POST('/subscription/trial')),
     getState,
     restore: getState,
+    async manage() {
+      const { url } = await getData(api.GET('/subscription/billing-link'));
+      await system.openUrl(url);
+      return getState();
+    },
   };
 }

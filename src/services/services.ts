@@ -6,6 +6,7 @@ import type { AudioPlaybackService } from './audioPlayback';
 import type { AudioRecorderService } from './audioRecorder';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileService } from './files';
+import type { IdentityService } from './identity';
 import type { PushService } from './push';
 import type { SubscriptionService } from './subscription';
 import type { SystemService } from './system';
@@ -18,6 +19,7 @@ import type { TokenStorage } from './tokenStorage';
 export interface Services {
   transport: ServerTransport;
   tokenStorage: TokenStorage;
+  identity: IdentityService;
   push: PushService;
   createSubscriptionService: (api: ApiClient) => SubscriptionService;
   system: SystemService;

@@ -8,4 +8,6 @@ export interface SubscriptionService {
   getState(): Promise<Subscription>;
   /** Picks up a purchase that was made elsewhere. */
   restore(): Promise<Subscription>;
+  /** Opens the page on which the owner subscribes, renews or cancels. */
+  manage(): Promise<Subscription>;
 }

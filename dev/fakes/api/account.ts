@@ -67,6 +67,7 @@ export function installAccountRoutes(server: InMemoryServer, initialAccount: Sch
     termsUrl: 'https://example.com/terms',
     privacyUrl: 'https://example.com/privacy',
     countries: ['US', 'CA'],
+    signInProviders: { apple: true, google: { iosClientId: 'ios-client-id' } },
   };
   const account = { ...initialAccount };
 
@@ -77,6 +78,8 @@ export function installAccountRoutes(server: InMemoryServer, initialAccount: Sch
   server.handle('post', '/auth/verify', ({ body }) =>
     body.code === TEST_SIGN_IN_CODE ? TEST_SESSION : buildErrorResponse(400, 'invalid_code'),
   );
+  server.handle('post', '/auth/nonce', () => ({ nonce: 'test-nonce' }));
+  server.handle('post', '/auth/platform', () => ({ status: 'signed_in', ...TEST_SESSION }));
   server.handle('post', '/auth/sign-out', () => {});
 
   server.handle(

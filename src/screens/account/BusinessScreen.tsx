@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../account/useAccount';
 import { NumberCard } from '../../components/account/NumberCard';
 import { SubscriptionCard } from '../../components/account/SubscriptionCard';
+import { AvailabilityRow } from '../../components/availability/AvailabilityRow';
+import { DoNotDisturbRow } from '../../components/availability/DoNotDisturbRow';
 import { ConnectionBanner } from '../../components/system/ConnectionBanner';
 import {
   LargeTitle,
@@ -29,8 +31,12 @@ export function BusinessScreen() {
           action={{ label: 'See why', onPress: () => navigation.navigate('Registration') }}
         />
       )}
+      <SettingsGroup>
+        <DoNotDisturbRow />
+      </SettingsGroup>
       <SubscriptionCard />
       <SettingsGroup>
+        <AvailabilityRow />
         <SettingsRow
           icon="settings"
           tone="neutral"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAccount, useBusinessNumber } from '../../account/useAccount';
+import { BillingButton } from '../../components/account/BillingButton';
 import { PlanCard } from '../../components/account/PlanCard';
 import { PurchaseLinks } from '../../components/account/PurchaseLinks';
 import { ReleaseNotice } from '../../components/account/ReleaseNotice';
@@ -67,6 +68,7 @@ export function PaywallScreen() {
       }
       footer={
         <>
+          <BillingButton />
           <PurchaseLinks />
         </>
       }

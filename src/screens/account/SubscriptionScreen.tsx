@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import { describeTrialEnd } from '../../account/subscription';
 import { useAccount } from '../../account/useAccount';
 import { useSubscriptionAction } from '../../account/useSubscriptionAction';
+import { BillingButton } from '../../components/account/BillingButton';
 import { PlanCard } from '../../components/account/PlanCard';
 import { PurchaseLinks } from '../../components/account/PurchaseLinks';
 import { ReleaseNotice } from '../../components/account/ReleaseNotice';
@@ -70,6 +71,7 @@ export function SubscriptionScreen() {
       }
       footer={
         <>
+          <BillingButton />
           <PurchaseLinks />
         </>
       }

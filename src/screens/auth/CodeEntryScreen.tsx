@@ -11,15 +11,18 @@ import { Button, Heading, NavBar, ScrollScreen, Text, TextLink } from '../../com
 import { playHaptic } from '../../lib/haptics';
 import { spacing } from '../../theme';
 
-export function CodeEntryScreen({ route }: StaticScreenProps<{ email: string }>) {
-  const { email } = route.params;
+/** With `linkToken`, the code also links a platform sign-in to the account of `email`. */
+export function CodeEntryScreen({
+  route,
+}: StaticScreenProps<{ email: string; linkToken?: string }>) {
+  const { email, linkToken } = route.params;
   const navigation = useNavigation();
   const verification = useVerifyCode();
   const [code, setCode] = useState('');
 
   function submitCode(completeCode: string) {
     verification.mutate(
-      { email, code: completeCode },
+      { email, code: completeCode, linkToken },
       {
         onError(error) {
           playHaptic('error');
@@ -58,7 +61,7 @@ export function CodeEntryScreen({ route }: StaticScreenProps<{ email: string }>)
     >
       <Heading
         icon="mail-unread-outline"
-        title="Check your e-mail"
+        title={linkToken ? 'Confirm it’s you' : 'Check your e-mail'}
         message={
           <>
             Enter the 6-digit code we sent to{'\n'}
@@ -76,7 +79,7 @@ export function CodeEntryScreen({ route }: StaticScreenProps<{ email: string }>)
         <ResendCodeLink email={email} onResent={() => handleCodeChange('')} />
         <TextLink
           label="Change e-mail"
-          onPress={() => navigation.dispatch(StackActions.popTo('EmailEntry'))}
+          onPress={() => navigation.dispatch(StackActions.popTo('EmailEntry', { linkToken }))}
         />
       </View>
     </ScrollScreen>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 
 import { getErrorText } from '../../api/errorTexts';
@@ -8,7 +8,8 @@ import { Button, Heading, NavBar, ScrollScreen, TextField } from '../../componen
 import { playHaptic } from '../../lib/haptics';
 import { spacing } from '../../theme';
 
-export function EmailEntryScreen() {
+/** `linkToken` is present when a platform sign-in gave no e-mail address. */
+export function EmailEntryScreen({ route }: StaticScreenProps<{ linkToken?: string } | undefined>) {
   const navigation = useNavigation();
   const codeRequest = useRequestCode();
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
@@ -17,7 +18,7 @@ export function EmailEntryScreen() {
   const submitEmail = form.handleSubmit(
     ({ email }) =>
       codeRequest.mutate(email, {
-        onSuccess: () => navigation.navigate('CodeEntry', { email }),
+        onSuccess: () => navigation.navigate('CodeEntry', { ...route.params, email }),
         onError: (error) => form.setError('email', { message: getErrorText(error) }),
       }),
     () => playHaptic('error'),

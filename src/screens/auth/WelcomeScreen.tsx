@@ -3,9 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppConfig } from '../../account/useAppConfig';
 import { useSessionStore } from '../../auth/sessionStore';
 import { useOpenLegalPage } from '../../components/account/useOpenLegalPage';
 import { Awning } from '../../components/auth/Awning';
+import { PlatformSignInButtons } from '../../components/auth/PlatformSignInButtons';
 import { Button, Heading, Text } from '../../components/ui';
 import { spacing } from '../../theme';
 
@@ -14,17 +16,24 @@ const INTRODUCTION = {
   message: 'Call and text customers from a second number. Your personal one stays private.',
 };
 
-const EXPIRY_NOTICE = {
-  title: 'Please sign in again',
-  message: 'You were signed out, so your business line can’t ring on this phone.',
+const END_NOTICES = {
+  expired: {
+    title: 'Please sign in again',
+    message: 'You were signed out, so your business line can’t ring on this phone.',
+  },
+  accountDeleted: {
+    title: 'Your account was deleted',
+    message: 'Your number is released, and your records are being erased.',
+  },
 };
 
 export function WelcomeScreen() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
+  const { data: config } = useAppConfig();
   const openLegalPage = useOpenLegalPage();
-  const wasExpired = useSessionStore((state) => state.status === 'signedOut' && state.wasExpired);
+  const endReason = useSessionStore((state) => state.status === 'signedOut' && state.endReason);
 
   return (
     <ScrollView
@@ -34,7 +43,7 @@ export function WelcomeScreen() {
       {isFocused && <StatusBar style="light" />}
       <Awning />
       <View style={styles.introduction}>
-        <Heading align="center" {...(wasExpired ? EXPIRY_NOTICE : INTRODUCTION)} />
+        <Heading align="center" {...(endReason ? END_NOTICES[endReason] : INTRODUCTION)} />
       </View>
       <View style={styles.actions}>
         <Button
@@ -42,6 +51,7 @@ export function WelcomeScreen() {
           label="Continue with e-mail"
           onPress={() => navigation.navigate('EmailEntry')}
         />
+        {config && <PlatformSignInButtons settings={config.signInProviders} />}
         <Text variant="caption" color="textMuted" align="center" style={styles.consent}>
           By continuing you accept the{' '}
           <Text

@@ -7,7 +7,6 @@ import type { PushMessage, PushService } from '../push';
 const CHANNELS = {
   messages: { name: 'Texts' },
   calls: { name: 'Missed calls' },
-  silent_calls: { name: 'Calls from muted contacts', sound: null, enableVibrate: false },
   voicemail: { name: 'Voicemail' },
   account: { name: 'Account and campaigns' },
 };

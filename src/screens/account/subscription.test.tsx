@@ -1,0 +1,95 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildExpiredAccount } from '../../../dev/fakes/api/account';
+import { pressButton } from '../../../dev/testing/press';
+import { renderApp } from '../../../dev/testing/render';
+import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
+import { NetworkError } from '../../api/errors';
+
+async function advanceClock({ subscriptions, server }: TestApp, dayCount: number) {
+  subscriptions.advanceClock(dayCount);
+  await act(async () => server.emitEvent({ type: 'account_changed' }));
+}
+
+describe('Subscription', () => {
+  test('an owner can subscribe during the trial', async () => {
+    await renderApp(createTestApp(), 'Subscription');
+
+    await pressButton('Subscribe for $14.99/month');
+
+    expect(await screen.findByText('You’re subscribed')).toBeOnTheScreen();
+  });
+
+  test('an unpaid trial pauses the line', async () => {
+    const app = createTestApp();
+    await renderApp(app, 'Subscription');
+
+    await advanceClock(app, 8);
+
+    expect(await screen.findByText('Your line is paused')).toBeOnTheScreen();
+  });
+
+  test('a missed renewal asks for a payment', async () => {
+    const app = createTestApp();
+    await app.subscriptions.manage();
+    await renderApp(app, 'Subscription');
+
+    await advanceClock(app, 31);
+
+    expect(await screen.findByRole('button', { name: 'Update payment' })).toBeOnTheScreen();
+  });
+
+  test('restoring without a purchase says so', async () => {
+    await renderApp(createTestApp(), 'Subscription');
+
+    await pressButton('Restore purchase');
+
+    expect(await screen.findByText('No active purchase found')).toBeOnTheScreen();
+  });
+
+  test('a failed request keeps the last known state', async () => {
+    const app = createTestApp();
+    jest.spyOn(app.subscriptions, 'restore').mockRejectedValue(new NetworkError(null));
+    await renderApp(app, 'Subscription');
+
+    await pressButton('Restore purchase');
+
+    await screen.findByText(/^No connection/);
+    expect(screen.getByText('Free trial ends in 7 days')).toBeOnTheScreen();
+  });
+});
+
+describe('Paywall', () => {
+  test('it counts the days until the number is released', async () => {
+    await renderApp(createTestApp({ account: buildExpiredAccount() }), 'Paywall');
+
+    expect(await screen.findByText('26 days to keep your number')).toBeOnTheScreen();
+  });
+
+  test('a renewal closes it', async () => {
+    await renderApp(createTestApp({ account: buildExpiredAccount() }), 'Paywall');
+
+    await pressButton('Renew for $14.99/month');
+
+    expect(await screen.findByRole('tab', { name: 'Business' })).toBeOnTheScreen();
+  });
+
+  test('a renewal after the release opens the number picker', async () => {
+    const app = createTestApp({ account: { ...buildExpiredAccount(), phoneNumber: null } });
+    await renderApp(app, 'Paywall');
+
+    await pressButton('Renew for $14.99/month');
+
+    expect(await screen.findByText('Pick your number')).toBeOnTheScreen();
+  });
+
+  test('its emergency link opens the phone’s own dialer', async () => {
+    const app = createTestApp({ account: buildExpiredAccount() });
+    await renderApp(app, 'Paywall');
+
+    await pressButton('Emergency call');
+    await pressButton('Call 911');
+
+    expect(app.services.system.openPhoneDialer).toHaveBeenCalledWith('911');
+  });
+});
