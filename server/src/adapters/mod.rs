@@ -2,6 +2,11 @@
 
 mod http_client;
 pub mod inventory;
+pub mod messaging;
+pub mod mm7;
+#[cfg(test)]
+mod property_tests;
 pub mod push;
+pub mod smpp;
 pub mod smtp;
 pub mod speech;

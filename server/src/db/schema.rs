@@ -294,6 +294,30 @@ diesel::table! {
 }
 
 diesel::table! {
+    smpp_inbound_segments (id) {
+        id -> Uuid,
+        sender -> Text,
+        recipient -> Text,
+        reference -> Int4,
+        segment_count -> Int2,
+        segment_number -> Int2,
+        data_coding -> Int2,
+        content -> Bytea,
+        is_reported -> Bool,
+        received_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    smpp_outbound_segments (message_id) {
+        message_id -> Text,
+        carrier_ref -> Nullable<Uuid>,
+        is_delivered -> Nullable<Bool>,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     subscriptions (user_id) {
         user_id -> Uuid,
         trial_ends_at -> Nullable<Timestamptz>,
@@ -414,6 +438,8 @@ diesel::allow_tables_to_appear_in_same_query!(
     sessions,
     sign_in_codes,
     sign_in_nonces,
+    smpp_inbound_segments,
+    smpp_outbound_segments,
     subscriptions,
     threads,
     unmatched_receipts,

@@ -1,7 +1,11 @@
 //! Each production adapter against a stand-in for its peer on loopback.
 
 mod http_stub;
+mod messaging;
+mod mm7;
 mod push;
+mod recording_handler;
+mod smpp;
 mod smtp;
 mod speech;
 

@@ -1,0 +1,1 @@
+DROP TABLE smpp_inbound_segments, smpp_outbound_segments;

@@ -1,0 +1,53 @@
+//! Frames PDUs by length before decoding them, so that one bad body leaves the stream usable.
+
+use bytes::{Buf, BytesMut};
+use rusmpp::{CommandId, CommandStatus, Pdu, tokio_codec::CommandCodec};
+use tokio_util::codec::{Decoder, LengthDelimitedCodec};
+
+/// Room for the largest `message_payload` and every other field.
+const MAX_FRAME_LENGTH: usize = 128 * 1024;
+const RESPONSE_FLAG: u32 = 0x8000_0000;
+
+pub struct Frame {
+    pub command_id: CommandId,
+    pub status: CommandStatus,
+    pub sequence_number: u32,
+    /// `None` when the body is absent or undecodable.
+    pub pdu: Option<Pdu>,
+}
+
+impl Frame {
+    /// Fails only when `bytes` is shorter than a PDU header.
+    pub fn parse(mut bytes: BytesMut) -> anyhow::Result<Self> {
+        let mut header = &bytes[..];
+        let _command_length = header.try_get_u32()?;
+        let command_id = header.try_get_u32()?.into();
+        let status = header.try_get_u32()?.into();
+        let sequence_number = header.try_get_u32()?;
+        let command = CommandCodec::new()
+            .with_max_length(MAX_FRAME_LENGTH)
+            .decode(&mut bytes);
+        let pdu = command
+            .ok()
+            .flatten()
+            .and_then(|command| command.pdu().cloned());
+        Ok(Self {
+            command_id,
+            status,
+            sequence_number,
+            pdu,
+        })
+    }
+
+    pub fn is_response(&self) -> bool {
+        u32::from(self.command_id) & RESPONSE_FLAG != 0
+    }
+}
+
+/// `command_length` counts itself, so each frame keeps its length field.
+pub fn build_frame_codec() -> LengthDelimitedCodec {
+    LengthDelimitedCodec::builder()
+        .num_skip(0)
+        .max_frame_length(MAX_FRAME_LENGTH)
+        .new_codec()
+}

@@ -1,0 +1,5 @@
+mod link;
+mod message_center;
+mod receipts;
+mod receiving;
+mod sending;
