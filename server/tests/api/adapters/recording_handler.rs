@@ -1,11 +1,12 @@
 use std::sync::atomic::{AtomicBool, Ordering};
 
-use anyhow::ensure;
+use anyhow::{bail, ensure};
 use async_trait::async_trait;
 use parking_lot::Mutex;
 use shopbell::providers::{
     carrier_events::CarrierEventHandler,
     messaging::{DeliveryReceipt, InboundMessage},
+    voice::InboundCall,
 };
 
 #[derive(Default)]
@@ -50,5 +51,9 @@ impl CarrierEventHandler for RecordingHandler {
 
     async fn handle_receipt(&self, receipt: DeliveryReceipt) -> anyhow::Result<()> {
         self.record_event(&self.receipts, receipt)
+    }
+
+    async fn handle_call(&self, _call: InboundCall) -> anyhow::Result<()> {
+        bail!("RecordingHandler takes no calls")
     }
 }
