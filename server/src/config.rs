@@ -38,6 +38,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub identity: IdentityConfig,
+
+    #[command(flatten)]
+    pub square: SquareConfig,
 }
 
 #[derive(Args, Clone, Debug)]
@@ -103,4 +106,27 @@ pub struct BillingConfig {
     /// Privacy policy.
     #[arg(long, env)]
     pub privacy_url: Url,
+}
+
+#[derive(Args, Clone, Debug)]
+pub struct SquareConfig {
+    /// Square application ID. Without it, the app offers no import from Square.
+    #[arg(long, env, requires = "square_application_secret")]
+    pub square_application_id: Option<String>,
+
+    /// OAuth secret of the Square application.
+    #[arg(long, env, hide_env_values = true, requires = "square_application_id")]
+    pub square_application_secret: Option<SecretString>,
+
+    /// Address of Square's API. The sandbox is https://connect.squareupsandbox.com.
+    #[arg(long, env, default_value = "https://connect.squareup.com")]
+    pub square_url: Url,
+}
+
+impl SquareConfig {
+    /// Returns the application's ID and secret, if Square is configured.
+    pub fn get_credentials(&self) -> Option<(&str, &SecretString)> {
+        let application_id = self.square_application_id.as_deref();
+        application_id.zip(self.square_application_secret.as_ref())
+    }
 }

@@ -54,6 +54,8 @@ pub enum ErrorCode {
     LabelLimitReached,
     LabelNameTaken,
     OptedOutByCustomer,
+    SquareNotConnected,
+    InvalidSquareGrant,
 
     // Texts
     MessageTooLong,
@@ -113,7 +115,9 @@ impl ErrorCode {
             | Self::ContactLimitReached
             | Self::LabelLimitReached
             | Self::LabelNameTaken
-            | Self::OptedOutByCustomer => StatusCode::CONFLICT,
+            | Self::OptedOutByCustomer
+            | Self::SquareNotConnected => StatusCode::CONFLICT,
+            Self::InvalidSquareGrant => StatusCode::BAD_REQUEST,
 
             // Texts
             Self::MessageTooLong | Self::InvalidImage | Self::ImageDimensionsTooLarge => {

@@ -47,6 +47,7 @@ pub fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
     crate::auth::register_jobs(&mut registry);
     crate::businesses::register_jobs(&mut registry);
+    crate::contacts::register_jobs(&mut registry);
     crate::notifications::register_jobs(&mut registry);
     crate::numbers::register_jobs(&mut registry);
     crate::messages::register_jobs(&mut registry);

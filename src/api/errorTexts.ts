@@ -46,6 +46,8 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   label_limit_reached: 'You can have up to 50 labels. Delete one to add another.',
   label_name_taken: 'You already have a label with this name',
   opted_out_by_customer: 'This customer opted out by text. They can text START to opt back in.',
+  square_not_connected: 'Connect your Square account first.',
+  invalid_square_grant: 'That Square sign-in has expired. Connect again.',
 
   // Texts
   message_too_long: 'A text can have up to 1,600 characters.',

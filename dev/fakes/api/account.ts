@@ -64,6 +64,7 @@ export function buildExpiredAccount(): Schemas['Account'] {
 export function installAccountRoutes(server: InMemoryServer, initialAccount: Schemas['Account']) {
   const config: Schemas['AppConfig'] = {
     price: '$14.99/month',
+    isSquareAvailable: true,
     termsUrl: 'https://example.com/terms',
     privacyUrl: 'https://example.com/privacy',
     countries: ['US', 'CA'],

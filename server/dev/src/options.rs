@@ -3,13 +3,13 @@ use std::{net::IpAddr, num::NonZeroUsize};
 use clap::{ArgAction, Args};
 use shopbell::{
     auth::IdentityConfig,
-    config::{BillingConfig, CallConfig, Config, HttpConfig},
+    config::{BillingConfig, CallConfig, Config, HttpConfig, SquareConfig},
     db::DatabaseAddress,
     phone::Country,
 };
 use url::Url;
 
-use crate::fakes::identity;
+use crate::fakes::{identity, square};
 
 pub const DEFAULT_DATABASE_URL: &str = "postgres://localhost/shopbell_dev";
 const DEFAULT_STORAGE_URL: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/../.data/storage");
@@ -71,6 +71,11 @@ impl DevOptions {
                 turn_urls: Vec::new(),
                 turn_secret: None,
                 call_drain_timeout_seconds: 600,
+            },
+            square: SquareConfig {
+                square_application_id: Some(square::APPLICATION_ID.into()),
+                square_application_secret: Some(square::APPLICATION_SECRET.into()),
+                square_url: public_url.join(square::BASE_PATH)?,
             },
             billing: BillingConfig {
                 billing_url: public_url.join("/dev/simulator/billing.html")?,

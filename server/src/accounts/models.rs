@@ -30,4 +30,5 @@ pub struct AppConfig {
     /// ISO 3166-1 alpha-2 codes in which a business can register.
     pub countries: Vec<String>,
     pub sign_in_providers: SignInProviders,
+    pub is_square_available: bool,
 }

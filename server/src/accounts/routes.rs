@@ -52,6 +52,7 @@ async fn get_app_config(state: AppState) -> Json<AppConfig> {
         price: billing.subscription_price.clone(),
         terms_url: billing.terms_url.to_string(),
         privacy_url: billing.privacy_url.to_string(),
+        is_square_available: state.config.square.get_credentials().is_some(),
         countries: state
             .config
             .allowed_countries

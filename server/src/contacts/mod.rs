@@ -1,4 +1,4 @@
-//! Contacts, their labels, the flags of remote numbers, and import.
+//! Contacts, their labels, the flags of remote numbers, and import from a phone or Square.
 
 mod details;
 mod editing;
@@ -9,6 +9,7 @@ mod models;
 mod number_flags;
 mod queries;
 mod routes;
+mod square;
 mod storing;
 
 pub use self::{
@@ -22,4 +23,5 @@ pub use self::{
     },
     queries::{find_contact_summaries, get_contact, record_contact_activity},
     routes::configure_routes,
+    square::{enqueue_square_revocation, register_jobs},
 };

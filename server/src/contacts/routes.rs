@@ -10,7 +10,7 @@ use super::{
         ContactFilter, ContactOrder, ContactSection, load_contact_ids, load_contact_page,
         load_contact_sections,
     },
-    number_flags, queries,
+    number_flags, queries, square,
 };
 use crate::{
     auth::Owner,
@@ -26,6 +26,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     import::configure_routes(config);
     labels::configure_routes(config);
     number_flags::configure_routes(config);
+    square::configure_routes(config);
     config
         .service(list_contacts)
         .service(list_contact_sections)

@@ -318,6 +318,24 @@ diesel::table! {
 }
 
 diesel::table! {
+    square_authorizations (user_id) {
+        user_id -> Uuid,
+        state -> Uuid,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    square_connections (user_id) {
+        user_id -> Uuid,
+        merchant_id -> Text,
+        encrypted_access_token -> Bytea,
+        encrypted_refresh_token -> Bytea,
+        refreshed_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     subscriptions (user_id) {
         user_id -> Uuid,
         trial_ends_at -> Nullable<Timestamptz>,
@@ -407,6 +425,8 @@ diesel::joinable!(phone_numbers -> users (user_id));
 diesel::joinable!(platform_identities -> users (user_id));
 diesel::joinable!(saved_replies -> users (user_id));
 diesel::joinable!(sessions -> users (user_id));
+diesel::joinable!(square_authorizations -> users (user_id));
+diesel::joinable!(square_connections -> users (user_id));
 diesel::joinable!(subscriptions -> users (user_id));
 diesel::joinable!(threads -> users (user_id));
 diesel::joinable!(voicemails -> calls (call_id));
@@ -440,6 +460,8 @@ diesel::allow_tables_to_appear_in_same_query!(
     sign_in_nonces,
     smpp_inbound_segments,
     smpp_outbound_segments,
+    square_authorizations,
+    square_connections,
     subscriptions,
     threads,
     unmatched_receipts,

@@ -4,6 +4,7 @@ mod adapters;
 mod auth;
 mod availability;
 mod businesses;
+mod contacts;
 mod events;
 mod http;
 mod jobs;

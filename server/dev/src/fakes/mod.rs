@@ -9,10 +9,12 @@ pub mod numbers;
 pub mod push;
 pub mod speech;
 pub mod speech_clips;
+pub mod square;
 pub mod voice;
 
 use std::sync::Arc;
 
+use parking_lot::Mutex;
 use shopbell::{db::Database, providers::Providers};
 
 pub struct Fakes {
@@ -24,6 +26,7 @@ pub struct Fakes {
     pub numbers: Arc<numbers::FakeNumbers>,
     pub push: Arc<push::FakePush>,
     pub voice: Arc<voice::FakeVoice>,
+    pub square: Mutex<square::FakeSquare>,
 }
 
 impl Fakes {
@@ -40,6 +43,7 @@ impl Fakes {
             )),
             push: Arc::default(),
             voice: Arc::new(voice::FakeVoice::new(faults.clone())),
+            square: Mutex::default(),
             numbers: Arc::new(numbers::FakeNumbers::new(database.clone(), faults.clone())),
             clock,
             faults,

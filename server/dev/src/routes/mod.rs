@@ -18,4 +18,5 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     messages::configure_routes(config);
     identity::configure_routes(config);
     simulator::configure_routes(config);
+    crate::fakes::square::configure_routes(config);
 }

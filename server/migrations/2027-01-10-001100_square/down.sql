@@ -1,0 +1,1 @@
+DROP TABLE square_connections, square_authorizations;
