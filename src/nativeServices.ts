@@ -4,9 +4,11 @@ import { nativeAudioPlayback } from './services/native/audioPlayback';
 import { nativeAudioRecorder } from './services/native/audioRecorder';
 import { nativeFiles } from './services/native/files';
 import { nativeIdentity } from './services/native/identity';
+import { nativeImages } from './services/native/images';
 import { nativePush } from './services/native/push';
 import { nativeSystem } from './services/native/system';
 import { nativeTokenStorage } from './services/native/tokenStorage';
+import { nativeUploads } from './services/native/uploads';
 import { createServerSubscriptionService } from './services/serverSubscription';
 import type { Services } from './services/services';
 
@@ -19,6 +21,8 @@ export function createNativeServices(apiUrl: string): Services {
     createSubscriptionService: (api) => createServerSubscriptionService(api, nativeSystem),
     system: nativeSystem,
     files: nativeFiles,
+    images: nativeImages,
+    uploads: nativeUploads,
     audioPlayback: nativeAudioPlayback,
     audioRecorder: nativeAudioRecorder,
     DateTimePicker: SystemDateTimePicker,

@@ -1,6 +1,7 @@
 import { createNetworkTransport } from '../../src/api/transport';
 import { registerApp } from '../../src/registerApp';
 import { nativeAudioPlayback } from '../../src/services/native/audioPlayback';
+import { nativeImages } from '../../src/services/native/images';
 import { createServerSubscriptionService } from '../../src/services/serverSubscription';
 import { createDevIdentityService, DEMO_EMAIL } from '../fakes/devIdentity';
 import { FakePushService } from '../fakes/FakePushService';
@@ -10,6 +11,7 @@ import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { API_URL_KEY, PUSH_DENIED_KEY } from './storageKeys';
 import { previewSystem } from './system';
 import { previewTokenStorage } from './tokenStorage';
+import { previewUploads } from './uploads';
 
 const apiUrl = localStorage.getItem(API_URL_KEY) ?? process.env.EXPO_PUBLIC_API_URL;
 const isPushDenied = localStorage.getItem(PUSH_DENIED_KEY) === 'true';
@@ -24,6 +26,8 @@ registerApp({
   createSubscriptionService: (api) => createServerSubscriptionService(api, previewSystem),
   system: previewSystem,
   files: previewFiles,
+  images: nativeImages,
+  uploads: previewUploads,
   audioPlayback: nativeAudioPlayback,
   audioRecorder: previewAudioRecorder,
   DateTimePicker: PreviewDateTimePicker,

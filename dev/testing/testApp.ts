@@ -9,6 +9,7 @@ import { FakePushService } from '../fakes/FakePushService';
 import { FakeSubscriptionService } from '../fakes/FakeSubscriptionService';
 import { FakeTokenStorage } from '../fakes/FakeTokenStorage';
 import { PreviewDateTimePicker } from '../preview/PreviewDateTimePicker';
+import { createImageServices } from './imageServices';
 
 interface TestAppOptions {
   /** Overrides for `buildAccount`. */
@@ -45,6 +46,7 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
       deleteAllFiles: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
     },
+    ...createImageServices(),
     audioPlayback: new FakeAudioPlayback(),
     audioRecorder: new FakeAudioRecorder(),
     DateTimePicker: PreviewDateTimePicker,

@@ -1,6 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { create } from 'zustand';
 
+import { useLabels } from '../contacts/useLabels';
+
 /** The query parameters that the thread, call and voicemail lists share. */
 export interface InboxFilter {
   filter?: 'unread' | 'needs_reply' | 'vip';
@@ -31,7 +33,12 @@ const useSelectionStore = create<Record<string, string>>(() => ({}));
 export function useInboxFilterOptions() {
   const { key } = useRoute();
   const selectedId = useSelectionStore((selection) => selection[key]);
-  const options = FIXED_OPTIONS;
+  const { data: labels = [] } = useLabels();
+  const options: InboxFilterOption[] = [
+    ...FIXED_OPTIONS,
+    ...labels.map(({ id, name, color }) => ({ id, name, dotColor: color, query: { labelId: id } })),
+  ];
+  // The selected label can be deleted.
   const selectedOption = options.find(({ id }) => id === selectedId) ?? DEFAULT_OPTION;
   const selectOption = ({ id }: InboxFilterOption) => useSelectionStore.setState({ [key]: id });
 

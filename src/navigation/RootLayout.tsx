@@ -4,6 +4,8 @@ import { useAppStage } from '../account/appStage';
 import { useOpenNumberReady } from '../account/useOpenNumberReady';
 import { useAvailabilitySync } from '../availability/useAvailability';
 import { useContactEvents } from '../contacts/contactCache';
+import { useOutboxSender } from '../messaging/outbox/useOutboxSender';
+import { useThreadEvents } from '../messaging/useThreadEvents';
 
 /** Surrounds the root navigator. Its hooks and overlays can call `useNavigation`. */
 export function RootLayout({ children }: PropsWithChildren) {
@@ -22,5 +24,7 @@ export function RootLayout({ children }: PropsWithChildren) {
 function MainOverlay() {
   useAvailabilitySync();
   useContactEvents();
+  useThreadEvents();
+  useOutboxSender();
   return null;
 }

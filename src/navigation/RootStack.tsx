@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppStage } from '../account/appStage';
 import { accountScreens, onboardingScreens, signInScreens } from './accountScreens';
 import { availabilityScreens } from './availabilityScreens';
+import { messagingScreens } from './messagingScreens';
 import { RootLayout } from './RootLayout';
 import { Tabs } from './Tabs';
 
@@ -20,6 +21,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsOnboarded,
       screens: {
         Tabs,
+        ...messagingScreens,
         ...accountScreens,
         ...availabilityScreens,
       },

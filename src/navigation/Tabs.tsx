@@ -1,7 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { TabBar, type TabBarItem } from '../components/ui';
+import { useUnreadCounts } from '../messaging/useUnreadCounts';
 import { BusinessScreen } from '../screens/account/BusinessScreen';
+import { MessagesScreen } from '../screens/messaging/MessagesScreen';
 
 const TAB_ICONS = {
   Messages: 'chatbubble',
@@ -14,9 +16,16 @@ const TAB_ICONS = {
 type TabName = keyof typeof TAB_ICONS;
 
 function MainTabBar({ state, navigation }: BottomTabBarProps) {
+  const unreadCounts = useUnreadCounts();
+  const badgeCounts: Partial<Record<TabName, number>> = {
+    Messages: unreadCounts?.messages,
+    Calls: unreadCounts?.calls,
+    Voicemail: unreadCounts?.voicemails,
+  };
   const items = state.routes.map(({ key, name }, index): TabBarItem => ({
     label: name,
     icon: TAB_ICONS[name as TabName],
+    badgeCount: badgeCounts[name as TabName],
     isSelected: index === state.index,
     onPress() {
       // `useScrollToTop` listens for this event.
@@ -31,6 +40,7 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   tabBar: (props) => <MainTabBar {...props} />,
   screens: {
+    Messages: MessagesScreen,
     Business: BusinessScreen,
   },
 });

@@ -7,10 +7,12 @@ import type { AudioRecorderService } from './audioRecorder';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileService } from './files';
 import type { IdentityService } from './identity';
+import type { ImageService } from './images';
 import type { PushService } from './push';
 import type { SubscriptionService } from './subscription';
 import type { SystemService } from './system';
 import type { TokenStorage } from './tokenStorage';
+import type { UploadService } from './uploads';
 
 /**
  * Everything that differs between a phone, the browser preview and a test. The interfaces are
@@ -24,6 +26,8 @@ export interface Services {
   createSubscriptionService: (api: ApiClient) => SubscriptionService;
   system: SystemService;
   files: FileService;
+  images: ImageService;
+  uploads: UploadService;
   audioPlayback: AudioPlaybackService;
   audioRecorder: AudioRecorderService;
   DateTimePicker: ComponentType<DateTimePickerProps>;

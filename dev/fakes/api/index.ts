@@ -2,6 +2,7 @@ import type { Schemas } from '../../../src/api/types';
 import { installAccountRoutes } from './account';
 import { installAvailabilityRoutes } from './availability';
 import { InMemoryServer } from './InMemoryServer';
+import { installMessagingRoutes } from './messaging';
 
 /**
  * Creates the in-memory API. Each area installs its routes and returns the records that they
@@ -12,6 +13,7 @@ export function createInMemoryApi(account: Schemas['Account']) {
   const records = {
     ...installAccountRoutes(server, account),
     ...installAvailabilityRoutes(server),
+    ...installMessagingRoutes(server),
   };
   return { server, records };
 }

@@ -4,6 +4,7 @@ import { useInboxFilterOptions } from '../../messaging/inboxFilter';
 import { usePushPermission } from '../../notifications/usePushPermission';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme';
+import { LineStatusPill } from '../availability/LineStatusPill';
 import { ConnectionBanner } from '../system/ConnectionBanner';
 import { Banner, Chip, ChipRow, LargeTitle } from '../ui';
 
@@ -17,7 +18,7 @@ export interface InboxHeaderProps {
 export function InboxHeader({ title, offlineMessage, hasFilterChips = true }: InboxHeaderProps) {
   return (
     <>
-      <LargeTitle title={title} />
+      <LargeTitle title={title} trailing={<LineStatusPill />} />
       {hasFilterChips && <FilterChips />}
       <ConnectionBanner offlineMessage={offlineMessage} style={styles.banner} />
       <NotificationsWarning />

@@ -1,0 +1,32 @@
+import { useBusinessNumber } from '../../account/useAccount';
+import { useShareNumber } from '../../account/useShareNumber';
+import { Button, ButtonRow, EmptyState, MessagesIllustration } from '../ui';
+import { BusinessNumberText } from './BusinessNumberText';
+
+export function NoConversations({ onNewText }: { onNewText: () => void }) {
+  const businessNumber = useBusinessNumber();
+  const shareNumber = useShareNumber();
+
+  return (
+    <EmptyState
+      illustration={<MessagesIllustration />}
+      title="No conversations yet"
+      message={
+        <>
+          Texts to <BusinessNumberText /> land here, apart from your personal messages.
+        </>
+      }
+    >
+      <ButtonRow>
+        <Button icon="create-outline" label="New text" onPress={onNewText} />
+      </ButtonRow>
+      {businessNumber && (
+        <Button
+          variant="text"
+          label="Share my number"
+          onPress={() => shareNumber(businessNumber.e164)}
+        />
+      )}
+    </EmptyState>
+  );
+}

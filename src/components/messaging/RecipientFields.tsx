@@ -1,0 +1,95 @@
+import { useState, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { useAccount, useBusinessNumber } from '../../account/useAccount';
+import { formatPhoneNumber } from '../../lib/phone';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+import { FieldError, IconButton, Input, Text } from '../ui';
+
+interface RecipientFieldsProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+  error?: string;
+  hint?: string;
+}
+
+/** The From and To lines of a new text. */
+export function RecipientFields({ onSubmit, error, hint, ...inputProps }: RecipientFieldsProps) {
+  const styles = useStyles();
+  const { business } = useAccount();
+  const businessNumber = useBusinessNumber();
+  const [hasKeypad, setHasKeypad] = useState(false);
+
+  return (
+    <>
+      <View style={styles.field}>
+        <FieldLine label="From">
+          <Text
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.sender}
+          >
+            {business?.displayName}
+            {businessNumber && ` · ${formatPhoneNumber(businessNumber.e164)}`}
+          </Text>
+        </FieldLine>
+      </View>
+      <View style={styles.field}>
+        <FieldLine label="To">
+          <Input
+            aria-label="To"
+            placeholder="Name or number"
+            autoFocus
+            autoCapitalize="words"
+            autoCorrect={false}
+            inputMode={hasKeypad ? 'tel' : 'text'}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={onSubmit}
+            {...inputProps}
+            style={styles.input}
+          />
+          <IconButton
+            variant="soft"
+            icon={hasKeypad ? 'text' : 'keypad'}
+            label={hasKeypad ? 'Use the keyboard' : 'Use the keypad'}
+            onPress={() => setHasKeypad(!hasKeypad)}
+          />
+        </FieldLine>
+        {error ? (
+          <View style={styles.error}>
+            <FieldError message={error} />
+            {hint ? (
+              <Text variant="footnote" color="textMuted">
+                {hint}
+              </Text>
+            ) : null}
+          </View>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+function FieldLine({ label, children }: PropsWithChildren<{ label: string }>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Text color="textMuted" style={styles.label}>
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { paddingHorizontal: spacing.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 44 },
+  label: { minWidth: 44 },
+  sender: { flex: 1 },
+  input: { flex: 1, minHeight: sizes.control },
+  error: { gap: spacing.xs, paddingBottom: spacing.sm },
+}));

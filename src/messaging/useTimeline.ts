@@ -1,0 +1,44 @@
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+
+import { useApi } from '../api/useApi';
+import { getTimelineQueryOptions, trimTimeline } from './timelineCache';
+
+/** Reads a thread's texts and calls. `items` is oldest first, and undefined until it has loaded. */
+export function useTimeline(threadId: string | undefined, aroundMessageId?: string) {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery(getTimelineQueryOptions(useApi(), threadId, aroundMessageId));
+  const { data, error, fetchStatus, hasNextPage, hasPreviousPage, fetchNextPage } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items).reverse(), [data]);
+
+  // An event's refetch cancels the request for an older page, so the request is kept as state.
+  const pageCount = data?.pages.length ?? 0;
+  const [requestedPageCount, setRequestedPageCount] = useState(0);
+  const shouldFetchOlder =
+    hasNextPage && pageCount < requestedPageCount && fetchStatus === 'idle' && !error;
+  useEffect(() => {
+    if (shouldFetchOlder) {
+      fetchNextPage();
+    }
+  }, [shouldFetchOlder, fetchNextPage]);
+
+  useEffect(() => () => trimTimeline(queryClient, threadId), [queryClient, threadId]);
+
+  function loadNewer() {
+    if (hasPreviousPage) {
+      query.fetchPreviousPage();
+    }
+  }
+
+  return {
+    items,
+    error,
+    hasOlder: hasNextPage,
+    hasNewer: hasPreviousPage,
+    loadOlder: () => setRequestedPageCount(pageCount + 1),
+    loadNewer,
+    refetch: query.refetch,
+  };
+}
+
+export type Timeline = ReturnType<typeof useTimeline>;

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { sendMessage, typeMessage } from '../../../dev/testing/conversation';
+import { pressButton } from '../../../dev/testing/press';
+import { renderApp } from '../../../dev/testing/render';
+import { createTestApp } from '../../../dev/testing/testApp';
+
+async function renderNewText(recipient: string) {
+  await renderApp(createTestApp(), 'NewText');
+  fireEvent.changeText(await screen.findByLabelText('To'), recipient);
+}
+
+test.each([
+  ['', 'Choose a contact or enter a number'],
+  ['415', 'Enter a valid number'],
+  ['555-0101', 'Include the area code'],
+  ['911', "Text to 911 isn't available. Call instead."],
+  ['988', "Text to 988 isn't available. Call instead."],
+])('sending to "%s" shows "%s" and keeps the draft', async (recipient, expectedError) => {
+  await renderNewText(recipient);
+
+  await sendMessage('On my way');
+
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');
+});
+
+test('choosing a recipient moves the draft to the conversation', async () => {
+  await renderNewText('415 555 0101');
+  await typeMessage('On my way');
+
+  await pressButton('Text (415) 555-0101');
+
+  await screen.findByText('Not in contacts');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');
+});
+
+test('Cancel discards a typed text only after a confirmation', async () => {
+  await renderNewText('');
+  await typeMessage('On my way');
+
+  await pressButton('Cancel');
+  await pressButton('Discard');
+  await screen.findByText('No conversations yet');
+  await pressButton('New text');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
