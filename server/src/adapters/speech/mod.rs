@@ -25,25 +25,26 @@ const SILENCE_MARKER: &str = "[BLANK_AUDIO]";
 
 #[derive(Args, Clone, Debug)]
 pub struct SpeechArgs {
-    /// Speech server: the part of its address before /v1/audio.
+    /// Speech server: the part of its address before /v1/audio. Without it, voicemail is not
+    /// transcribed and greetings cannot be typed.
     #[arg(long, env, hide_env_values = true)]
-    pub speech_url: Url,
+    pub speech_url: Option<Url>,
 
     /// Bearer token, if the speech server requires one.
     #[arg(long, env, hide_env_values = true)]
     pub speech_api_key: Option<SecretString>,
 
-    /// The speech server's name for the model that transcribes recordings.
+    /// Model that transcribes recordings. Required with SPEECH_URL.
     #[arg(long, env)]
-    pub speech_transcription_model: String,
+    pub speech_transcription_model: Option<String>,
 
-    /// The speech server's name for the model that speaks typed greetings.
+    /// Model that speaks typed greetings. Required with SPEECH_URL.
     #[arg(long, env)]
-    pub speech_synthesis_model: String,
+    pub speech_synthesis_model: Option<String>,
 
-    /// A voice of SPEECH_SYNTHESIS_MODEL.
+    /// A voice of SPEECH_SYNTHESIS_MODEL. Required with SPEECH_URL.
     #[arg(long, env)]
-    pub speech_voice: String,
+    pub speech_voice: Option<String>,
 
     /// ISO 639-1 code of the callers' language. Default: the speech server decides.
     #[arg(long, env)]
@@ -52,7 +53,12 @@ pub struct SpeechArgs {
 
 pub struct SpeechClient {
     client: Client,
-    args: SpeechArgs,
+    url: Url,
+    api_key: Option<SecretString>,
+    transcription_model: String,
+    synthesis_model: String,
+    voice: String,
+    language: Option<String>,
 }
 
 #[derive(Deserialize)]
@@ -61,24 +67,36 @@ struct Transcription {
 }
 
 impl SpeechClient {
-    pub fn new(args: &SpeechArgs) -> anyhow::Result<Self> {
+    /// Returns `None` when `SPEECH_URL` is not set.
+    pub fn from_args(args: &SpeechArgs) -> anyhow::Result<Option<Self>> {
+        let args = args.clone();
+        let Some(url) = args.speech_url else {
+            return Ok(None);
+        };
         ensure!(
-            !args
-                .speech_url
-                .path()
-                .trim_end_matches('/')
-                .ends_with("/v1"),
+            !url.path().trim_end_matches('/').ends_with("/v1"),
             "SPEECH_URL must not end with /v1, which is appended to it"
         );
-        Ok(Self {
-            client: build_http_client("SPEECH_URL", &args.speech_url, REQUEST_TIMEOUT)?,
-            args: args.clone(),
-        })
+        Ok(Some(Self {
+            client: build_http_client("SPEECH_URL", &url, REQUEST_TIMEOUT)?,
+            url,
+            api_key: args.speech_api_key,
+            transcription_model: args
+                .speech_transcription_model
+                .context("SPEECH_TRANSCRIPTION_MODEL is required with SPEECH_URL")?,
+            synthesis_model: args
+                .speech_synthesis_model
+                .context("SPEECH_SYNTHESIS_MODEL is required with SPEECH_URL")?,
+            voice: args
+                .speech_voice
+                .context("SPEECH_VOICE is required with SPEECH_URL")?,
+            language: args.speech_language,
+        }))
     }
 
     fn build_request(&self, path: &str) -> RequestBuilder {
-        let request = self.client.post(append_path(&self.args.speech_url, path));
-        match &self.args.speech_api_key {
+        let request = self.client.post(append_path(&self.url, path));
+        match &self.api_key {
             Some(api_key) => request.bearer_auth(api_key.expose_secret()),
             None => request,
         }
@@ -100,10 +118,10 @@ impl SpeechProvider for SpeechClient {
             .file_name("recording.wav")
             .mime_str("audio/wav")?;
         let mut form = Form::new()
-            .text("model", self.args.speech_transcription_model.clone())
+            .text("model", self.transcription_model.clone())
             .text("response_format", "json")
             .part("file", file);
-        if let Some(language) = &self.args.speech_language {
+        if let Some(language) = &self.language {
             form = form.text("language", language.clone());
         }
         let request = self.build_request("/v1/audio/transcriptions");
@@ -119,8 +137,8 @@ impl SpeechProvider for SpeechClient {
 
     async fn synthesize_speech(&self, text: &str) -> anyhow::Result<Bytes> {
         let request = self.build_request("/v1/audio/speech").json(&json!({
-            "model": self.args.speech_synthesis_model,
-            "voice": self.args.speech_voice,
+            "model": self.synthesis_model,
+            "voice": self.voice,
             "input": text,
             "response_format": "wav",
         }));

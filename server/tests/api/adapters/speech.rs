@@ -6,14 +6,15 @@ use super::{assert_error_contains, http_stub::HttpStub, parse_args};
 const WAV: &str = "RIFF....WAVE";
 
 fn build_client(url: &str) -> anyhow::Result<SpeechClient> {
-    SpeechClient::new(&parse_args(&[
+    let args = parse_args(&[
         &format!("--speech-url={url}"),
         "--speech-api-key=test-key",
         "--speech-transcription-model=transcriber",
         "--speech-synthesis-model=synthesizer",
         "--speech-voice=alto",
         "--speech-language=fr",
-    ]))
+    ]);
+    Ok(SpeechClient::from_args(&args)?.unwrap())
 }
 
 async fn transcribe_with(stub: &HttpStub) -> anyhow::Result<String> {
@@ -99,4 +100,16 @@ fn invalid_url_error_names_the_variable() {
     for url in ["localhost:8000", "http://localhost:8000/v1/"] {
         assert_error_contains(build_client(url), "SPEECH_URL");
     }
+}
+
+#[test]
+fn speech_is_disabled_without_a_url() {
+    assert!(SpeechClient::from_args(&parse_args(&[])).unwrap().is_none());
+}
+
+#[test]
+fn missing_model_error_names_the_variable() {
+    let result = SpeechClient::from_args(&parse_args(&["--speech-url=http://localhost"]));
+
+    assert_error_contains(result, "SPEECH_TRANSCRIPTION_MODEL");
 }
