@@ -3,16 +3,13 @@ import type { ActiveRecording, AudioRecorderService } from '../../src/services/a
 export const FAKE_RECORDING_URI = 'file:///cache/recording.m4a';
 
 export class FakeAudioRecorder implements AudioRecorderService {
-  isPermissionGranted = true;
+  durationSec = 0;
   isRecording = false;
 
-  async startRecording(): Promise<ActiveRecording | null> {
-    if (!this.isPermissionGranted) {
-      return null;
-    }
+  async startRecording(): Promise<ActiveRecording> {
     this.isRecording = true;
     return {
-      getLevel: () => -20,
+      getProgress: () => ({ durationSec: this.durationSec, level: -20 }),
       stop: async () => {
         this.isRecording = false;
         return FAKE_RECORDING_URI;

@@ -13,10 +13,7 @@ function measureLevel(analyser: AnalyserNode): number {
 /** A browser records WebM with Opus, which the server does not accept, so this converts it to WAV. */
 export const previewAudioRecorder: AudioRecorderService = {
   async startRecording() {
-    const stream = await navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null);
-    if (!stream) {
-      return null;
-    }
+    const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
     const context = new AudioContext({ sampleRate: SAMPLE_RATE });
     const analyser = context.createAnalyser();
     context.createMediaStreamSource(stream).connect(analyser);
@@ -27,7 +24,7 @@ export const previewAudioRecorder: AudioRecorderService = {
     recorder.start();
 
     return {
-      getLevel: () => measureLevel(analyser),
+      getProgress: () => ({ durationSec: context.currentTime, level: measureLevel(analyser) }),
       async stop() {
         recorder.stop();
         stream.getTracks().forEach((track) => track.stop());

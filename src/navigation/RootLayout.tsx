@@ -6,6 +6,8 @@ import { useAvailabilitySync } from '../availability/useAvailability';
 import { useContactEvents } from '../contacts/contactCache';
 import { useOutboxSender } from '../messaging/outbox/useOutboxSender';
 import { useThreadEvents } from '../messaging/useThreadEvents';
+import { usePlaybackInterruptions } from '../voicemail/usePlaybackInterruptions';
+import { useVoicemailEvents } from '../voicemail/useVoicemails';
 
 /** Surrounds the root navigator. Its hooks and overlays can call `useNavigation`. */
 export function RootLayout({ children }: PropsWithChildren) {
@@ -26,5 +28,7 @@ function MainOverlay() {
   useContactEvents();
   useThreadEvents();
   useOutboxSender();
+  useVoicemailEvents();
+  usePlaybackInterruptions();
   return null;
 }

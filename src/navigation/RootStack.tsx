@@ -6,6 +6,7 @@ import { availabilityScreens } from './availabilityScreens';
 import { messagingScreens } from './messagingScreens';
 import { RootLayout } from './RootLayout';
 import { Tabs } from './Tabs';
+import { voicemailScreens } from './voicemailScreens';
 
 const useIsSigningIn = () => useAppStage() === 'signIn';
 const useIsOnboarding = () => useAppStage() === 'onboarding';
@@ -24,6 +25,7 @@ export const RootStack = createNativeStackNavigator({
         ...messagingScreens,
         ...accountScreens,
         ...availabilityScreens,
+        ...voicemailScreens,
       },
     },
   },

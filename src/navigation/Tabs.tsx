@@ -4,6 +4,7 @@ import { TabBar, type TabBarItem } from '../components/ui';
 import { useUnreadCounts } from '../messaging/useUnreadCounts';
 import { BusinessScreen } from '../screens/account/BusinessScreen';
 import { MessagesScreen } from '../screens/messaging/MessagesScreen';
+import { VoicemailScreen } from '../screens/voicemail/VoicemailScreen';
 
 const TAB_ICONS = {
   Messages: 'chatbubble',
@@ -41,6 +42,7 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <MainTabBar {...props} />,
   screens: {
     Messages: MessagesScreen,
+    Voicemail: VoicemailScreen,
     Business: BusinessScreen,
   },
 });

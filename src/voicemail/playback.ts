@@ -41,8 +41,12 @@ export const usePlaybackStore = create(() => IDLE_STATE);
 
 let loadedClip: LoadedClip | null = null;
 
+export function isClipLoaded(clipId: string): boolean {
+  return usePlaybackStore.getState().clipId === clipId;
+}
+
 function loadClip(service: AudioPlaybackService, { id, source, onError }: AudioClip): LoadedClip {
-  if (loadedClip && usePlaybackStore.getState().clipId === id) {
+  if (loadedClip && isClipLoaded(id)) {
     return loadedClip;
   }
   stopPlayback();

@@ -3,6 +3,7 @@ import { installAccountRoutes } from './account';
 import { installAvailabilityRoutes } from './availability';
 import { InMemoryServer } from './InMemoryServer';
 import { installMessagingRoutes } from './messaging';
+import { installVoicemailRoutes } from './voicemails';
 
 /**
  * Creates the in-memory API. Each area installs its routes and returns the records that they
@@ -14,6 +15,7 @@ export function createInMemoryApi(account: Schemas['Account']) {
     ...installAccountRoutes(server, account),
     ...installAvailabilityRoutes(server),
     ...installMessagingRoutes(server),
+    ...installVoicemailRoutes(server),
   };
   return { server, records };
 }

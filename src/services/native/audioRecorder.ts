@@ -2,12 +2,14 @@ import {
   AudioModule,
   AudioQuality,
   IOSOutputFormat,
-  requestRecordingPermissionsAsync,
   setAudioModeAsync,
   type RecordingOptions,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { AudioRecorderService } from '../audioRecorder';
+
+const KEEP_AWAKE_TAG = 'audio-recorder';
 
 const MPEG4_AAC_OPTIONS: RecordingOptions = {
   extension: '.m4a',
@@ -22,9 +24,6 @@ const MPEG4_AAC_OPTIONS: RecordingOptions = {
 
 export const nativeAudioRecorder: AudioRecorderService = {
   async startRecording() {
-    if (!(await requestRecordingPermissionsAsync()).granted) {
-      return null;
-    }
     await setAudioModeAsync({
       playsInSilentMode: true,
       interruptionMode: 'doNotMix',
@@ -32,10 +31,15 @@ export const nativeAudioRecorder: AudioRecorderService = {
     });
     const recorder = new AudioModule.AudioRecorder(MPEG4_AAC_OPTIONS);
     await recorder.prepareToRecordAsync(MPEG4_AAC_OPTIONS);
+    // The screen's automatic lock would end the recording.
+    await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     recorder.record();
 
     return {
-      getLevel: () => recorder.getStatus().metering ?? -Infinity,
+      getProgress() {
+        const { durationMillis, metering = -Infinity } = recorder.getStatus();
+        return { durationSec: durationMillis / 1000, level: metering };
+      },
       async stop() {
         try {
           await recorder.stop();
@@ -45,6 +49,7 @@ export const nativeAudioRecorder: AudioRecorderService = {
           return recorder.uri;
         } finally {
           recorder.release();
+          await deactivateKeepAwake(KEEP_AWAKE_TAG);
         }
       },
     };

@@ -1,0 +1,69 @@
+import moment from 'moment';
+
+import { useMediaSource } from '../../auth/useMediaSource';
+import { formatDuration } from '../../lib/time';
+import { GREETING_KIND_NAMES, useSaveGreeting, type Greeting } from '../../voicemail/useGreeting';
+import { showRequestError } from '../system/showRequestError';
+import { Button, confirmAction, SettingsGroup, SettingsRow, Tag } from '../ui';
+import { PlayTile } from './PlayTile';
+import { useAudioClip } from './useAudioClip';
+
+function describeGreeting({ kind, updatedAt, durationSec }: Greeting): string {
+  const date = updatedAt ? moment(updatedAt).format(' MMM D') : '';
+  return `${GREETING_KIND_NAMES[kind]}${date} · ${formatDuration(durationSec)}`;
+}
+
+interface CurrentGreetingProps {
+  greeting: Greeting;
+  /** Playback would end a recording, so it is disabled meanwhile. */
+  isRecording: boolean;
+}
+
+/** Plays what callers hear now, and returns to the standard greeting. */
+export function CurrentGreeting({ greeting, isRecording }: CurrentGreetingProps) {
+  const source = useMediaSource()(greeting.audioUrl);
+  const { isPlaying, togglePlayback } = useAudioClip(source.cacheKey);
+  const saveGreeting = useSaveGreeting();
+
+  async function confirmReset() {
+    const isConfirmed = await confirmAction({
+      icon: 'refresh',
+      title: 'Use the standard greeting?',
+      message: 'Your own greeting is erased.',
+      confirmLabel: 'Erase my greeting',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      saveGreeting.mutate({ kind: 'default' }, { onError: showRequestError });
+    }
+  }
+
+  return (
+    <>
+      <SettingsGroup>
+        <SettingsRow
+          leading={
+            <PlayTile
+              name="current greeting"
+              isPlaying={isPlaying}
+              isDisabled={isRecording}
+              onPress={() => togglePlayback(source)}
+            />
+          }
+          title="Current greeting"
+          subtitle={describeGreeting(greeting)}
+          trailing={<Tag tone="success" label="In use" />}
+        />
+      </SettingsGroup>
+      {greeting.kind !== 'default' && !isRecording && (
+        <Button
+          variant="text"
+          size="small"
+          label="Use the standard greeting"
+          isLoading={saveGreeting.isPending}
+          onPress={confirmReset}
+        />
+      )}
+    </>
+  );
+}

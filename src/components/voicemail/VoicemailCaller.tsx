@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useLabelsById } from '../../contacts/useLabels';
+import { formatDay, formatTime } from '../../lib/time';
+import { spacing } from '../../theme';
+import type { Voicemail } from '../../voicemail/voicemailCache';
+import { ContactAvatar } from '../contacts/ContactAvatar';
+import { ContactTitle } from '../contacts/ContactTitle';
+import { LabelCaption, Text } from '../ui';
+
+const MAX_LABEL_COUNT = 3;
+
+/** Who left the voicemail, when and why. It opens a saved contact, or offers to save the number. */
+export function VoicemailCaller({ voicemail }: { voicemail: Voicemail }) {
+  const { contact, remoteNumber, at } = voicemail;
+  const labels = useLabelsById(contact?.labelIds).slice(0, MAX_LABEL_COUNT);
+
+  const content = (
+    <View style={styles.caller}>
+      <ContactAvatar contact={contact} size={64} />
+      <View style={styles.details}>
+        <ContactTitle
+          contact={contact}
+          remoteNumber={remoteNumber}
+          variant="title2"
+          numberOfLines={2}
+          hasLabelDots={false}
+        />
+        <Text variant="subhead" color="textMuted">
+          {formatDay(at)}, {formatTime(at)}
+        </Text>
+        <View style={styles.labels}>
+          {labels.map(({ id, name, color }) => (
+            <LabelCaption key={id} name={name} color={color} />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+
+  return content;
+}
+
+const styles = StyleSheet.create({
+  caller: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.tight,
+  },
+  details: { flex: 1, gap: 1 },
+  labels: { flexDirection: 'row', gap: spacing.md },
+});

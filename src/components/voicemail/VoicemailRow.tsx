@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getDisplayName } from '../../contacts/displayName';
+import { formatListTime } from '../../lib/time';
+import { spacing } from '../../theme';
+import { useSetVoicemailRead } from '../../voicemail/useVoicemails';
+import type { Voicemail } from '../../voicemail/voicemailCache';
+import { ContactTitle } from '../contacts/ContactTitle';
+import { showRequestError } from '../system/showRequestError';
+import { ListRow, SwipeRow, Text, type SwipeAction } from '../ui';
+import { PLAY_TILE_WIDTH } from './PlayTile';
+import { TranscriptPreview } from './TranscriptPreview';
+import { useVoicemailActions } from './useVoicemailActions';
+import { VoicemailPlayTile } from './VoicemailPlayTile';
+
+export const VOICEMAIL_ROW_HEIGHT = 92;
+
+interface VoicemailRowProps {
+  voicemail: Voicemail;
+  /** Highlighted in the transcript. */
+  query?: string;
+}
+
+function useSwipeActions(
+  voicemail: Voicemail,
+): Record<'leftActions' | 'rightActions', SwipeAction[]> {
+  const { confirmDeletion } = useVoicemailActions(voicemail);
+  const setRead = useSetVoicemailRead(showRequestError);
+  const { id, read } = voicemail;
+  return {
+    leftActions: [],
+    rightActions: [
+      {
+        label: read ? 'Unread' : 'Read',
+        icon: read ? 'ellipse' : 'checkmark-circle',
+        tone: 'primary',
+        onPress: () => setRead.mutate({ id, read: !read }),
+      },
+      { label: 'Delete', icon: 'trash', tone: 'danger', onPress: confirmDeletion },
+    ],
+  };
+}
+
+/** The tile plays the voicemail in place, and the rest of the row opens its detail. */
+export const VoicemailRow = memo(function VoicemailRow({ voicemail, query }: VoicemailRowProps) {
+  const navigation = useNavigation();
+  const swipeActions = useSwipeActions(voicemail);
+  const { id, contact, remoteNumber, read } = voicemail;
+  const callerName = getDisplayName(contact, remoteNumber);
+
+  return (
+    <SwipeRow itemId={id} title={callerName} {...swipeActions}>
+      <ListRow
+        minHeight={VOICEMAIL_ROW_HEIGHT}
+        leading={<View style={styles.tileSpace} />}
+        accessibilityHint={read ? undefined : 'Unread'}
+        onPress={() => navigation.navigate('VoicemailDetail', { voicemailId: id })}
+      >
+        <View style={styles.titleLine}>
+          <ContactTitle
+            contact={contact}
+            remoteNumber={remoteNumber}
+            weight={read ? 'medium' : 'semibold'}
+          />
+          <Text
+            variant="footnote"
+            weight={read ? 'regular' : 'semibold'}
+            color={read ? 'textMuted' : 'primaryText'}
+          >
+            {formatListTime(voicemail.at)}
+          </Text>
+        </View>
+        <TranscriptPreview
+          voicemail={voicemail}
+          query={query}
+          color={read ? 'textMuted' : 'text'}
+        />
+      </ListRow>
+      {/* A sibling of the row, because screen readers cannot reach a button inside a button. */}
+      <View style={styles.tile}>
+        <VoicemailPlayTile voicemail={voicemail} callerName={callerName} />
+      </View>
+    </SwipeRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  tileSpace: { width: PLAY_TILE_WIDTH },
+  tile: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: spacing.lg,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginBottom: 2,
+  },
+});

@@ -1,0 +1,84 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { hasErrorCode } from '../../api/errors';
+import { ConnectionBanner } from '../../components/system/ConnectionBanner';
+import { PendingScreen } from '../../components/system/PendingScreen';
+import { EmptyState, IconButton, NavBar, Screen, ScrollScreen } from '../../components/ui';
+import { TranscriptSection } from '../../components/voicemail/TranscriptSection';
+import { useVoicemailActions } from '../../components/voicemail/useVoicemailActions';
+import { VoicemailCaller } from '../../components/voicemail/VoicemailCaller';
+import { VoicemailPlayer } from '../../components/voicemail/VoicemailPlayer';
+import { sizes, spacing } from '../../theme';
+import { useSetVoicemailRead, useVoicemail } from '../../voicemail/useVoicemails';
+import type { Voicemail } from '../../voicemail/voicemailCache';
+
+const TITLE = 'Voicemail';
+
+export function VoicemailDetailScreen({ route }: StaticScreenProps<{ voicemailId: string }>) {
+  const { data: voicemail, error, refetch } = useVoicemail(route.params.voicemailId);
+
+  if (hasErrorCode(error, 'not_found')) {
+    return (
+      <Screen background="grouped" header={<NavBar title={TITLE} />}>
+        <EmptyState
+          icon="trash"
+          title="This voicemail was deleted"
+          message="The call is still in your history."
+        />
+      </Screen>
+    );
+  }
+  return voicemail ? (
+    <VoicemailDetail key={voicemail.id} voicemail={voicemail} />
+  ) : (
+    <PendingScreen
+      title={TITLE}
+      errorTitle="Couldn’t load this voicemail"
+      error={error}
+      onRetry={refetch}
+    />
+  );
+}
+
+function useMarkReadOnMount({ id, read }: Voicemail) {
+  const setRead = useSetVoicemailRead();
+  const markRead = useEffectEvent(() => {
+    if (!read) {
+      setRead.mutate({ id, read: true });
+    }
+  });
+  useEffect(() => markRead(), []);
+}
+
+function VoicemailDetail({ voicemail }: { voicemail: Voicemail }) {
+  const navigation = useNavigation();
+  const actions = useVoicemailActions(voicemail, () => navigation.goBack());
+  useMarkReadOnMount(voicemail);
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon="trash-outline"
+        label="Delete"
+        size={sizes.touchTarget}
+        onPress={actions.confirmDeletion}
+        style={styles.lastAction}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen background="grouped" header={<NavBar title={TITLE} trailing={headerActions} />}>
+      <ConnectionBanner offlineMessage="Reconnect to listen or call back." />
+      <VoicemailCaller voicemail={voicemail} />
+      <VoicemailPlayer voicemail={voicemail} />
+      <TranscriptSection voicemail={voicemail} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  lastAction: { marginRight: -spacing.md },
+});

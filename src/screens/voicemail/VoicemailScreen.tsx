@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { InboxList } from '../../components/inbox/InboxList';
+import { Button, EmptyState } from '../../components/ui';
+import { VOICEMAIL_ROW_HEIGHT, VoicemailRow } from '../../components/voicemail/VoicemailRow';
+import { useInboxFilter } from '../../messaging/inboxFilter';
+import { useVoicemails } from '../../voicemail/useVoicemails';
+
+export function VoicemailScreen() {
+  const navigation = useNavigation();
+  const voicemails = useVoicemails(useInboxFilter());
+
+  return (
+    <InboxList
+      title="Voicemail"
+      offlineMessage="You can read your voicemail. Reconnect to listen."
+      query={voicemails}
+      keyExtractor={(voicemail) => voicemail.id}
+      renderItem={({ item }) => <VoicemailRow voicemail={item} />}
+      rowHeight={VOICEMAIL_ROW_HEIGHT}
+      emptyState={
+        <EmptyState
+          icon="recording"
+          title="No voicemail yet"
+          message="When a caller leaves a message, you can play it or read it here."
+        >
+          <Button
+            variant="soft"
+            icon="mic"
+            label="Set your greeting"
+            onPress={() => navigation.navigate('Greeting')}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}

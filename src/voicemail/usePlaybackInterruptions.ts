@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { pausePlayback, stopPlayback } from './playback';
+
+/** Pauses playback when its controls leave the screen, and stops it for a call and at sign-out. */
+export function usePlaybackInterruptions(): void {
+  const navigation = useNavigation();
+
+  useEffect(() => navigation.addListener('state', pausePlayback), [navigation]);
+
+  useEffect(() => {
+    // The system would otherwise resume the clip aloud when the app is next opened.
+    const subscription = AppState.addEventListener('change', pausePlayback);
+    return () => subscription.remove();
+  }, []);
+
+  // The cleanup runs when a call starts and at sign-out.
+  useEffect(() => stopPlayback, []);
+}
