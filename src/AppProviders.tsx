@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,12 +7,15 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { SessionGate } from './components/auth/SessionGate';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/useServices';
-import { createThemedStyles, useTheme } from './theme';
+import { createThemedStyles, useAppearanceStore, useTheme } from './theme';
 
 /** Everything that a screen needs above it, except the navigator. */
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
   const styles = useStyles();
   const { isDark } = useTheme();
+  const appearance = useAppearanceStore((state) => state.appearance);
+
+  useEffect(() => services.system.setAppearance(appearance), [services, appearance]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -9,4 +9,7 @@ export const previewSystem: SystemService = {
   },
   openPhoneDialer: async (number) => showToast(`On a phone, this dials ${number}`),
   shareText: async (text) => showToast(`On a phone, this shares “${text}”`),
+  setAppearance(appearance) {
+    document.body.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  },
 };

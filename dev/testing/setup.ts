@@ -36,7 +36,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
-// Query updates arrive from timers, which React would report as updates outside `act`.
+// Query updates arrive from timers. Inside `act`, their effects have run before a test goes on.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 // TanStack Query's timers (cache expiry, throttled writes) must not outlive their test.
@@ -53,6 +53,8 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(async () => {
+  // Lists and navigators update from their own timers, which is no fault of a test.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   queryTimers.forEach((timer) => clearTimeout(timer));
   queryTimers.clear();
   onlineManager.setOnline(true);

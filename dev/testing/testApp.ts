@@ -37,6 +37,7 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
       openUrl: jest.fn(async () => {}),
       openPhoneDialer: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
+      setAppearance: jest.fn(),
     },
     files: {
       readFile: jest.fn(async (uri: string) => new Blob([uri])),

@@ -1,4 +1,6 @@
-/** Actions that leave the app. */
+import type { Appearance } from '../theme';
+
+/** Requests to the operating system. */
 export interface SystemService {
   /** Opens Shopbell's page in the phone's Settings. */
   openSettings(): Promise<void>;
@@ -7,4 +9,6 @@ export interface SystemService {
   /** Opens the phone's own dialer, which calls from the personal number. For emergencies only. */
   openPhoneDialer(number: string): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Applies the owner's theme choice to what the system draws, such as dialogs and sheets. */
+  setAppearance(appearance: Appearance): void;
 }

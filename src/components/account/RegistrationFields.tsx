@@ -16,6 +16,9 @@ export function RegistrationFields({ form, countries, onFieldLayout }: Registrat
   const { control } = form;
   const { business } = useAccount();
   const [legalName, country] = useWatch({ control, name: ['legalName', 'country'] });
+  const isLegalNameRejected =
+    business?.rejectedField === 'legalName' && legalName === business.legalName;
+  const isLegalNameAcceptable = legalName.trim() !== '' && !isLegalNameRejected;
 
   const createLayoutHandler = (name: keyof RegistrationValues) => (event: LayoutChangeEvent) =>
     onFieldLayout(name, event.nativeEvent.layout.y);
@@ -36,8 +39,7 @@ export function RegistrationFields({ form, countries, onFieldLayout }: Registrat
             autoComplete="organization"
             autoCorrect={false}
             trailing={
-              field.value.trim() !== '' &&
-              !error && <Icon name="checkmark-circle" color="success" />
+              isLegalNameAcceptable && !error && <Icon name="checkmark-circle" color="success" />
             }
             onContainerLayout={createLayoutHandler(field.name)}
           />

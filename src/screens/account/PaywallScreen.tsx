@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useAccount, useBusinessNumber } from '../../account/useAccount';
 import { BillingButton } from '../../components/account/BillingButton';
@@ -27,12 +27,15 @@ export function PaywallScreen() {
   const isExpired = useAccount().subscription.state === 'expired';
   const hasNumber = useBusinessNumber() !== null;
 
+  // The server can refuse an action, and so open this screen, before the cached state is expired.
+  const wasExpired = useRef(false);
   useEffect(() => {
-    if (!isExpired) {
+    if (wasExpired.current && !isExpired && hasNumber) {
       showToast('Your line is back on');
       navigation.goBack();
     }
-  }, [isExpired, navigation]);
+    wasExpired.current = isExpired;
+  }, [hasNumber, isExpired, navigation]);
 
   async function callEmergencyNumber() {
     const isConfirmed = await confirmAction({

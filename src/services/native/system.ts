@@ -1,6 +1,6 @@
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 import type { SystemService } from '../system';
 
@@ -15,4 +15,6 @@ export const nativeSystem: SystemService = {
   async shareText(text) {
     await Share.share({ message: text });
   },
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };
