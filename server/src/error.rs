@@ -66,6 +66,14 @@ pub enum ErrorCode {
     InvalidImage,
     ImageTooLarge,
     ImageDimensionsTooLarge,
+
+    // Campaigns
+    RegistrationNotApproved,
+    LineInactive,
+    NoRecipients,
+    TooManyRecipients,
+    InvalidSchedule,
+    CampaignNotEditable,
 }
 
 impl ErrorCode {
@@ -128,6 +136,13 @@ impl ErrorCode {
             | Self::MessageNotRetryable
             | Self::SavedReplyLimitReached => StatusCode::CONFLICT,
             Self::ImageTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
+
+            // Campaigns
+            Self::RegistrationNotApproved | Self::LineInactive => StatusCode::FORBIDDEN,
+            Self::NoRecipients | Self::TooManyRecipients | Self::InvalidSchedule => {
+                StatusCode::BAD_REQUEST
+            }
+            Self::CampaignNotEditable => StatusCode::CONFLICT,
         }
     }
 }

@@ -39,7 +39,9 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::messages::configure_routes(config);
     crate::voicemails::configure_routes(config);
     crate::calls::configure_routes(config);
+    crate::campaigns::configure_routes(config);
     crate::timeline::configure_routes(config);
+    crate::search::configure_routes(config);
     crate::accounts::configure_routes(config);
 }
 
@@ -53,6 +55,7 @@ pub fn build_job_registry() -> JobRegistry {
     crate::messages::register_jobs(&mut registry);
     crate::subscriptions::register_jobs(&mut registry);
     crate::voicemails::register_jobs(&mut registry);
+    crate::campaigns::register_jobs(&mut registry);
     registry
 }
 

@@ -58,6 +58,14 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   invalid_image: 'This picture can’t be opened. Choose another one.',
   image_too_large: 'This picture is larger than 5 MB. Choose a smaller one.',
   image_dimensions_too_large: 'This picture has too many pixels. Choose a smaller one.',
+
+  // Campaigns
+  registration_not_approved: 'You can send campaigns once your registration is approved.',
+  line_inactive: 'Your business line isn’t active.',
+  no_recipients: 'Nobody with these labels can get this campaign.',
+  too_many_recipients: 'A campaign can go to at most 1,000 people.',
+  invalid_schedule: 'Pick a time within the next year.',
+  campaign_not_editable: 'This campaign can’t be changed anymore.',
 };
 
 export function getErrorCodeText(code: ErrorCode): string {

@@ -6,6 +6,7 @@
     <title>Shopbell customer simulator</title>
     <link rel="icon" href="/dev/simulator/logo.svg" />
     <link rel="stylesheet" href="/dev/simulator/style.css" />
+    <script type="module" src="/dev/simulator/texts.js"></script>
     <script type="module" src="/dev/simulator/mail.js"></script>
     <script type="module" src="/dev/simulator/environment.js"></script>
     <script type="module" src="/dev/simulator/account.js"></script>
@@ -23,6 +24,25 @@
     </header>
     <p id="error" role="alert" hidden></p>
     <main>
+      <section id="texts">
+        <h2>Texts</h2>
+        <ol class="log" data-empty="Texts between the customer and the line appear here."></ol>
+        <form id="text-form">
+          <label>Message <input name="body" autocomplete="off" /></label>
+          <div class="row">
+            <label>
+              Attachment
+              <select name="attachmentLabel">
+                <option value="">None</option>
+                <option>Picture</option>
+                <option>Contact card</option>
+              </select>
+            </label>
+            <button>Send text</button>
+          </div>
+        </form>
+      </section>
+
       <section id="mail">
         <h2>Mail</h2>
         <ol class="log" data-empty="Sign-in codes and other mail appear here."></ol>

@@ -174,3 +174,27 @@ button:disabled {
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
+
+#texts .log {
+  height: 260px;
+}
+
+#texts li {
+  align-self: start;
+  max-width: 80%;
+}
+
+#texts li.sent {
+  align-self: end;
+  background: var(--primary);
+  color: #ffffff;
+}
+
+#texts img {
+  display: block;
+  max-width: 100%;
+  height: 120px;
+  margin-block: 4px;
+  border-radius: 8px;
+  object-fit: cover;
+}

@@ -95,6 +95,41 @@ diesel::table! {
 }
 
 diesel::table! {
+    campaign_labels (campaign_id, label_id) {
+        campaign_id -> Uuid,
+        label_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    campaign_pacing (user_id) {
+        user_id -> Uuid,
+        next_send_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    campaigns (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        name -> Text,
+        body -> Text,
+        attachment_id -> Nullable<Uuid>,
+        state -> Text,
+        scheduled_at -> Nullable<Timestamptz>,
+        ignores_quiet_hours -> Bool,
+        recipient_count -> Nullable<Int4>,
+        skipped_count -> Int4,
+        start_failure -> Nullable<Text>,
+        wait_reason -> Nullable<Text>,
+        resumes_at -> Nullable<Timestamptz>,
+        updated_at -> Timestamptz,
+        started_at -> Nullable<Timestamptz>,
+        finished_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     contact_labels (contact_id, label_id) {
         contact_id -> Uuid,
         label_id -> Uuid,
@@ -227,6 +262,15 @@ diesel::table! {
         locality -> Text,
         search_text -> Text,
         is_provisioned -> Bool,
+    }
+}
+
+diesel::table! {
+    pending_recipients (campaign_id, position) {
+        campaign_id -> Uuid,
+        position -> Int4,
+        e164 -> Text,
+        contact_name -> Text,
     }
 }
 
@@ -407,6 +451,11 @@ diesel::joinable!(call_commands -> calls (call_id));
 diesel::joinable!(call_screenings -> calls (call_id));
 diesel::joinable!(calls -> threads (thread_id));
 diesel::joinable!(calls -> users (user_id));
+diesel::joinable!(campaign_labels -> campaigns (campaign_id));
+diesel::joinable!(campaign_labels -> labels (label_id));
+diesel::joinable!(campaign_pacing -> users (user_id));
+diesel::joinable!(campaigns -> attachments (attachment_id));
+diesel::joinable!(campaigns -> users (user_id));
 diesel::joinable!(contact_labels -> contacts (contact_id));
 diesel::joinable!(contact_labels -> labels (label_id));
 diesel::joinable!(contact_phones -> contacts (contact_id));
@@ -421,6 +470,7 @@ diesel::joinable!(labels -> users (user_id));
 diesel::joinable!(messages -> threads (thread_id));
 diesel::joinable!(messages -> users (user_id));
 diesel::joinable!(number_flags -> users (user_id));
+diesel::joinable!(pending_recipients -> campaigns (campaign_id));
 diesel::joinable!(phone_numbers -> users (user_id));
 diesel::joinable!(platform_identities -> users (user_id));
 diesel::joinable!(saved_replies -> users (user_id));
@@ -440,6 +490,9 @@ diesel::allow_tables_to_appear_in_same_query!(
     call_commands,
     call_screenings,
     calls,
+    campaign_labels,
+    campaign_pacing,
+    campaigns,
     contact_labels,
     contact_phones,
     contacts,
@@ -451,6 +504,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     messages,
     number_flags,
     number_inventory,
+    pending_recipients,
     phone_numbers,
     platform_identities,
     rate_limits,

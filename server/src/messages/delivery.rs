@@ -20,9 +20,10 @@ use crate::{
     error::ApiResult,
     events::Event,
     jobs::{Job, NewJob, Queue},
+    phone::check_destination,
     providers::messaging::{OutboundMessage, RejectionReason, SendError},
     state::AppState,
-    subscriptions::find_line,
+    subscriptions::{Line, find_line},
     transaction::Transaction,
 };
 
@@ -107,20 +108,13 @@ async fn prepare_submit(
     if row.status != MessageStatus::Queued {
         return Ok(None);
     }
-    if is_submitted {
-        mark_failed(
-            state,
-            &mut connection,
-            attempt,
-            FailureReason::OutcomeUnknown,
-        )
-        .await?;
-        return Ok(None);
-    }
     let line = find_line(&mut connection, row.user_id, state.now()).await?;
-    let Some(line) = line.filter(|line| !line.is_suspended()) else {
-        mark_failed(state, &mut connection, attempt, FailureReason::LineInactive).await?;
-        return Ok(None);
+    let line = match check_submit(state, &row, is_submitted, line) {
+        Ok(line) => line,
+        Err(reason) => {
+            mark_failed(state, &mut connection, attempt, reason).await?;
+            return Ok(None);
+        }
     };
     drop(connection);
 
@@ -131,6 +125,24 @@ async fn prepare_submit(
         body: row.body,
         media: build_carrier_media(state, &attachment_ids).await?,
     }))
+}
+
+fn check_submit(
+    state: &AppState,
+    row: &MessageRow,
+    is_submitted: bool,
+    line: Option<Line>,
+) -> Result<Line, FailureReason> {
+    if is_submitted {
+        return Err(FailureReason::OutcomeUnknown);
+    }
+    // The recipients of a campaign are not checked earlier.
+    if let Some(number) = row.remote_number.as_number() {
+        check_destination(number, &state.config.allowed_countries)
+            .map_err(|_| FailureReason::InvalidDestination)?;
+    }
+    line.filter(|line| !line.is_suspended())
+        .ok_or(FailureReason::LineInactive)
 }
 
 async fn record_submit_result(

@@ -15,6 +15,9 @@ mod routes;
 mod saved_replies;
 mod sending;
 mod status;
+mod with_contact;
+
+use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::{
     auto_reply::{enqueue_auto_reply, enqueue_keyword_reply},
@@ -32,9 +35,9 @@ pub use self::{
     receipts::record_receipt,
     sending::{MAX_BODY_LENGTH, check_body_length},
     status::SendAttempt,
+    with_contact::{MessageWithContact, add_contacts},
 };
 use crate::jobs::JobRegistry;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     attachments::configure_routes(config);

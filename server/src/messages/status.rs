@@ -19,7 +19,7 @@ use crate::{
 };
 
 /// Identifies one submit of a message to the carrier.
-#[derive(Clone, Copy, Serialize, Deserialize)]
+#[derive(Clone, Copy, Serialize, Deserialize, Queryable)]
 pub struct SendAttempt {
     pub message_id: MessageId,
     pub number: i32,

@@ -1,12 +1,18 @@
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
-use crate::{db::ids::MessageId, messages::Message};
+use crate::{calls::Call, db::ids::MessageId, messages::Message};
 
 #[derive(Serialize, ToSchema)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum TimelineItem {
-    Message { message: Box<Message> },
+    Message {
+        message: Box<Message>,
+    },
+    /// A voicemail is part of its call.
+    Call {
+        call: Box<Call>,
+    },
 }
 
 #[derive(Serialize, ToSchema)]

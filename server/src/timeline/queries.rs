@@ -8,10 +8,11 @@ use uuid::Uuid;
 
 use super::models::TimelineItem;
 use crate::{
+    calls::load_calls,
     db::{
         Connection,
-        ids::{ThreadId, UserId},
-        schema::{messages, threads},
+        ids::{CallId, ThreadId, UserId},
+        schema::{calls, messages, threads},
     },
     error::ApiResult,
     messages::{MessageRow, build_messages},
@@ -34,6 +35,7 @@ impl TimelineItem {
     pub fn get_sort_key(&self) -> SortKey {
         match self {
             Self::Message { message } => (message.at, message.id.0),
+            Self::Call { call } => (call.at, call.id.0),
         }
     }
 }
@@ -47,12 +49,14 @@ pub async fn load_items(
     limit: i64,
 ) -> ApiResult<Vec<TimelineItem>> {
     let mut connection = state.get_connection().await?;
-    let mut message_rows = Vec::new();
+    let (mut message_rows, mut call_ids) = (Vec::new(), Vec::new());
     // One query per thread reads its index in order. `= ANY` would sort the whole history.
     for &thread_id in thread_ids {
         message_rows
             .extend(load_message_rows(&mut connection, user_id, thread_id, range, limit).await?);
+        call_ids.extend(load_call_ids(&mut connection, user_id, thread_id, range, limit).await?);
     }
+    let calls = load_calls(state, &mut connection, user_id, &call_ids).await?;
     drop(connection);
 
     let messages = build_messages(state, message_rows).await?.into_iter();
@@ -61,6 +65,11 @@ pub async fn load_items(
             message: message.into(),
         })
         .collect();
+    items.extend(
+        calls
+            .into_iter()
+            .map(|call| TimelineItem::Call { call: call.into() }),
+    );
     match range {
         ItemRange::After(_) => items.sort_by_key(TimelineItem::get_sort_key),
         _ => items.sort_by_key(|item| Reverse(item.get_sort_key())),
@@ -100,6 +109,20 @@ async fn load_message_rows(
     query_range!(messages, user_id, thread_id, range)
         .limit(limit)
         .select(MessageRow::as_select())
+        .load(connection)
+        .await
+}
+
+async fn load_call_ids(
+    connection: &mut Connection,
+    user_id: UserId,
+    thread_id: ThreadId,
+    range: ItemRange,
+    limit: i64,
+) -> QueryResult<Vec<CallId>> {
+    query_range!(calls, user_id, thread_id, range)
+        .limit(limit)
+        .select(calls::id)
         .load(connection)
         .await
 }

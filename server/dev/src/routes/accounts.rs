@@ -24,7 +24,10 @@ use shopbell::{
     subscriptions::{SubscriptionState, SubscriptionTerms, TRIAL_DURATION, store_terms},
 };
 
-use crate::seed::owners::{SeededOwner, create_generated_owner, find_or_create_user};
+use crate::seed::{
+    history::{HistorySize, generate_history},
+    owners::{SeededOwner, create_generated_owner, find_or_create_user},
+};
 
 const MAX_LISTED_ACCOUNT_COUNT: i64 = 100;
 const DAY: SignedDuration = SignedDuration::from_hours(24);
@@ -68,8 +71,15 @@ async fn list_accounts(state: AppState) -> ApiResult<Json<Page<ListedAccount>>> 
 }
 
 #[post("/dev/accounts")]
-async fn create_account(state: AppState) -> ApiResult<Json<SeededOwner>> {
-    Ok(Json(create_generated_owner(&state).await?))
+async fn create_account(
+    state: AppState,
+    history_size: Option<Json<HistorySize>>,
+) -> ApiResult<Json<SeededOwner>> {
+    let owner = create_generated_owner(&state).await?;
+    if let Some(history_size) = history_size {
+        generate_history(&state, owner.user_id, *history_size).await?;
+    }
+    Ok(Json(owner))
 }
 
 #[derive(Deserialize)]

@@ -1,9 +1,12 @@
 //! The demo business, and generated accounts for tests and benchmarks.
 
 mod availability;
+mod campaigns;
 mod contacts;
+pub mod history;
 pub mod media;
 pub mod owners;
+mod texts;
 
 use shopbell::auth::find_user_by_email;
 
@@ -23,6 +26,8 @@ pub async fn seed_demo_business(dev_server: &DevServer) -> anyhow::Result<()> {
     let owner = owners::create_owner(state, DEMO_EMAIL, Some(DEMO_NUMBER.parse()?)).await?;
     contacts::seed_contacts(state, owner.user_id).await?;
     availability::seed_availability(state, owner.user_id).await?;
+    campaigns::seed_campaigns(state, owner.user_id).await?;
+    texts::seed_texts(state, owner.user_id).await?;
     tracing::debug!(user_id = %owner.user_id, "demo business seeded");
     Ok(())
 }

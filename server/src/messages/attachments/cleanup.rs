@@ -61,7 +61,7 @@ async fn process_expired_attachment(state: &AppState) -> ApiResult<bool> {
         "EXISTS (
              SELECT FROM messages
              WHERE attachment_ids <> '{}' AND attachment_ids @> ARRAY[attachments.id]
-         )",
+         ) OR EXISTS (SELECT FROM campaigns WHERE attachment_id = attachments.id)",
     );
     let mut transaction = state.begin_transaction().await?;
     let expired_attachment: Option<(AttachmentRow, bool)> = attachments::table
