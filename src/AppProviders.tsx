@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CallProvider } from './calling/useCall';
 import { SessionGate } from './components/auth/SessionGate';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/useServices';
@@ -23,7 +24,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
         <KeyboardProvider>
           <StatusBar style={isDark ? 'light' : 'dark'} />
           <ServicesContext value={services}>
-            <SessionGate>{children}</SessionGate>
+            <SessionGate>
+              <CallProvider>{children}</CallProvider>
+            </SessionGate>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -2,11 +2,13 @@ import { createNetworkTransport } from './api/transport';
 import { SystemDateTimePicker } from './components/system/SystemDateTimePicker';
 import { nativeAudioPlayback } from './services/native/audioPlayback';
 import { nativeAudioRecorder } from './services/native/audioRecorder';
+import { nativeCallMedia } from './services/native/callMedia';
 import { nativeFiles } from './services/native/files';
 import { nativeIdentity } from './services/native/identity';
 import { nativeImages } from './services/native/images';
 import { nativePush } from './services/native/push';
 import { nativeSystem } from './services/native/system';
+import { NativeSystemCalls } from './services/native/systemCalls';
 import { nativeTokenStorage } from './services/native/tokenStorage';
 import { nativeUploads } from './services/native/uploads';
 import { createServerSubscriptionService } from './services/serverSubscription';
@@ -19,6 +21,8 @@ export function createNativeServices(apiUrl: string): Services {
     identity: nativeIdentity,
     push: nativePush,
     createSubscriptionService: (api) => createServerSubscriptionService(api, nativeSystem),
+    callMedia: nativeCallMedia,
+    systemCalls: new NativeSystemCalls(),
     system: nativeSystem,
     files: nativeFiles,
     images: nativeImages,

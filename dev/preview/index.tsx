@@ -5,9 +5,12 @@ import { nativeImages } from '../../src/services/native/images';
 import { createServerSubscriptionService } from '../../src/services/serverSubscription';
 import { createDevIdentityService, DEMO_EMAIL } from '../fakes/devIdentity';
 import { FakePushService } from '../fakes/FakePushService';
+import { FakeSystemCalls } from '../fakes/FakeSystemCalls';
 import { previewAudioRecorder } from './audioRecorder';
+import { previewCallMedia } from './callMedia';
 import { previewFiles } from './files';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { setRingtonePlaying } from './ringtone';
 import { API_URL_KEY, PUSH_DENIED_KEY } from './storageKeys';
 import { previewSystem } from './system';
 import { previewTokenStorage } from './tokenStorage';
@@ -24,6 +27,8 @@ registerApp({
   ),
   push: new FakePushService(isPushDenied ? 'denied' : 'granted'),
   createSubscriptionService: (api) => createServerSubscriptionService(api, previewSystem),
+  callMedia: previewCallMedia,
+  systemCalls: new FakeSystemCalls(setRingtonePlaying),
   system: previewSystem,
   files: previewFiles,
   images: nativeImages,

@@ -5,8 +5,10 @@ import { createInMemoryApi } from '../fakes/api';
 import { buildAccount, TEST_SESSION } from '../fakes/api/account';
 import { FakeAudioPlayback } from '../fakes/FakeAudioPlayback';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
+import { FakeCallMedia } from '../fakes/FakeCallMedia';
 import { FakePushService } from '../fakes/FakePushService';
 import { FakeSubscriptionService } from '../fakes/FakeSubscriptionService';
+import { FakeSystemCalls } from '../fakes/FakeSystemCalls';
 import { FakeTokenStorage } from '../fakes/FakeTokenStorage';
 import { PreviewDateTimePicker } from '../preview/PreviewDateTimePicker';
 import { createImageServices } from './imageServices';
@@ -32,6 +34,8 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
     },
     push: new FakePushService(),
     createSubscriptionService: () => subscriptions,
+    callMedia: new FakeCallMedia(),
+    systemCalls: new FakeSystemCalls(),
     system: {
       openSettings: jest.fn(async () => {}),
       openUrl: jest.fn(async () => {}),

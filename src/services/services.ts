@@ -4,6 +4,7 @@ import type { ApiClient } from '../api/client';
 import type { ServerTransport } from '../api/transport';
 import type { AudioPlaybackService } from './audioPlayback';
 import type { AudioRecorderService } from './audioRecorder';
+import type { CallMediaService } from './callMedia';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileService } from './files';
 import type { IdentityService } from './identity';
@@ -11,6 +12,7 @@ import type { ImageService } from './images';
 import type { PushService } from './push';
 import type { SubscriptionService } from './subscription';
 import type { SystemService } from './system';
+import type { SystemCallService } from './systemCalls';
 import type { TokenStorage } from './tokenStorage';
 import type { UploadService } from './uploads';
 
@@ -24,6 +26,8 @@ export interface Services {
   identity: IdentityService;
   push: PushService;
   createSubscriptionService: (api: ApiClient) => SubscriptionService;
+  callMedia: CallMediaService;
+  systemCalls: SystemCallService;
   system: SystemService;
   files: FileService;
   images: ImageService;

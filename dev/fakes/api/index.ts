@@ -1,6 +1,7 @@
 import type { Schemas } from '../../../src/api/types';
 import { installAccountRoutes } from './account';
 import { installAvailabilityRoutes } from './availability';
+import { installCallRoutes } from './calls';
 import { InMemoryServer } from './InMemoryServer';
 import { installMessagingRoutes } from './messaging';
 import { installVoicemailRoutes } from './voicemails';
@@ -13,6 +14,7 @@ export function createInMemoryApi(account: Schemas['Account']) {
   const server = new InMemoryServer();
   const records = {
     ...installAccountRoutes(server, account),
+    ...installCallRoutes(server),
     ...installAvailabilityRoutes(server),
     ...installMessagingRoutes(server),
     ...installVoicemailRoutes(server),

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { PushMessage, PushService } from '../push';
+import { getIncomingCallId } from './callNotifications';
 
 /** Android channels by the `channelId` that the server sends. */
 const CHANNELS = {
@@ -27,12 +28,16 @@ function toPushMessage({ request: { content } }: Notifications.Notification): Pu
 }
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: true,
-  }),
+  async handleNotification(notification) {
+    // In the foreground, the call screen announces an incoming call.
+    const shouldAlert = getIncomingCallId(notification) === null;
+    return {
+      shouldShowBanner: shouldAlert,
+      shouldShowList: shouldAlert,
+      shouldPlaySound: shouldAlert,
+      shouldSetBadge: true,
+    };
+  },
 });
 
 export const nativePush: PushService = {
@@ -62,6 +67,10 @@ export const nativePush: PushService = {
 
   onOpen(handler) {
     function handleResponse(response: Notifications.NotificationResponse) {
+      // The system call service handles an incoming call's notification.
+      if (getIncomingCallId(response.notification)) {
+        return;
+      }
       Notifications.clearLastNotificationResponse();
       handler(toPushMessage(response.notification));
     }

@@ -1,0 +1,39 @@
+import { buildCall } from '../../dev/fakes/api/calls';
+import type { Call } from './activeCall';
+import { describeCall } from './describeCall';
+
+test.each<[string, Call['routingReason'], Call['outcome'], Call['endReason']]>([
+  ['Incoming · 2 min 38 sec', 'available', 'answered', 'owner_hung_up'],
+  ['Incoming · 2 min 38 sec · VIP outside hours', 'vip', 'answered', 'owner_hung_up'],
+  ['Missed · No answer', 'available', 'missed', 'no_answer'],
+  ['Missed · Voicemail', 'available', 'voicemail', 'no_answer'],
+  ['Missed · No answer · Muted', 'muted', 'missed', 'remote_hung_up'],
+  ['Missed · On another call', 'available', 'voicemail', 'line_busy'],
+  ['Missed · Couldn’t connect', 'available', 'missed', 'media_timeout'],
+  ['Declined · No message', 'available', 'declined', 'declined'],
+  ['Blocked · Blocked number', 'blocked', 'blocked', null],
+  ['Blocked · Likely spam', 'spam', 'blocked', null],
+  ['Sent to voicemail · Do not disturb', 'do_not_disturb', 'voicemail', null],
+  ['Sent to voicemail · Outside hours', 'off_hours', 'missed', null],
+  ['Sent to voicemail · Line paused', 'suspended', 'voicemail', null],
+  ['Sent to voicemail · Unknown caller', 'unknown_caller', 'screened_out', null],
+  ['Screened out · No name given', 'unknown_caller', 'screened_out', 'no_name'],
+  ['Screened, then declined · Voicemail', 'unknown_caller', 'voicemail', 'declined'],
+  ['Screened, then missed · No answer', 'unknown_caller', 'missed', 'no_answer'],
+  ['Screened · 2 min 38 sec', 'unknown_caller', 'answered', 'remote_hung_up'],
+])('an inbound call reads "%s"', (expectedSummary, routingReason, outcome, endReason) => {
+  const call = buildCall({ routingReason, outcome, endReason });
+
+  expect(describeCall(call).summary).toBe(expectedSummary);
+});
+
+test.each<[string, Partial<Call>]>([
+  ['Outgoing · 2 min 38 sec', {}],
+  ['Outgoing · Busy', { outcome: 'missed', endReason: 'busy' }],
+  ['Outgoing · Cancelled', { outcome: 'missed', endReason: 'owner_hung_up' }],
+  ['Outgoing · In progress', { state: 'connected', outcome: null, endReason: null }],
+])('an outbound call reads "%s"', (expectedSummary, overrides) => {
+  const call = buildCall({ direction: 'out', routingReason: null, ...overrides });
+
+  expect(describeCall(call).summary).toBe(expectedSummary);
+});
