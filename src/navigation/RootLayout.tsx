@@ -3,6 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { useAppStage } from '../account/appStage';
 import { useOpenNumberReady } from '../account/useOpenNumberReady';
 import { useAvailabilitySync } from '../availability/useAvailability';
+import { CallOverlay } from '../components/calling/CallOverlay';
+import { MinimizedCallInset } from '../components/calling/MinimizedCallBar';
 import { useContactEvents } from '../contacts/contactCache';
 import { useOutboxSender } from '../messaging/outbox/useOutboxSender';
 import { useThreadEvents } from '../messaging/useThreadEvents';
@@ -16,7 +18,7 @@ export function RootLayout({ children }: PropsWithChildren) {
 
   return (
     <>
-      {children}
+      <MinimizedCallInset>{children}</MinimizedCallInset>
       {stage === 'main' && <MainOverlay />}
     </>
   );
@@ -30,5 +32,5 @@ function MainOverlay() {
   useOutboxSender();
   useVoicemailEvents();
   usePlaybackInterruptions();
-  return null;
+  return <CallOverlay />;
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppStage } from '../account/appStage';
 import { accountScreens, onboardingScreens, signInScreens } from './accountScreens';
 import { availabilityScreens } from './availabilityScreens';
+import { callingScreens } from './callingScreens';
 import { messagingScreens } from './messagingScreens';
 import { RootLayout } from './RootLayout';
 import { Tabs } from './Tabs';
@@ -23,6 +24,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...messagingScreens,
+        ...callingScreens,
         ...accountScreens,
         ...availabilityScreens,
         ...voicemailScreens,

@@ -3,6 +3,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { TabBar, type TabBarItem } from '../components/ui';
 import { useUnreadCounts } from '../messaging/useUnreadCounts';
 import { BusinessScreen } from '../screens/account/BusinessScreen';
+import { CallsScreen } from '../screens/calling/CallsScreen';
 import { MessagesScreen } from '../screens/messaging/MessagesScreen';
 import { VoicemailScreen } from '../screens/voicemail/VoicemailScreen';
 
@@ -42,6 +43,7 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <MainTabBar {...props} />,
   screens: {
     Messages: MessagesScreen,
+    Calls: CallsScreen,
     Voicemail: VoicemailScreen,
     Business: BusinessScreen,
   },

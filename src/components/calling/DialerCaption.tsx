@@ -1,0 +1,41 @@
+import { useIsOnline } from '../../api/connection';
+import { formatCount } from '../../lib/formatCount';
+import { parseEmergencyNumber } from '../../lib/phone';
+import { Text, TextLink, useAnnouncement } from '../ui';
+
+interface DialerCaptionProps {
+  input: string;
+  error: string | null;
+  /** Null while the search is loading. */
+  matchCount: number | null;
+}
+
+/** The line below the dialed number. It shows the most important thing that is true of it. */
+export function DialerCaption({ input, error, matchCount }: DialerCaptionProps) {
+  const isOnline = useIsOnline();
+
+  if (parseEmergencyNumber(input)) {
+    return (
+      <Notice
+        color="warning"
+        text={`${input} opens your phone’s own dialer and uses your personal number.`}
+      />
+    );
+  }
+  if (error) return <Notice color="danger" text={error} />;
+  if (!isOnline) return <Notice color="textMuted" text="Calls need Wi-Fi or mobile data." />;
+  return matchCount ? (
+    <Text variant="footnote" color="textMuted">
+      {formatCount(matchCount, 'matching contact')}
+    </Text>
+  ) : null;
+}
+
+function Notice({ text, color }: { text: string; color: 'warning' | 'danger' | 'textMuted' }) {
+  useAnnouncement(text);
+  return (
+    <Text role="alert" variant="footnote" weight="medium" color={color} align="center">
+      {text}
+    </Text>
+  );
+}

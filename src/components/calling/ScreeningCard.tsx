@@ -1,0 +1,66 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../api/types';
+import { useMediaSource } from '../../auth/useMediaSource';
+import { formatDuration } from '../../lib/time';
+import { spacing } from '../../theme';
+import { useAudioClip } from '../../voicemail/useAudioClip';
+import { Button, showErrorToast, Text, Waveform } from '../ui';
+import { CallCard } from './CallerContext';
+
+const MAX_PEAK = 100;
+
+/** The name that a screened caller stated, as text and as a recording. */
+export function ScreeningCard({ screening }: { screening: Schemas['CallScreening'] }) {
+  const { transcript, peaks, durationSec } = screening;
+  const getMediaSource = useMediaSource();
+  const { isPlaying, positionSec, play, pause } = useAudioClip({
+    id: useId(),
+    source: getMediaSource(screening.audioUrl),
+    onError: () => showErrorToast('Couldn’t play the recording'),
+  });
+
+  return (
+    <CallCard>
+      <View accessible style={styles.statement}>
+        <Text variant="footnote" color="onCallMuted">
+          {transcript ? 'The caller said' : 'The caller recorded their name'}
+        </Text>
+        {transcript ? (
+          <Text variant="title2" color="onCall" numberOfLines={3}>
+            “{transcript}”
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.player}>
+        <Button
+          variant="onHero"
+          size="small"
+          icon={isPlaying ? 'pause' : 'play'}
+          label={isPlaying ? 'Pause' : 'Play name'}
+          onPress={isPlaying ? pause : play}
+          style={styles.button}
+        />
+        <Waveform
+          peaks={peaks.map((peak) => peak / MAX_PEAK)}
+          progress={positionSec / Math.max(1, durationSec)}
+          height={28}
+          color="onCall"
+          trackColor="onCall"
+          style={styles.waveform}
+        />
+        <Text variant="footnote" color="onCallMuted" isTabular>
+          {formatDuration(durationSec)}
+        </Text>
+      </View>
+    </CallCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  statement: { gap: spacing.xs },
+  player: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  button: { minWidth: 116 },
+  waveform: { flex: 1 },
+});
