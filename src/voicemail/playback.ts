@@ -16,7 +16,8 @@ export interface AudioClip {
 
 export interface PlaybackOptions {
   rate: number;
-  output: AudioOutput;
+  /** Null keeps the audio session as it is. */
+  output: AudioOutput | null;
 }
 
 interface PlaybackState {
@@ -28,11 +29,13 @@ interface PlaybackState {
 interface LoadedClip {
   player: AudioPlayer;
   service: AudioPlaybackService;
-  output: AudioOutput;
+  output: PlaybackOptions['output'];
   onError: AudioClip['onError'];
 }
 
 export const DEFAULT_PLAYBACK_OPTIONS: PlaybackOptions = { rate: 1, output: 'speaker' };
+/** A ringing call has already configured the audio session, which it needs once answered. */
+export const IN_CALL_PLAYBACK_OPTIONS: PlaybackOptions = { rate: 1, output: null };
 
 const IDLE_STATE: PlaybackState = { clipId: null, isPlaying: false, positionSec: 0 };
 
@@ -86,7 +89,9 @@ export async function playClip(
 ) {
   const startedClip = loadClip(service, clip);
   try {
-    await service.selectOutput(options.output);
+    if (options.output) {
+      await service.selectOutput(options.output);
+    }
     // Another clip or a call may have taken over while the output was being selected.
     if (loadedClip === startedClip) {
       startedClip.output = options.output;

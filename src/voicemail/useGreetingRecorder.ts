@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useIsInCall } from '../calling/useCall';
 import type { ActiveRecording } from '../services/audioRecorder';
 import { useServices } from '../services/useServices';
 import { stopPlayback } from './playback';
@@ -27,6 +28,7 @@ export type GreetingRecorder = ReturnType<typeof useGreetingRecorder>;
 /** Records until `stopRecording`, the time limit, a call or the app's move to the background. */
 export function useGreetingRecorder(onError: (error: unknown) => void) {
   const { audioRecorder } = useServices();
+  const isInCall = useIsInCall();
   const [state, setState] = useState(IDLE_STATE);
   const stopController = useRef<AbortController>(null);
   const updateState = (changes: Partial<RecorderState>) =>
@@ -43,7 +45,7 @@ export function useGreetingRecorder(onError: (error: unknown) => void) {
   }, [stopRecording]);
 
   // The cleanup runs when a call starts and when the screen closes.
-  useEffect(() => stopRecording, [stopRecording]);
+  useEffect(() => stopRecording, [stopRecording, isInCall]);
 
   async function sampleUntilStopped(recording: ActiveRecording, signal: AbortSignal) {
     const levels: number[] = [];

@@ -5,8 +5,9 @@ import type { Schemas } from '../../api/types';
 import { useMediaSource } from '../../auth/useMediaSource';
 import { formatDuration } from '../../lib/time';
 import { spacing } from '../../theme';
-import { useAudioClip } from '../../voicemail/useAudioClip';
-import { Button, showErrorToast, Text, Waveform } from '../ui';
+import { IN_CALL_PLAYBACK_OPTIONS } from '../../voicemail/playback';
+import { Button, Text, Waveform } from '../ui';
+import { useAudioClip } from '../voicemail/useAudioClip';
 import { CallCard } from './CallerContext';
 
 const MAX_PEAK = 100;
@@ -15,11 +16,7 @@ const MAX_PEAK = 100;
 export function ScreeningCard({ screening }: { screening: Schemas['CallScreening'] }) {
   const { transcript, peaks, durationSec } = screening;
   const getMediaSource = useMediaSource();
-  const { isPlaying, positionSec, play, pause } = useAudioClip({
-    id: useId(),
-    source: getMediaSource(screening.audioUrl),
-    onError: () => showErrorToast('Couldn’t play the recording'),
-  });
+  const { isPlaying, positionSec, togglePlayback } = useAudioClip(useId());
 
   return (
     <CallCard>
@@ -39,7 +36,9 @@ export function ScreeningCard({ screening }: { screening: Schemas['CallScreening
           size="small"
           icon={isPlaying ? 'pause' : 'play'}
           label={isPlaying ? 'Pause' : 'Play name'}
-          onPress={isPlaying ? pause : play}
+          onPress={() =>
+            togglePlayback(getMediaSource(screening.audioUrl), IN_CALL_PLAYBACK_OPTIONS)
+          }
           style={styles.button}
         />
         <Waveform

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 
+import { useIsInCall } from '../../calling/useCall';
 import { formatDuration } from '../../lib/time';
 import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../theme';
 import type { GreetingRecorder } from '../../voicemail/useGreetingRecorder';
-import { Button, ButtonRow, Card, PressableScale, Tag, Text, Waveform } from '../ui';
+import { useMicrophoneAccess } from '../calling/useMicrophoneAccess';
+import { Button, ButtonRow, Card, PressableScale, showToast, Tag, Text, Waveform } from '../ui';
 import { useAudioClip } from './useAudioClip';
 
 const WAVEFORM_HEIGHT = 60;
@@ -18,10 +20,16 @@ const STATUS_TAGS = {
 
 export function GreetingRecorderCard({ recorder }: { recorder: GreetingRecorder }) {
   const styles = useStyles();
+  const isInCall = useIsInCall();
+  const requestMicrophoneAccess = useMicrophoneAccess();
   const { status, uri, levels, durationSec } = recorder;
 
   async function handleStart() {
-    await recorder.startRecording();
+    if (isInCall) {
+      showToast('Finish your current call first', { icon: 'call' });
+    } else if (await requestMicrophoneAccess('record your greeting')) {
+      await recorder.startRecording();
+    }
   }
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import type { Voicemail } from '../../voicemail/voicemailCache';
+import { LinkedText } from '../messaging/LinkedText';
 import { Card, IconTile, Section, showToast, Text } from '../ui';
 
 const PENDING_NOTICE = {
@@ -38,7 +39,7 @@ export function TranscriptSection({ voicemail }: { voicemail: Voicemail }) {
       >
         <Card style={styles.card}>
           <Text selectable style={styles.transcript}>
-            {transcript}
+            <LinkedText text={transcript} />
           </Text>
           <Text variant="footnote" color="textMuted">
             Transcribed automatically. May contain mistakes.

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { describeRoutingReason } from '../../calling/describeCall';
 import { useLabelsById } from '../../contacts/useLabels';
 import { formatDay, formatTime } from '../../lib/time';
 import { spacing } from '../../theme';
@@ -27,7 +28,7 @@ export function VoicemailCaller({ voicemail }: { voicemail: Voicemail }) {
           hasLabelDots={false}
         />
         <Text variant="subhead" color="textMuted">
-          {formatDay(at)}, {formatTime(at)}
+          {formatDay(at)}, {formatTime(at)} · {describeRoutingReason(voicemail)}
         </Text>
         <View style={styles.labels}>
           {labels.map(({ id, name, color }) => (

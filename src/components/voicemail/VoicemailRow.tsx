@@ -26,11 +26,16 @@ interface VoicemailRowProps {
 function useSwipeActions(
   voicemail: Voicemail,
 ): Record<'leftActions' | 'rightActions', SwipeAction[]> {
-  const { confirmDeletion } = useVoicemailActions(voicemail);
+  const { canReply, callBack, openConversation, confirmDeletion } = useVoicemailActions(voicemail);
   const setRead = useSetVoicemailRead(showRequestError);
   const { id, read } = voicemail;
   return {
-    leftActions: [],
+    leftActions: canReply
+      ? [
+          { label: 'Call back', icon: 'call', tone: 'success', onPress: callBack },
+          { label: 'Text', icon: 'chatbubble', tone: 'primary', onPress: openConversation },
+        ]
+      : [],
     rightActions: [
       {
         label: read ? 'Unread' : 'Read',

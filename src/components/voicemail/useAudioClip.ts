@@ -1,4 +1,5 @@
 import { useIsOnline } from '../../api/connection';
+import { useIsInCall } from '../../calling/useCall';
 import type { AudioSource } from '../../services/audioPlayback';
 import { useServices } from '../../services/useServices';
 import {
@@ -19,12 +20,17 @@ function showPlaybackError() {
 /** Returns the playback state and controls of the clip `id`. Other clips cause no re-render. */
 export function useAudioClip(id: string) {
   const { audioPlayback } = useServices();
+  const isInCall = useIsInCall();
   const isOnline = useIsOnline();
   const isPlaying = usePlaybackStore((state) => state.clipId === id && state.isPlaying);
   const positionSec = usePlaybackStore((state) => (state.clipId === id ? state.positionSec : 0));
 
   /** Returns false, and says why, when `source` cannot be played now. */
-  function checkPlayable(source: AudioSource): boolean {
+  function checkPlayable(source: AudioSource, { output } = DEFAULT_PLAYBACK_OPTIONS): boolean {
+    if (isInCall && output) {
+      showToast('Finish your current call first', { icon: 'call' });
+      return false;
+    }
     if (!isOnline && source.uri.startsWith('http')) {
       showToast('No connection', {
         icon: 'cloud-offline-outline',
@@ -36,7 +42,7 @@ export function useAudioClip(id: string) {
   }
 
   function startPlayback(source: AudioSource, options = DEFAULT_PLAYBACK_OPTIONS) {
-    if (checkPlayable(source)) {
+    if (checkPlayable(source, options)) {
       playClip(audioPlayback, { id, source, onError: showPlaybackError }, options);
     }
   }

@@ -1,10 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { isFullNumber } from '../../lib/phone';
 import { useDeleteVoicemail } from '../../voicemail/useVoicemails';
 import type { Voicemail } from '../../voicemail/voicemailCache';
+import { usePlaceCall } from '../calling/usePlaceCall';
 import { showRequestError } from '../system/showRequestError';
 import { confirmAction } from '../ui';
 
 /** The commands that a voicemail's row and its detail screen share. */
-export function useVoicemailActions({ id }: Voicemail, onDeleted?: () => void) {
+export function useVoicemailActions(
+  { id, remoteNumber, contact }: Voicemail,
+  onDeleted?: () => void,
+) {
+  const navigation = useNavigation();
+  const placeCall = usePlaceCall();
   const deletion = useDeleteVoicemail(showRequestError);
 
   async function confirmDeletion() {
@@ -21,6 +30,9 @@ export function useVoicemailActions({ id }: Voicemail, onDeleted?: () => void) {
   }
 
   return {
+    canReply: isFullNumber(remoteNumber),
+    callBack: () => placeCall(remoteNumber, contact),
+    openConversation: () => navigation.navigate('Conversation', { remoteNumber }, { pop: true }),
     confirmDeletion,
   };
 }

@@ -1,15 +1,26 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import moment from 'moment';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorCode } from '../../api/errors';
 import { ConnectionBanner } from '../../components/system/ConnectionBanner';
 import { PendingScreen } from '../../components/system/PendingScreen';
-import { EmptyState, IconButton, NavBar, Screen, ScrollScreen } from '../../components/ui';
+import { showRequestError } from '../../components/system/showRequestError';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  IconButton,
+  NavBar,
+  Screen,
+  ScrollScreen,
+} from '../../components/ui';
 import { TranscriptSection } from '../../components/voicemail/TranscriptSection';
 import { useVoicemailActions } from '../../components/voicemail/useVoicemailActions';
 import { VoicemailCaller } from '../../components/voicemail/VoicemailCaller';
 import { VoicemailPlayer } from '../../components/voicemail/VoicemailPlayer';
+import { useShareMedia } from '../../messaging/useShareMedia';
 import { sizes, spacing } from '../../theme';
 import { useSetVoicemailRead, useVoicemail } from '../../voicemail/useVoicemails';
 import type { Voicemail } from '../../voicemail/voicemailCache';
@@ -55,10 +66,26 @@ function useMarkReadOnMount({ id, read }: Voicemail) {
 function VoicemailDetail({ voicemail }: { voicemail: Voicemail }) {
   const navigation = useNavigation();
   const actions = useVoicemailActions(voicemail, () => navigation.goBack());
+  const shareMedia = useShareMedia();
   useMarkReadOnMount(voicemail);
+
+  function shareRecording() {
+    const name = moment(voicemail.at).format('[Voicemail] YYYY-MM-DD HH.mm[.wav]');
+    shareMedia.mutate(
+      { path: voicemail.audioUrl, name, mimeType: 'audio/wav' },
+      { onError: showRequestError },
+    );
+  }
 
   const headerActions = (
     <>
+      <IconButton
+        icon="share-outline"
+        label="Share"
+        size={sizes.touchTarget}
+        isDisabled={shareMedia.isPending}
+        onPress={shareRecording}
+      />
       <IconButton
         icon="trash-outline"
         label="Delete"
@@ -68,9 +95,20 @@ function VoicemailDetail({ voicemail }: { voicemail: Voicemail }) {
       />
     </>
   );
+  const replyActions = actions.canReply && (
+    <ButtonRow>
+      <Button icon="call" label="Call back" onPress={actions.callBack} />
+      <Button variant="soft" icon="chatbubble" label="Text" onPress={actions.openConversation} />
+    </ButtonRow>
+  );
 
   return (
-    <ScrollScreen background="grouped" header={<NavBar title={TITLE} trailing={headerActions} />}>
+    <ScrollScreen
+      background="grouped"
+      header={<NavBar title={TITLE} trailing={headerActions} />}
+      footer={replyActions}
+      footerVariant="bar"
+    >
       <ConnectionBanner offlineMessage="Reconnect to listen or call back." />
       <VoicemailCaller voicemail={voicemail} />
       <VoicemailPlayer voicemail={voicemail} />
