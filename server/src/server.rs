@@ -56,6 +56,7 @@ pub fn build_job_registry() -> JobRegistry {
     crate::subscriptions::register_jobs(&mut registry);
     crate::voicemails::register_jobs(&mut registry);
     crate::campaigns::register_jobs(&mut registry);
+    crate::accounts::register_jobs(&mut registry);
     registry
 }
 

@@ -1,8 +1,9 @@
-use actix_web::{get, web::Json};
+use actix_web::{HttpResponse, delete, get, web::Json};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
-    event_route, media_route,
+    deletion::close_account,
+    event_route, export, media_route,
     models::{Account, AppConfig},
 };
 use crate::{
@@ -17,6 +18,8 @@ use crate::{
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(get_account)
+        .service(delete_account)
+        .service(export::export_records)
         .service(get_app_config)
         .service(event_route::open_event_socket)
         .service(media_route::get_media_file);
@@ -41,6 +44,14 @@ async fn get_account(state: AppState, owner: Owner) -> ApiResult<Json<Account>> 
             .await?
             .to_subscription(now),
     }))
+}
+
+/// Ends every session and releases the number at once. A job then erases all the owner's data.
+#[utoipa::path(responses((status = NO_CONTENT)))]
+#[delete("/account")]
+async fn delete_account(state: AppState, owner: Owner) -> ApiResult<HttpResponse> {
+    close_account(&state, owner.user_id).await?;
+    Ok(HttpResponse::NoContent().finish())
 }
 
 #[utoipa::path(security(()), responses((status = OK, body = AppConfig)))]

@@ -1,11 +1,13 @@
 //! HTTP-level tests. Each starts the dev server on its own database.
 
+mod account_deletion;
 mod adapters;
 mod auth;
 mod availability;
 mod businesses;
 mod contacts;
 mod events;
+mod export;
 mod http;
 mod jobs;
 mod media;
