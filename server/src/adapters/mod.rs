@@ -7,6 +7,7 @@ pub mod mm7;
 #[cfg(test)]
 mod property_tests;
 pub mod push;
+pub mod sip;
 pub mod smpp;
 pub mod smtp;
 pub mod speech;

@@ -56,7 +56,7 @@ impl RemoteAddress {
             .chars()
             .take(MAX_ADDRESS_LENGTH)
             .collect();
-        if WITHHELD_MARKERS.contains(&sender.trim_start_matches('+').to_lowercase().as_str()) {
+        if Self::is_withheld_marker(&sender) {
             return Self::Withheld;
         }
         let digits: String = sender.chars().filter(char::is_ascii_digit).collect();
@@ -72,6 +72,10 @@ impl RemoteAddress {
                 .map_or(Self::ShortCode(digits), Self::Number),
             Err(_) => Self::ShortCode(digits),
         }
+    }
+
+    pub fn is_withheld_marker(sender: &str) -> bool {
+        WITHHELD_MARKERS.contains(&sender.trim_start_matches('+').to_lowercase().as_str())
     }
 
     pub fn as_str(&self) -> &str {

@@ -139,9 +139,10 @@ fn parse_number_cell(cell: &str, default_country: Country) -> anyhow::Result<E16
 
 #[cfg(test)]
 mod tests {
-    use proptest::{prelude::*, test_runner::RngSeed};
+    use proptest::prelude::*;
 
     use super::*;
+    use crate::adapters::property_tests::build_seeded_config;
 
     const CLEAN_FILE: &str = "number,city,region\n+15145552000,Montréal,QC\n";
 
@@ -213,7 +214,7 @@ mod tests {
     }
 
     proptest! {
-        #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), ..ProptestConfig::default() })]
+        #![proptest_config(build_seeded_config())]
 
         #[test]
         fn any_rows_give_entries_or_a_row_error(rows: Vec<u8>) {

@@ -5,6 +5,7 @@ mod messaging;
 mod mm7;
 mod push;
 mod recording_handler;
+mod sip;
 mod smpp;
 mod smtp;
 mod speech;
