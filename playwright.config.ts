@@ -40,7 +40,8 @@ export default defineConfig<TestOptions, WorkerOptions>({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['interop/**', 'screenshots/**'] },
+    { name: 'interop', testDir: 'e2e/interop' },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, variant]) => ({
       name,
       testDir: 'e2e/screenshots',

@@ -21,10 +21,23 @@ interface RunningServer {
 }
 
 /** Names a new database on the PostgreSQL server of DATABASE_URL. */
-function buildDatabaseUrl(): string {
+export function buildDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost');
   url.pathname = `/shopbell_e2e_${randomUUID().replaceAll('-', '')}`;
   return url.href;
+}
+
+/** Stops a server that does not start in time. */
+export async function waitForServer(url: string, stopServer: () => Promise<void>) {
+  try {
+    await expect(() => fetch(`${url}/health`)).toPass({
+      intervals: [50],
+      timeout: START_TIMEOUT_MS,
+    });
+  } catch (error) {
+    await stopServer();
+    throw error;
+  }
 }
 
 /** Starts `shopbell-dev` with its own ports, database and storage directory. */
@@ -52,15 +65,7 @@ export async function startDevServer(hasDemoData: boolean): Promise<RunningServe
     await rm(storageDirectory, { recursive: true });
   }
 
-  try {
-    await expect(() => fetch(`${url}/health`)).toPass({
-      intervals: [50],
-      timeout: START_TIMEOUT_MS,
-    });
-  } catch (error) {
-    await stopServer();
-    throw error;
-  }
+  await waitForServer(url, stopServer);
   return { url, stop: stopServer };
 }
 

@@ -18,7 +18,7 @@ pub async fn prepare_database(options: &DevOptions) -> anyhow::Result<Database> 
     Ok(database)
 }
 
-async fn create_missing_database(address: &DatabaseAddress) -> anyhow::Result<()> {
+pub async fn create_missing_database(address: &DatabaseAddress) -> anyhow::Result<()> {
     let name = get_database_name(address)?;
     let mut connection = connect_to_maintenance_database(address).await?;
     let exists = sql::<Bool>("EXISTS (SELECT FROM pg_database WHERE datname = ")

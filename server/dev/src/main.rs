@@ -2,7 +2,11 @@ use std::process::ExitCode;
 
 use clap::{Parser, Subcommand};
 use shopbell::server::{build_openapi_document, install_tls_provider};
-use shopbell_dev::{database::drop_database, options::DevOptions, start_dev_server};
+use shopbell_dev::{
+    database::{create_missing_database, drop_database},
+    options::DevOptions,
+    start_dev_server,
+};
 use tracing_subscriber::EnvFilter;
 
 /// Serves Shopbell with fake providers and the customer simulator.
@@ -18,6 +22,8 @@ struct Arguments {
 enum Command {
     /// Prints the OpenAPI document.
     Openapi,
+    /// Creates the database of DATABASE_URL, without tables.
+    CreateDatabase,
     /// Drops the database of DATABASE_URL.
     DropDatabase,
 }
@@ -40,6 +46,9 @@ async fn main() -> ExitCode {
 async fn run_command(arguments: Arguments) -> anyhow::Result<()> {
     match arguments.command {
         Some(Command::Openapi) => println!("{}", build_openapi_document().to_pretty_json()?),
+        Some(Command::CreateDatabase) => {
+            create_missing_database(&arguments.options.database_url).await?
+        }
         Some(Command::DropDatabase) => drop_database(&arguments.options.database_url).await?,
         None => {
             let dev_server = start_dev_server(arguments.options).await?;
