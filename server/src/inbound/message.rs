@@ -4,7 +4,7 @@ use super::keywords::apply_keyword;
 use crate::{
     availability::{RoutingInput, load_routing_input},
     contacts::{ContactSummary, record_contact_activity},
-    db::ids::{MessageId, ThreadId},
+    db::ids::{CampaignId, MessageId, ThreadId},
     error::ApiResult,
     events::Event,
     messages::{
@@ -37,7 +37,7 @@ struct ReceivedText {
 
 struct StoredText {
     thread_id: ThreadId,
-    has_received_campaign: bool,
+    replied_campaign_id: Option<CampaignId>,
 }
 
 /// Stores a text together with its reply and push. A redelivery changes nothing.
@@ -61,12 +61,16 @@ pub async fn receive_message(state: &AppState, message: InboundMessage) -> ApiRe
     else {
         return Ok(());
     };
+    if let Some(campaign_id) = stored.replied_campaign_id {
+        transaction.publish_event(line.user_id, Event::CampaignChanged { campaign_id });
+    }
+    let has_received_campaign = stored.replied_campaign_id.is_some();
     // Without a campaign to refer to, "Help" is a customer's ordinary request.
     let keyword = text
         .keyword
-        .filter(|keyword| *keyword != Keyword::Help || stored.has_received_campaign);
+        .filter(|keyword| *keyword != Keyword::Help || has_received_campaign);
     if let Some(keyword) = keyword {
-        let may_reply = stored.has_received_campaign && !caller.is_blocked && !line.is_suspended();
+        let may_reply = has_received_campaign && !caller.is_blocked && !line.is_suspended();
         apply_keyword(
             state,
             &mut transaction,
@@ -161,7 +165,7 @@ async fn store_text(
     );
     Ok(inserted_message.map(|message| StoredText {
         thread_id,
-        has_received_campaign: message.replied_campaign_id.is_some(),
+        replied_campaign_id: message.replied_campaign_id,
     }))
 }
 

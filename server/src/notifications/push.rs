@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use anyhow::ensure;
 use futures_util::future::join_all;
 use serde::{Deserialize, Serialize};
@@ -17,6 +19,11 @@ use crate::{
 
 /// Keeps a push of any script below the 4,096 bytes that APNs and FCM accept.
 const MAX_BODY_LENGTH: usize = 240;
+const IMMEDIATE_ATTEMPT_DELAYS: [Duration; 3] = [
+    Duration::ZERO,
+    Duration::from_secs(1),
+    Duration::from_secs(1),
+];
 
 pub fn register_jobs(registry: &mut JobRegistry) {
     registry.register::<SendPush>();
@@ -39,14 +46,21 @@ pub async fn enqueue_push(
     transaction.enqueue_job(NewJob::new(user_id, &job)).await
 }
 
-/// Sends `notification` to all the owner's phones once, without the job queue or a retry.
+/// Sends `notification` to all the owner's phones without the job queue, with a few quick retries.
 pub async fn send_push_now(
     state: &AppState,
     user_id: UserId,
     notification: &PushNotification,
 ) -> ApiResult<()> {
-    let devices = load_devices(&mut *state.get_connection().await?, user_id).await?;
-    send_to_devices(state, &devices, notification).await?;
+    let mut devices = load_devices(&mut *state.get_connection().await?, user_id).await?;
+    for delay in IMMEDIATE_ATTEMPT_DELAYS {
+        if devices.is_empty() {
+            break;
+        }
+        tokio::time::sleep(delay).await;
+        let failed_tokens = send_to_devices(state, &devices, notification).await?;
+        devices.retain(|device| failed_tokens.contains(&device.token));
+    }
     Ok(())
 }
 

@@ -5,7 +5,11 @@ use utoipa::ToSchema;
 
 use crate::{
     contacts::{Contact, search_contacts},
-    db::{Connection, ids::UserId, schema::messages},
+    db::{
+        Connection,
+        ids::UserId,
+        schema::{messages, number_flags},
+    },
     error::ApiResult,
     messages::{MessageRow, MessageWithContact, add_contacts},
     state::AppState,
@@ -56,8 +60,13 @@ async fn search_messages(
     user_id: UserId,
     pattern: &str,
 ) -> QueryResult<Vec<MessageRow>> {
+    let blocked_numbers = number_flags::table
+        .filter(number_flags::user_id.eq(user_id))
+        .filter(number_flags::blocked)
+        .select(number_flags::remote_number);
     messages::table
         .filter(messages::user_id.eq(user_id))
+        .filter(messages::remote_number.ne_all(blocked_numbers))
         .filter(messages::search_text.like(pattern))
         .order((messages::at.desc(), messages::id.desc()))
         .limit(MAX_RESULT_COUNT)

@@ -85,7 +85,8 @@ pub async fn plan_step(
     };
     let attempt = store_text(transaction, campaign, &recipient, now).await?;
     if !try_count_text(transaction, &line, now).await? {
-        let resumes_at = get_next_midnight(&line.timezone, now)?;
+        let midnight = get_next_midnight(&line.timezone, now)?;
+        let resumes_at = find_quiet_wait_end(&line, campaign, midnight).unwrap_or(midnight);
         return Ok(Step::Wait(Wait::Until(WaitReason::DailyLimit, resumes_at)));
     }
     Ok(Step::Deliver(attempt))
@@ -109,8 +110,9 @@ fn find_line_wait(line: &Line, campaign: &CampaignRow, now: Timestamp) -> Option
             _ => WaitReason::LineInactive,
         }));
     }
-    if campaign.ignores_quiet_hours {
-        return None;
-    }
-    find_quiet_hours_end(&line.timezone, now).map(|end| Wait::Until(WaitReason::QuietHours, end))
+    find_quiet_wait_end(line, campaign, now).map(|end| Wait::Until(WaitReason::QuietHours, end))
+}
+
+fn find_quiet_wait_end(line: &Line, campaign: &CampaignRow, time: Timestamp) -> Option<Timestamp> {
+    find_quiet_hours_end(&line.timezone, time).filter(|_| !campaign.ignores_quiet_hours)
 }

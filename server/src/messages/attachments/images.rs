@@ -65,6 +65,12 @@ fn decode_image(content: &[u8]) -> ApiResult<DynamicImage> {
         .into_decoder()
         .map_err(convert_decoding_error)?;
     check_dimensions(decoder.dimensions())?;
+    if is_truncated_jpeg(content) {
+        return Err(ApiError::new(
+            ErrorCode::InvalidImage,
+            "JPEG file has no end marker",
+        ));
+    }
     let orientation = decoder.orientation().unwrap_or(Orientation::NoTransforms);
     let image = DynamicImage::from_decoder(decoder).map_err(convert_decoding_error)?;
     let mut image = shrink_to_fit(image, MAX_STORED_DIMENSION);
@@ -84,6 +90,21 @@ fn check_dimensions((width, height): (u32, u32)) -> ApiResult<()> {
         ));
     }
     Ok(())
+}
+
+/// The decoder accepts such a file and fills the missing rows with gray.
+fn is_truncated_jpeg(content: &[u8]) -> bool {
+    const START_OF_IMAGE: [u8; 2] = [0xff, 0xd8];
+    const END_OF_IMAGE: [u8; 2] = [0xff, 0xd9];
+    let Some(mut remainder) = content.strip_prefix(&START_OF_IMAGE) else {
+        return false;
+    };
+    // An application segment can hold a thumbnail with its own end marker.
+    while let [0xff, 0xe0..=0xef, high_byte, low_byte, ..] = *remainder {
+        let segment_length = 2 + usize::from(u16::from_be_bytes([high_byte, low_byte]));
+        remainder = remainder.get(segment_length..).unwrap_or_default();
+    }
+    !remainder.windows(2).any(|marker| marker == END_OF_IMAGE)
 }
 
 fn convert_decoding_error(error: ImageError) -> ApiError {

@@ -189,6 +189,18 @@ impl TestApp {
     }
 }
 
+impl TestOwner {
+    /// Returns the same session as a client of another instance.
+    pub fn connect_to(&self, app: &TestApp) -> Self {
+        Self {
+            user_id: self.user_id,
+            email: self.email.clone(),
+            e164: self.e164.clone(),
+            client: app.with_token(self.token.as_deref().unwrap()),
+        }
+    }
+}
+
 impl Deref for TestApp {
     type Target = ApiClient;
 
