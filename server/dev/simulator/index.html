@@ -7,6 +7,7 @@
     <link rel="icon" href="/dev/simulator/logo.svg" />
     <link rel="stylesheet" href="/dev/simulator/style.css" />
     <script type="module" src="/dev/simulator/texts.js"></script>
+    <script type="module" src="/dev/simulator/calls.js"></script>
     <script type="module" src="/dev/simulator/mail.js"></script>
     <script type="module" src="/dev/simulator/environment.js"></script>
     <script type="module" src="/dev/simulator/account.js"></script>
@@ -39,6 +40,24 @@
               </select>
             </label>
             <button>Send text</button>
+          </div>
+        </form>
+      </section>
+
+      <section id="calls">
+        <h2>Calls</h2>
+        <ol class="log" data-empty="Calls to and from the line appear here."></ol>
+        <form id="call-form">
+          <label>
+            What the customer says
+            <select name="voice">
+              <option value="microphone">Use my microphone</option>
+              <option value="silence">Say nothing</option>
+            </select>
+          </label>
+          <div class="row">
+            <label class="checkbox"><input name="isSpam" type="checkbox" /> Likely spam</label>
+            <button>Call the line</button>
           </div>
         </form>
       </section>

@@ -1,5 +1,6 @@
 //! The real server with fake providers, the `/dev` routes and demo data.
 
+pub mod call_load;
 pub mod database;
 pub mod event_client;
 pub mod fakes;

@@ -3,6 +3,7 @@ use std::process::ExitCode;
 use clap::{Parser, Subcommand};
 use shopbell::server::{build_openapi_document, install_tls_provider};
 use shopbell_dev::{
+    call_load::{CallLoadOptions, measure_call_load},
     database::{create_missing_database, drop_database},
     options::DevOptions,
     start_dev_server,
@@ -26,6 +27,8 @@ enum Command {
     CreateDatabase,
     /// Drops the database of DATABASE_URL.
     DropDatabase,
+    /// Holds many calls on a running dev server, and prints frame loss and delay as JSON.
+    CallLoad(CallLoadOptions),
 }
 
 #[tokio::main]
@@ -50,6 +53,9 @@ async fn run_command(arguments: Arguments) -> anyhow::Result<()> {
             create_missing_database(&arguments.options.database_url).await?
         }
         Some(Command::DropDatabase) => drop_database(&arguments.options.database_url).await?,
+        Some(Command::CallLoad(options)) => {
+            println!("{}", serde_json::json!(measure_call_load(&options).await?))
+        }
         None => {
             let dev_server = start_dev_server(arguments.options).await?;
             println!("Listening on {}", dev_server.url);

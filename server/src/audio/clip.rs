@@ -10,6 +10,10 @@ pub(super) const SILENT_SAMPLE: u8 = 0xff;
 const PEAK_COUNT: usize = 64;
 const MAX_PEAK: f32 = 100.0;
 const TONE_AMPLITUDE: f32 = 4000.0;
+/// About -4 dBFS, the level of the bundled prompts.
+const NORMAL_PEAK_AMPLITUDE: f32 = 20_000.0;
+/// More gain would turn a room's noise into hiss.
+const MAX_GAIN: f32 = 8.0;
 /// About -40 dBFS: above line noise, below quiet speech.
 const SPEECH_LEVEL: f32 = 330.0;
 const SPEECH_WINDOW: Duration = Duration::from_millis(20);
@@ -54,6 +58,14 @@ impl AudioClip {
 
     pub fn append_clip(&self, next_clip: &Self) -> Self {
         Self::from_ulaw([&self.0[..], &next_clip.0].concat())
+    }
+
+    /// Amplifies a quiet clip toward the normal level, and leaves a loud one as it is.
+    pub fn normalize_level(&self) -> Self {
+        let samples = self.0.iter().map(|sample| f32::from(decode_ulaw(*sample)));
+        let peak_amplitude = samples.clone().map(f32::abs).fold(1.0, f32::max);
+        let gain = (NORMAL_PEAK_AMPLITUDE / peak_amplitude).clamp(1.0, MAX_GAIN);
+        Self::from_samples(samples.map(|sample| (sample * gain) as i16))
     }
 
     pub fn as_ulaw(&self) -> &Bytes {
@@ -138,6 +150,20 @@ mod tests {
     #[test]
     fn empty_clip_has_flat_peaks() {
         assert_eq!(AudioClip::default().compute_peaks(), [0; 64]);
+    }
+
+    #[test]
+    fn normalization_makes_faint_speech_audible() {
+        let faint_speech = AudioClip::from_samples([200, -200].into_iter().cycle().take(8000));
+
+        assert!(faint_speech.normalize_level().has_speech());
+    }
+
+    #[test]
+    fn normalization_leaves_a_loud_clip_unchanged() {
+        let clip = AudioClip::from_samples([30_000, -900].into_iter());
+
+        assert_eq!(clip.normalize_level().as_ulaw(), clip.as_ulaw());
     }
 
     #[test]

@@ -43,8 +43,11 @@ impl Player {
         self.0 = None;
     }
 
+    /// True while frames remain.
     pub fn is_playing(&self) -> bool {
-        self.0.is_some()
+        self.0
+            .as_ref()
+            .is_some_and(|playback| !playback.remaining_samples.is_empty())
     }
 
     /// Returns `None` once, at the end of the clip, and never resolves while idle. Cancel safe.
@@ -63,15 +66,15 @@ impl Player {
 
 impl Playback {
     fn take_frame(&mut self) -> Option<AudioFrame> {
-        if self.remaining_samples.is_empty() {
-            self.remaining_samples = self.repeated_clip.as_ulaw().clone();
-        }
         let sample_count = self.remaining_samples.len().min(FRAME_SIZE);
         if sample_count == 0 {
             return None;
         }
         let mut payload = self.remaining_samples.split_to(sample_count).to_vec();
         payload.resize(FRAME_SIZE, SILENT_SAMPLE);
+        if self.remaining_samples.is_empty() {
+            self.remaining_samples = self.repeated_clip.as_ulaw().clone();
+        }
         self.next_frame_at += FRAME_DURATION;
         self.timestamp = self.timestamp.wrapping_add(FRAME_SIZE as u32);
         Some(AudioFrame {

@@ -5,7 +5,7 @@ use std::time::Duration;
 use super::{
     models::{CallHeader, CallOutcome, CallProgress, EndReason},
     pushes::build_unanswered_call_push,
-    queries::{get_outcome, store_outcome},
+    queries::{get_outcome, has_later_manual_text, store_outcome},
 };
 use crate::{
     audio::AudioClip,
@@ -34,14 +34,13 @@ pub struct FinishedCall {
 
 impl FinishedCall {
     fn get_outcome(&self) -> CallOutcome {
-        let is_screened = self.header.routing_reason == Some(RoutingReason::UnknownCaller);
         if self.progress.connected_at.is_some() {
             CallOutcome::Answered
         } else if self.recording.get_duration() >= MIN_VOICEMAIL_DURATION {
             CallOutcome::Voicemail
         } else if self.is_declined() {
             CallOutcome::Declined
-        } else if is_screened && !self.has_rung() && !self.is_line_busy() {
+        } else if self.is_screened_out() {
             CallOutcome::ScreenedOut
         } else {
             CallOutcome::Missed
@@ -56,8 +55,14 @@ impl FinishedCall {
         self.progress.end_reason == Some(EndReason::Declined)
     }
 
-    fn is_line_busy(&self) -> bool {
-        self.progress.end_reason == Some(EndReason::LineBusy)
+    fn is_screened_out(&self) -> bool {
+        let has_other_cause = matches!(
+            self.progress.end_reason,
+            Some(EndReason::LineBusy | EndReason::Failed | EndReason::Interrupted)
+        );
+        self.header.routing_reason == Some(RoutingReason::UnknownCaller)
+            && !self.has_rung()
+            && !has_other_cause
     }
 
     /// The rules that keep the phone quiet for a call also keep it quiet for the voicemail.
@@ -122,7 +127,9 @@ async fn record_unanswered_call(
     voicemail_id: Option<VoicemailId>,
 ) -> ApiResult<()> {
     let header = &call.header;
-    if header.remote_number != RemoteAddress::Withheld {
+    if header.remote_number != RemoteAddress::Withheld
+        && !has_later_manual_text(transaction, header).await?
+    {
         set_needs_reply(transaction, header.user_id, header.thread_id, header.at).await?;
     }
     let Some(line) = find_line(transaction, header.user_id, state.now()).await? else {
@@ -135,7 +142,8 @@ async fn record_unanswered_call(
     {
         enqueue_auto_reply(state, transaction, &line, &header.remote_number, &reply).await?;
     }
-    if !call.is_quiet() {
+    let needs_push = voicemail_id.is_some() || !call.is_declined();
+    if needs_push && !call.is_quiet() {
         let push = build_unanswered_call_push(header, input.contact.as_ref(), voicemail_id);
         enqueue_push(transaction, header.user_id, push).await?;
     }

@@ -11,6 +11,7 @@ mod outbound;
 mod pushes;
 mod queries;
 mod routes;
+mod screening;
 
 pub use self::{
     engine::CallEngine,
@@ -19,4 +20,5 @@ pub use self::{
     models::{Call, CallHeader, CallOutcome, CallProgress, CallState, EndReason},
     queries::{insert_call, store_outcome},
     routes::configure_routes,
+    screening::store_name,
 };

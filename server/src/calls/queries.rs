@@ -1,4 +1,4 @@
-//! Writes to the row of a live call.
+//! The queries of a live call.
 
 use diesel::{
     prelude::*,
@@ -9,7 +9,11 @@ use jiff::{SignedDuration, Timestamp};
 
 use super::models::{CallHeader, CallOutcome, CallProgress};
 use crate::{
-    db::{Connection, ids::CallId, schema::calls},
+    db::{
+        Connection,
+        ids::CallId,
+        schema::{calls, threads},
+    },
     messages::Direction,
 };
 
@@ -72,6 +76,19 @@ pub async fn store_outcome(
             calls::is_read.eq(!is_missed),
         ))
         .execute(connection)
+        .await
+}
+
+/// True when the owner has texted the caller since the call started, as with "Reply with text".
+pub async fn has_later_manual_text(
+    connection: &mut Connection,
+    header: &CallHeader,
+) -> QueryResult<bool> {
+    let thread = threads::table
+        .find(header.thread_id)
+        .filter(threads::last_manual_text_at.gt(header.at));
+    diesel::select(diesel::dsl::exists(thread))
+        .get_result(connection)
         .await
 }
 

@@ -1,6 +1,7 @@
 //! The demo business, and generated accounts for tests and benchmarks.
 
 mod availability;
+mod calls;
 mod campaigns;
 mod contacts;
 pub mod history;
@@ -28,6 +29,7 @@ pub async fn seed_demo_business(dev_server: &DevServer) -> anyhow::Result<()> {
     availability::seed_availability(state, owner.user_id).await?;
     campaigns::seed_campaigns(state, owner.user_id).await?;
     texts::seed_texts(state, owner.user_id).await?;
+    calls::seed_calls(state, owner.user_id).await?;
     tracing::debug!(user_id = %owner.user_id, "demo business seeded");
     Ok(())
 }

@@ -8,7 +8,6 @@ mod driver;
 mod leases;
 mod registry;
 mod remote_commands;
-mod screening;
 mod writer;
 
 use std::sync::Arc;

@@ -24,7 +24,8 @@ const SYNTHESIS_LIMIT: RateLimit = RateLimit {
 };
 
 pub async fn decode_greeting(state: &AppState, file: Bytes) -> ApiResult<AudioClip> {
-    let decoding = || decode_audio_file(file, MAX_GREETING_DURATION);
+    let decoding =
+        || decode_audio_file(file, MAX_GREETING_DURATION).map(|clip| clip.normalize_level());
     let clip = state.media_pool.run(decoding).await?.map_err(|error| {
         let code = match error {
             DecodeError::Unsupported => ErrorCode::InvalidAudio,

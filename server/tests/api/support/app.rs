@@ -4,6 +4,7 @@ use diesel_async::SimpleAsyncConnection;
 use jiff::{SignedDuration, Timestamp};
 use serde_json::json;
 use shopbell::{
+    calls::CallEngine,
     db::{DatabaseAddress, PooledConnection, ids::UserId},
     jobs::{Queue, count_due_jobs, enqueue_maintenance_jobs},
     server::build_job_registry,
@@ -35,6 +36,7 @@ struct TestData {
 pub struct TestApp {
     pub state: AppState,
     pub fakes: Arc<Fakes>,
+    pub call_engine: CallEngine,
     client: ApiClient,
     instance: Option<(DevServer, Runtime)>,
     data: Arc<TestData>,
@@ -100,6 +102,7 @@ impl TestApp {
         Self {
             state: dev_server.server.state.clone(),
             fakes: dev_server.fakes.clone().into_inner(),
+            call_engine: dev_server.server.call_engine.clone(),
             client: ApiClient::new(dev_server.url.clone()),
             instance: Some((dev_server, runtime)),
             data,

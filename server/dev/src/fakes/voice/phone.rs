@@ -25,7 +25,7 @@ pub enum CustomerAction {
     Speak(String),
     /// Sends a clip as one frame, so that a test need not wait for it to play.
     SendAudio(AudioClip),
-    /// Makes a browser the phone's microphone and speaker.
+    /// Makes a browser the phone's speaker, and its microphone if it sends audio.
     AttachBrowser(WebRtcLeg),
 }
 
@@ -34,6 +34,8 @@ pub struct CustomerPhone {
     transport: LegTransport,
     transcript: Option<String>,
     browser: Option<WebRtcLeg>,
+    /// False for a browser that only listens.
+    has_microphone: bool,
     player: Player,
     has_stated_name: bool,
     hangs_up_after_speech: bool,
@@ -46,6 +48,7 @@ impl CustomerPhone {
             transport,
             transcript,
             browser: None,
+            has_microphone: false,
             player: Player::default(),
             has_stated_name: false,
             hangs_up_after_speech: false,
@@ -117,7 +120,10 @@ impl CustomerPhone {
 
     fn handle_browser_event(&mut self, event: LegEvent) {
         match event {
-            LegEvent::Audio(frame) if !self.player.is_playing() => self.transport.send_audio(frame),
+            LegEvent::Audio(frame) if !self.player.is_playing() => {
+                self.has_microphone = true;
+                self.transport.send_audio(frame);
+            }
             LegEvent::Status(LegStatus::Ended(_)) => self.browser = None,
             _ => {}
         }
@@ -144,7 +150,7 @@ impl CustomerPhone {
             return;
         };
         let mut clip = encode_transcript(transcript);
-        if self.browser.is_none() {
+        if !self.has_microphone {
             clip = clip.append_clip(&find_speech(transcript));
             if is_name_prompt(prompt) && !self.has_stated_name {
                 self.has_stated_name = true;

@@ -6,8 +6,9 @@ use super::Driver;
 use crate::{
     audio::{AudioClip, Recorder, prompts},
     calls::{
-        engine::{registry::DriverMessage, screening::process_name},
-        machine::{Effect, Phase, Prompt},
+        engine::registry::DriverMessage,
+        machine::{CallInput, Effect, Phase, Prompt},
+        screening::store_name,
     },
     voicemails::load_greeting_clip,
 };
@@ -38,9 +39,7 @@ impl Driver {
             Effect::Play(prompt) => self.play_prompt(prompt),
             Effect::StopPlayback => self.player.stop_playback(),
             Effect::StartRecording(max_duration) => self.recorder = Recorder::new(max_duration),
-            Effect::ProcessName => {
-                state.spawn_task(process_name(self.context.clone(), self.recorder.to_clip()));
-            }
+            Effect::ProcessName => self.start_processing_name(),
             Effect::CloseApp => self.app_leg = None,
             Effect::CloseCarrier => self.carrier_leg = None,
         }
@@ -57,9 +56,20 @@ impl Driver {
         }
     }
 
+    /// The call rings whether or not this succeeds.
+    fn start_processing_name(&self) {
+        let (context, recording) = (self.context.clone(), self.recorder.to_clip());
+        self.context.engine.state.spawn_task(async move {
+            let header = &context.header;
+            if let Err(error) = store_name(&context.engine.state, header, &recording).await {
+                tracing::warn!(call_id = %header.id, "caller's name was not processed: {error:#}");
+            }
+            context.send_to_driver(DriverMessage::Input(CallInput::NameProcessed));
+        });
+    }
+
     /// Any failure gives the default greeting, so that the caller can still leave a message.
     fn start_loading_greeting(&mut self) {
-        self.player.stop_playback();
         let context = self.context.clone();
         self.context.engine.state.spawn_task(async move {
             let loading = load_greeting_clip(&context.engine.state, context.header.user_id);

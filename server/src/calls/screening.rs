@@ -1,15 +1,14 @@
 //! Stores and transcribes the name that a screened caller stated.
 
-use std::{sync::Arc, time::Duration};
+use std::time::Duration;
 
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use tokio::time::timeout;
 
-use super::{CallContext, registry::DriverMessage};
+use super::models::CallHeader;
 use crate::{
     audio::AudioClip,
-    calls::{machine::CallInput, models::CallHeader},
     db::schema::call_screenings,
     state::AppState,
     storage::{FileType, StorageKey},
@@ -19,16 +18,7 @@ use crate::{
 /// The ring is over by then.
 const TRANSCRIPTION_TIMEOUT: Duration = Duration::from_secs(30);
 
-/// The call rings whether or not this succeeds.
-pub async fn process_name(context: Arc<CallContext>, recording: AudioClip) {
-    let header = &context.header;
-    if let Err(error) = store_name(&context.engine.state, header, &recording).await {
-        tracing::warn!(call_id = %header.id, "caller's name was not processed: {error:#}");
-    }
-    context.send_to_driver(DriverMessage::Input(CallInput::NameProcessed));
-}
-
-async fn store_name(
+pub async fn store_name(
     state: &AppState,
     header: &CallHeader,
     recording: &AudioClip,
