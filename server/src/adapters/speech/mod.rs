@@ -20,6 +20,8 @@ use crate::{providers::speech::SpeechProvider, text::normalize_line};
 
 /// A server without a GPU can need as long as the voicemail lasts.
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(180);
+/// Shorter, because an owner waits for the result.
+const SYNTHESIS_TIMEOUT: Duration = Duration::from_secs(30);
 /// What whisper.cpp writes for a segment without speech.
 const SILENCE_MARKER: &str = "[BLANK_AUDIO]";
 
@@ -142,7 +144,10 @@ impl SpeechProvider for SpeechClient {
             "input": text,
             "response_format": "wav",
         }));
-        let wav = send_request(request).await?.bytes().await?;
+        let wav = send_request(request.timeout(SYNTHESIS_TIMEOUT))
+            .await?
+            .bytes()
+            .await?;
         ensure!(
             wav.starts_with(b"RIFF"),
             "speech from SPEECH_URL is not a WAV file"

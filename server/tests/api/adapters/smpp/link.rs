@@ -137,6 +137,17 @@ async fn unsupported_request_gets_a_generic_nack() {
 }
 
 #[tokio::test]
+async fn unbind_by_the_message_center_causes_a_new_bind() {
+    let center = MessageCenter::spawn().await;
+    let mut connection = center.bind_client(&[]).await;
+
+    connection.send_request(Pdu::Unbind).await;
+
+    connection.expect_command(CommandId::UnbindResp).await;
+    center.accept_bind(connection.client.clone()).await;
+}
+
+#[tokio::test]
 async fn shutdown_sends_unbind() {
     let center = MessageCenter::spawn().await;
     let mut connection = center.bind_client(&[]).await;

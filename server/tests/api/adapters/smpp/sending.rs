@@ -1,3 +1,5 @@
+use std::time::{Duration, Instant};
+
 use rusmpp::{CommandId, CommandStatus, values::Ton};
 use shopbell::providers::messaging::{MessagingProvider, RejectionReason, SendError};
 
@@ -119,6 +121,19 @@ async fn text_behind_a_full_window_is_not_written() {
         second_send.await.unwrap(),
         Err(SendError::Unavailable(_))
     ));
+}
+
+#[tokio::test]
+async fn segments_do_not_exceed_the_submit_rate() {
+    let center = MessageCenter::spawn().await;
+    let mut connection = center.bind_client(&["--smpp-submit-rate=2"]).await;
+    let started_at = Instant::now();
+
+    connection.spawn_send(&build_two_segment_body());
+    connection.accept_submit("1").await;
+    connection.accept_submit("2").await;
+
+    assert!(started_at.elapsed() >= Duration::from_millis(500));
 }
 
 #[tokio::test]
