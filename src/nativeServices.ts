@@ -1,5 +1,6 @@
 import { createNetworkTransport } from './api/transport';
 import { SystemDateTimePicker } from './components/system/SystemDateTimePicker';
+import { nativeAddressBook } from './services/native/addressBook';
 import { nativeAudioPlayback } from './services/native/audioPlayback';
 import { nativeAudioRecorder } from './services/native/audioRecorder';
 import { nativeCallMedia } from './services/native/callMedia';
@@ -24,6 +25,7 @@ export function createNativeServices(apiUrl: string): Services {
     callMedia: nativeCallMedia,
     systemCalls: new NativeSystemCalls(),
     system: nativeSystem,
+    addressBook: nativeAddressBook,
     files: nativeFiles,
     images: nativeImages,
     uploads: nativeUploads,

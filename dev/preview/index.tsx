@@ -6,6 +6,7 @@ import { createServerSubscriptionService } from '../../src/services/serverSubscr
 import { createDevIdentityService, DEMO_EMAIL } from '../fakes/devIdentity';
 import { FakePushService } from '../fakes/FakePushService';
 import { FakeSystemCalls } from '../fakes/FakeSystemCalls';
+import { previewAddressBook } from './addressBook';
 import { previewAudioRecorder } from './audioRecorder';
 import { previewCallMedia } from './callMedia';
 import { previewFiles } from './files';
@@ -30,6 +31,7 @@ registerApp({
   callMedia: previewCallMedia,
   systemCalls: new FakeSystemCalls(setRingtonePlaying),
   system: previewSystem,
+  addressBook: previewAddressBook,
   files: previewFiles,
   images: nativeImages,
   uploads: previewUploads,

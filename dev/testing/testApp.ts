@@ -3,6 +3,7 @@ import type { IdentityProvider } from '../../src/services/identity';
 import type { Services } from '../../src/services/services';
 import { createInMemoryApi } from '../fakes/api';
 import { buildAccount, TEST_SESSION } from '../fakes/api/account';
+import { FakeAddressBook } from '../fakes/FakeAddressBook';
 import { FakeAudioPlayback } from '../fakes/FakeAudioPlayback';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { FakeCallMedia } from '../fakes/FakeCallMedia';
@@ -39,10 +40,15 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
     system: {
       openSettings: jest.fn(async () => {}),
       openUrl: jest.fn(async () => {}),
+      openAuthorizationPage: jest.fn(
+        async (): Promise<string | null> => 'shopbell://square?code=test-code&state=test-state',
+      ),
+      composeEmail: jest.fn(async () => {}),
       openPhoneDialer: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
       setAppearance: jest.fn(),
     },
+    addressBook: new FakeAddressBook(),
     files: {
       readFile: jest.fn(async (uri: string) => new Blob([uri])),
       persistFile: jest.fn(async (uri: string) => uri),

@@ -5,13 +5,11 @@ import { useApi } from '../api/useApi';
 import { CONTACTS_QUERY_KEY } from './contactCache';
 import type { Label } from './types';
 
-export const LABELS_QUERY_KEY = [...CONTACTS_QUERY_KEY, 'labels'];
-
 /** The owner's labels, oldest first. */
 export function useLabels() {
   const api = useApi();
   return useQuery({
-    queryKey: LABELS_QUERY_KEY,
+    queryKey: [...CONTACTS_QUERY_KEY, 'labels'],
     queryFn: async () => (await getData(api.GET('/labels'))).items,
     // Every list row reads this query, and events keep it current, so mounting must not refetch it.
     staleTime: Infinity,

@@ -4,6 +4,7 @@ import { useAppStage } from '../account/appStage';
 import { accountScreens, onboardingScreens, signInScreens } from './accountScreens';
 import { availabilityScreens } from './availabilityScreens';
 import { callingScreens } from './callingScreens';
+import { contactScreens } from './contactScreens';
 import { messagingScreens } from './messagingScreens';
 import { RootLayout } from './RootLayout';
 import { Tabs } from './Tabs';
@@ -25,6 +26,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         ...messagingScreens,
         ...callingScreens,
+        ...contactScreens,
         ...accountScreens,
         ...availabilityScreens,
         ...voicemailScreens,

@@ -4,6 +4,7 @@ import { TabBar, type TabBarItem } from '../components/ui';
 import { useUnreadCounts } from '../messaging/useUnreadCounts';
 import { BusinessScreen } from '../screens/account/BusinessScreen';
 import { CallsScreen } from '../screens/calling/CallsScreen';
+import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { MessagesScreen } from '../screens/messaging/MessagesScreen';
 import { VoicemailScreen } from '../screens/voicemail/VoicemailScreen';
 
@@ -45,6 +46,7 @@ export const Tabs = createBottomTabNavigator({
     Messages: MessagesScreen,
     Calls: CallsScreen,
     Voicemail: VoicemailScreen,
+    Contacts: ContactsScreen,
     Business: BusinessScreen,
   },
 });

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { ApiClient } from '../api/client';
 import type { ServerTransport } from '../api/transport';
+import type { AddressBookService } from './addressBook';
 import type { AudioPlaybackService } from './audioPlayback';
 import type { AudioRecorderService } from './audioRecorder';
 import type { CallMediaService } from './callMedia';
@@ -29,6 +30,7 @@ export interface Services {
   callMedia: CallMediaService;
   systemCalls: SystemCallService;
   system: SystemService;
+  addressBook: AddressBookService;
   files: FileService;
   images: ImageService;
   uploads: UploadService;

@@ -2,8 +2,10 @@ import type { Schemas } from '../../../src/api/types';
 import { installAccountRoutes } from './account';
 import { installAvailabilityRoutes } from './availability';
 import { installCallRoutes } from './calls';
+import { installContactRoutes } from './contacts';
 import { InMemoryServer } from './InMemoryServer';
 import { installMessagingRoutes } from './messaging';
+import { installSquareRoutes } from './square';
 import { installVoicemailRoutes } from './voicemails';
 
 /**
@@ -15,6 +17,8 @@ export function createInMemoryApi(account: Schemas['Account']) {
   const records = {
     ...installAccountRoutes(server, account),
     ...installCallRoutes(server),
+    ...installContactRoutes(server),
+    ...installSquareRoutes(server),
     ...installAvailabilityRoutes(server),
     ...installMessagingRoutes(server),
     ...installVoicemailRoutes(server),

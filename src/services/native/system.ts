@@ -9,6 +9,13 @@ export const nativeSystem: SystemService = {
   async openUrl(url) {
     await WebBrowser.openBrowserAsync(url);
   },
+  async openAuthorizationPage(url, returnUrl) {
+    const result = await WebBrowser.openAuthSessionAsync(url, returnUrl);
+    return result.type === 'success' ? result.url : null;
+  },
+  async composeEmail(address) {
+    await Linking.openURL(`mailto:${address.split('@').map(encodeURIComponent).join('@')}`);
+  },
   async openPhoneDialer(number) {
     await Linking.openURL(`tel:${number}`);
   },

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useController, useFieldArray } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useBusinessCountry } from '../../../account/useAccount';
+import { MAX_PHONE_COUNT, type ContactFormValues } from '../../../contacts/contactForm';
+import { getPhoneLabel } from '../../../contacts/displayName';
+import { useContactWithNumber } from '../../../contacts/useContact';
+import { formatPhoneNumber, parsePhoneInput } from '../../../lib/phone';
+import { spacing } from '../../../theme';
+import { Field, IconButton, Text, TextField, TextLink } from '../../ui';
+
+export function PhoneFields({ contactId }: { contactId: string | undefined }) {
+  const { fields, append, remove } = useFieldArray<ContactFormValues, 'phones'>({ name: 'phones' });
+  return (
+    <Field label="Numbers">
+      <View style={styles.fields}>
+        {fields.map((field, index) => (
+          <PhoneField
+            key={field.id}
+            index={index}
+            contactId={contactId}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          />
+        ))}
+        {fields.length < MAX_PHONE_COUNT && (
+          <TextLink
+            icon="add-circle"
+            label="Add a number"
+            onPress={() => append({ value: '' })}
+            style={styles.link}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+interface PhoneFieldProps {
+  index: number;
+  contactId: string | undefined;
+  onRemove?: () => void;
+}
+
+function PhoneField({ index, contactId, onRemove }: PhoneFieldProps) {
+  const navigation = useNavigation();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController<ContactFormValues, `phones.${number}.value`>({ name: `phones.${index}.value` });
+  const parsed = parsePhoneInput(value, useBusinessCountry());
+  const matchingContact = useContactWithNumber(parsed.isValid ? parsed.e164 : undefined);
+  const otherContact = matchingContact?.id === contactId ? null : matchingContact;
+  const label = index === 0 ? 'Main number' : `Other number ${index}`;
+
+  function formatAndValidate() {
+    if (parsed.isValid) {
+      onChange(formatPhoneNumber(parsed.e164));
+    }
+    onBlur();
+  }
+
+  return (
+    <>
+      <TextField
+        ref={ref}
+        label={label}
+        isLabelHidden
+        value={value}
+        onChangeText={onChange}
+        onBlur={formatAndValidate}
+        error={
+          otherContact
+            ? `${otherContact.name || 'Another contact'} already has this number`
+            : error?.message
+        }
+        hint={error && !parsed.isValid ? parsed.hint : undefined}
+        placeholder="Phone number"
+        inputMode="tel"
+        autoComplete="off"
+        leading={
+          <Text aria-hidden variant="subhead" color="textMuted" style={styles.prefix}>
+            {getPhoneLabel(index)}
+          </Text>
+        }
+        trailing={
+          onRemove && (
+            <IconButton
+              icon="remove-circle-outline"
+              label={`Remove ${label.toLowerCase()}`}
+              size={24}
+              iconSize={22}
+              color="textMuted"
+              onPress={onRemove}
+            />
+          )
+        }
+      />
+      {otherContact && (
+        <TextLink
+          label="Open that contact"
+          trailingIcon="chevron-forward"
+          onPress={() => navigation.navigate('ContactSheet', { contactId: otherContact.id })}
+          style={styles.link}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  prefix: { minWidth: 42 },
+  link: { alignSelf: 'flex-start', marginVertical: spacing.xs },
+});

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useLabelsById } from '../../../contacts/useLabels';
+import { spacing } from '../../../theme';
+import { Chip, Text } from '../../ui';
+import type { LabelChoicesProps } from '../labels/LabelChoices';
+import { LabelPickerSheet } from '../labels/LabelPickerSheet';
+
+export function ImportLabels({ labelIds, onChange }: LabelChoicesProps) {
+  const labels = useLabelsById(labelIds);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <View style={styles.row}>
+      <Text variant="subhead" weight="medium">
+        Label them as
+      </Text>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {labels.map((label) => (
+          <Chip
+            key={label.id}
+            variant="removable"
+            label={label.name}
+            dotColor={label.color}
+            onPress={() => onChange(labelIds.filter((id) => id !== label.id))}
+          />
+        ))}
+        <Chip icon="add" label="Add label" onPress={() => setIsPickerOpen(true)} />
+      </ScrollView>
+      <LabelPickerSheet
+        isVisible={isPickerOpen}
+        labelIds={labelIds}
+        onChange={onChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin cancels the padding that holds the chips' touch targets.
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: -spacing.xs },
+  chips: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.tight,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { getMainPhone } from '../../../contacts/displayName';
+import type { Contact } from '../../../contacts/types';
+import { useCacheContact } from '../../../contacts/useContact';
+import { useContactAt, type ContactListView } from '../../../contacts/useContactList';
+import type { ContactSelection } from '../../../contacts/useContactSelection';
+import { playHaptic } from '../../../lib/haptics';
+import { spacing } from '../../../theme';
+import { CheckIndicator, IconTile, ListRow, Tag, Text } from '../../ui';
+import { ContactAvatar } from '../ContactAvatar';
+import { ContactListSkeleton } from '../ContactListSkeleton';
+import { ContactTitle } from '../ContactTitle';
+import { ContactSubtitle } from './ContactSubtitle';
+
+interface ContactListItemProps extends Pick<ContactSelection, 'selectedIds' | 'setSelected'> {
+  view: ContactListView;
+  contactIndex: number;
+  hasDivider: boolean;
+}
+
+export function ContactListItem({
+  view,
+  contactIndex,
+  hasDivider,
+  selectedIds,
+  setSelected,
+}: ContactListItemProps) {
+  const navigation = useNavigation();
+  const cacheContact = useCacheContact();
+  const { contact, error, refetch } = useContactAt(view, contactIndex);
+  if (!contact) {
+    return error ? <RetryRow onPress={refetch} /> : <ContactListSkeleton rowCount={1} />;
+  }
+  const isSelected = selectedIds?.has(contact.id) ?? false;
+
+  const openContact = () => {
+    cacheContact(contact);
+    navigation.navigate('ContactSheet', { contactId: contact.id });
+  };
+  const toggleSelection = () => {
+    playHaptic('selection');
+    setSelected([contact.id], !isSelected);
+  };
+
+  return (
+    <ListRow
+      role={selectedIds ? 'checkbox' : 'button'}
+      aria-checked={selectedIds ? isSelected : undefined}
+      onPress={selectedIds ? toggleSelection : openContact}
+      onLongPress={toggleSelection}
+      hasDivider={hasDivider}
+      leading={
+        <View style={styles.leading}>
+          {selectedIds && <CheckIndicator isChecked={isSelected} />}
+          <ContactAvatar contact={contact} size={40} />
+        </View>
+      }
+      trailing={<StatusTag contact={contact} />}
+    >
+      <ContactTitle
+        contact={contact}
+        remoteNumber={getMainPhone(contact)}
+        query={view.filter.query}
+        hasLabelDots={false}
+      />
+      <ContactSubtitle contact={contact} query={view.filter.query ?? ''} />
+    </ListRow>
+  );
+}
+
+function StatusTag({ contact }: { contact: Contact }) {
+  if (contact.blocked) {
+    return <Tag label="Blocked" tone="danger" icon="ban" />;
+  }
+  return contact.optedOut && <Tag label="Opted out" tone="warning" />;
+}
+
+function RetryRow({ onPress }: { onPress: () => void }) {
+  return (
+    <ListRow
+      onPress={onPress}
+      leading={<IconTile icon="refresh" tone="neutral" shape="circle" size={40} />}
+    >
+      <Text variant="subhead" color="textMuted">
+        Couldn’t load this contact. Tap to retry.
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

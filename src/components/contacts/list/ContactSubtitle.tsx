@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getQueryDigits } from '../../../contacts/contactMatches';
+import { getMainPhone } from '../../../contacts/displayName';
+import type { Contact } from '../../../contacts/types';
+import { useLabelsById } from '../../../contacts/useLabels';
+import { spacing } from '../../../theme';
+import { HighlightedText, LabelCaption, matchesQuery, Text } from '../../ui';
+import { MatchedNumber } from '../MatchedNumber';
+
+const MAX_LABEL_COUNT = 2;
+const TEXT_PROPS = { variant: 'footnote', color: 'textMuted', numberOfLines: 1 } as const;
+
+/** The number or note that `query` matched. Otherwise the labels, or else the main number. */
+export function ContactSubtitle({ contact, query }: { contact: Contact; query: string }) {
+  const labels = useLabelsById(contact.labelIds);
+  const digits = getQueryDigits(query);
+  const matchedPhone = digits && contact.phones.find((phone) => phone.includes(digits));
+  const { name, notes } = contact;
+
+  if (!matchedPhone && notes && !matchesQuery(name, query)) {
+    return <HighlightedText {...TEXT_PROPS} text={notes} query={query} />;
+  }
+  if (matchedPhone || labels.length === 0) {
+    return (
+      <Text {...TEXT_PROPS}>
+        {matchedPhone || name ? (
+          <MatchedNumber phone={matchedPhone || getMainPhone(contact)} query={query} />
+        ) : (
+          'No name'
+        )}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.labels}>
+      {labels.slice(0, MAX_LABEL_COUNT).map((label) => (
+        <LabelCaption key={label.id} name={label.name} color={label.color} />
+      ))}
+      {labels.length > MAX_LABEL_COUNT && (
+        <Text {...TEXT_PROPS} style={styles.overflowCount}>
+          +{labels.length - MAX_LABEL_COUNT}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { flexDirection: 'row', gap: spacing.sm },
+  overflowCount: { flexShrink: 0 },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  describeTimelineItem,
+  getTimelineRecord,
+  type TimelineItem,
+} from '../../../contacts/timelineEntry';
+import { formatListTime } from '../../../lib/time';
+import { spacing } from '../../../theme';
+import { IconTile, Row, Text } from '../../ui';
+
+export function TimelineRow({ item, contactName }: { item: TimelineItem; contactName: string }) {
+  const navigation = useNavigation();
+  const { icon, tone, title, detail } = describeTimelineItem(item, contactName);
+  const { at, remoteNumber } = getTimelineRecord(item);
+
+  function openItem() {
+    if (item.type === 'message') {
+      navigation.navigate('Conversation', { remoteNumber, messageId: item.message.id });
+    } else if (item.call.voicemail) {
+      navigation.navigate('VoicemailDetail', { voicemailId: item.call.voicemail.id });
+    } else {
+      navigation.navigate('Conversation', { remoteNumber });
+    }
+  }
+
+  return (
+    <Row onPress={openItem}>
+      <IconTile icon={icon} tone={tone} shape="circle" />
+      <View style={styles.fill}>
+        <View style={styles.titleLine}>
+          <Text variant="subhead" weight="semibold" numberOfLines={1} style={styles.fill}>
+            {title}
+          </Text>
+          <Text variant="footnote" color="textMuted">
+            {formatListTime(at)}
+          </Text>
+        </View>
+        {detail ? (
+          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { emailFormSchema } from '../auth/useEmailSignIn';
+import { formatPhoneNumber, parsePhoneInput } from '../lib/phone';
+import type { Contact } from './types';
+
+export const MAX_PHONE_COUNT = 10;
+const MAX_NOTES_LENGTH = 5000;
+const MAX_NAME_LENGTH = 200;
+
+type ContactFormSchema = ReturnType<typeof createContactFormSchema>;
+export type ContactFormValues = z.input<ContactFormSchema>;
+export type ContactFields = z.output<ContactFormSchema>;
+
+/** Trims a text and limits it to `maxLength` code points, which is how the server counts. */
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) => Array.from(text).length <= maxLength,
+      `Use ${maxLength.toLocaleString('en-US')} characters or fewer`,
+    );
+}
+
+/** An empty number field is ignored, unless every one is empty. */
+function createPhonesSchema(country: string) {
+  return z.array(z.object({ value: z.string() })).transform((fields, context) => {
+    const hasFilledField = fields.some(({ value }) => value.trim());
+    return fields.flatMap(({ value }, index) => {
+      const parsed = parsePhoneInput(value, country);
+      if (parsed.isValid) {
+        return parsed.e164;
+      }
+      if (value.trim() || (index === 0 && !hasFilledField)) {
+        context.addIssue({ code: 'custom', path: [index, 'value'], message: parsed.error });
+      }
+      return [];
+    });
+  });
+}
+
+export function createContactFormSchema(country: string) {
+  return z.object({
+    name: createTextSchema(MAX_NAME_LENGTH),
+    phones: createPhonesSchema(country),
+    email: z
+      .string()
+      .transform((email) => email.trim() || null)
+      .pipe(emailFormSchema.shape.email.nullable()),
+    notes: createTextSchema(MAX_NOTES_LENGTH),
+    labelIds: z.array(z.string()),
+  });
+}
+
+export function buildFormValues(contact: Partial<Contact>): ContactFormValues {
+  return {
+    name: contact.name ?? '',
+    phones: (contact.phones ?? ['']).map((phone) => ({ value: formatPhoneNumber(phone) })),
+    email: contact.email ?? '',
+    notes: contact.notes ?? '',
+    labelIds: contact.labelIds ?? [],
+  };
+}
