@@ -1,7 +1,13 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import createClient, { type Client } from 'openapi-fetch';
 
-import { API_URL_KEY, PUSH_DENIED_KEY, SESSION_KEY } from '../../dev/preview/storageKeys';
+import type { AddressBookOptions } from '../../dev/preview/addressBook';
+import {
+  ADDRESS_BOOK_KEY,
+  API_URL_KEY,
+  PUSH_DENIED_KEY,
+  SESSION_KEY,
+} from '../../dev/preview/storageKeys';
 import type { paths } from '../../src/api/schema';
 import type { Session } from '../../src/services/tokenStorage';
 import { startDevServer, startPreviewServer } from './servers';
@@ -21,6 +27,7 @@ interface OpenAppOptions {
   /** Defaults to the test's page. A page of another browser context is a second phone. */
   page?: Page;
   isPushDenied?: boolean;
+  addressBook?: AddressBookOptions;
 }
 
 interface TestFixtures {
@@ -95,17 +102,20 @@ export const test = base.extend<TestOptions & TestFixtures, WorkerOptions & Work
   api: ({ serverUrl, owner }, use) => use(createApi(serverUrl, owner.token)),
 
   openApp: ({ page: testPage, owner, serverUrl, previewUrl }, use) =>
-    use(async ({ session = owner, page = testPage, isPushDenied = false } = {}) => {
-      const localStorage = [
-        { name: API_URL_KEY, value: serverUrl },
-        { name: SESSION_KEY, value: JSON.stringify(session) },
-        { name: PUSH_DENIED_KEY, value: String(isPushDenied) },
-      ];
-      await page
-        .context()
-        .setStorageState({ cookies: [], origins: [{ origin: previewUrl, localStorage }] });
-      await page.goto(previewUrl);
-    }),
+    use(
+      async ({ session = owner, page = testPage, isPushDenied = false, addressBook = {} } = {}) => {
+        const localStorage = [
+          { name: API_URL_KEY, value: serverUrl },
+          { name: SESSION_KEY, value: JSON.stringify(session) },
+          { name: PUSH_DENIED_KEY, value: String(isPushDenied) },
+          { name: ADDRESS_BOOK_KEY, value: JSON.stringify(addressBook) },
+        ];
+        await page
+          .context()
+          .setStorageState({ cookies: [], origins: [{ origin: previewUrl, localStorage }] });
+        await page.goto(previewUrl);
+      },
+    ),
 });
 
 export { expect };

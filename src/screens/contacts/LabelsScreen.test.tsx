@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildLabel } from '../../../dev/fakes/api/contacts';
+import { pressButton, pressControl } from '../../../dev/testing/press';
+import { renderApp } from '../../../dev/testing/render';
+import { createTestApp } from '../../../dev/testing/testApp';
+
+async function renderLabels(labels = [buildLabel({ contactCount: 128 })]) {
+  const app = createTestApp();
+  app.records.labels.push(...labels);
+  await renderApp(app, 'Labels');
+  return app;
+}
+
+async function enterLabelName(name: string) {
+  const field = await screen.findByLabelText('Label name');
+  await act(async () => fireEvent.changeText(field, name));
+}
+
+test('a label shows its contact count', async () => {
+  await renderLabels();
+
+  expect(await screen.findByRole('button', { name: /Clients/ })).toHaveTextContent(/128 contacts/);
+});
+
+test('a new label starts with an unused color', async () => {
+  const app = await renderLabels();
+  await pressButton('New label');
+  await enterLabelName('Leads');
+
+  await pressButton('Save label');
+
+  await screen.findByText('2 of 50');
+  expect(app.records.labels[1]).toMatchObject({ name: 'Leads', color: '#0B91B8' });
+});
+
+test('an edit saves the name and the color', async () => {
+  const app = await renderLabels();
+  await pressButton(/Clients/);
+  await enterLabelName('Customers');
+  await pressControl('radio', 'Green');
+
+  await pressButton('Save label');
+
+  await waitFor(() =>
+    expect(app.records.labels).toMatchObject([{ name: 'Customers', color: '#2C9A45' }]),
+  );
+});
+
+test('a name of 31 characters is marked while typing', async () => {
+  await renderLabels();
+  await pressButton('New label');
+
+  await enterLabelName('é'.repeat(31));
+
+  expect(await screen.findByText('Use 30 characters or fewer')).toBeOnTheScreen();
+});
+
+test('a name that the server finds taken is marked', async () => {
+  const app = await renderLabels();
+  app.server.rejectRoute('post', '/labels', 409, 'label_name_taken');
+  await pressButton('New label');
+  await enterLabelName('clients');
+
+  await pressButton('Save label');
+
+  expect(await screen.findByText('You already have a label with this name')).toBeOnTheScreen();
+});
+
+test('a label is deleted after a confirmation', async () => {
+  await renderLabels();
+  await pressButton(/Clients/);
+
+  await pressButton('Delete');
+  await pressButton('Delete label');
+
+  expect(await screen.findByText('No labels yet')).toBeOnTheScreen();
+});
+
+test('at 50 labels, New label explains the limit', async () => {
+  await renderLabels(Array.from({ length: 50 }, (_, index) => buildLabel({ id: String(index) })));
+
+  await pressButton('New label');
+
+  expect(await screen.findByText(/You can have up to 50 labels/)).toBeOnTheScreen();
+});
