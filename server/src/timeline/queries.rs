@@ -1,6 +1,6 @@
 use std::cmp::Reverse;
 
-use diesel::prelude::*;
+use diesel::{dsl::auto_type, prelude::*};
 use diesel_async::RunQueryDsl;
 use jiff::Timestamp;
 use serde::{Deserialize, Serialize};
@@ -78,12 +78,21 @@ pub async fn load_items(
     Ok(items)
 }
 
+#[auto_type(no_type_alias)]
+fn query_owned_thread(user_id: UserId, thread_id: ThreadId) -> _ {
+    threads::table
+        .filter(threads::id.eq(thread_id))
+        .filter(threads::user_id.eq(user_id))
+        .select(threads::id)
+}
+
 /// Selects from `messages` or `calls`, whose columns have the same names.
 macro_rules! query_range {
     ($table:ident, $user_id:expr, $thread_id:expr, $range:expr) => {{
+        // A condition on the table's own user_id can make PostgreSQL read the owner's whole index.
+        let owned_thread_id = query_owned_thread($user_id, $thread_id).single_value();
         let query = $table::table
-            .filter($table::thread_id.eq($thread_id))
-            .filter($table::user_id.eq($user_id))
+            .filter($table::thread_id.nullable().eq(owned_thread_id))
             .order(($table::at.desc(), $table::id.desc()))
             .into_boxed();
         match $range {
@@ -132,10 +141,7 @@ pub async fn check_thread_owner(
     user_id: UserId,
     thread_id: ThreadId,
 ) -> QueryResult<()> {
-    threads::table
-        .find(thread_id)
-        .filter(threads::user_id.eq(user_id))
-        .select(threads::id)
+    query_owned_thread(user_id, thread_id)
         .get_result::<ThreadId>(connection)
         .await?;
     Ok(())

@@ -1,20 +1,31 @@
-use std::collections::{HashMap, VecDeque};
+use std::collections::{HashMap, HashSet, VecDeque};
 
+use anyhow::anyhow;
 use async_trait::async_trait;
 use parking_lot::Mutex;
 use shopbell::providers::push::{PushDevice, PushError, PushNotification, PushProvider};
 
 /// A token with this prefix behaves like that of an uninstalled app.
 pub const INVALID_TOKEN_PREFIX: &str = "invalid-";
+/// The first push to a token with this prefix fails as in an outage of the gateway.
+pub const FLAKY_TOKEN_PREFIX: &str = "flaky-";
 const MAX_PUSH_COUNT_PER_TOKEN: usize = 200;
 
 #[derive(Default)]
-pub struct FakePush(Mutex<HashMap<String, VecDeque<PushNotification>>>);
+pub struct FakePush {
+    pushes_by_token: Mutex<HashMap<String, VecDeque<PushNotification>>>,
+    failed_tokens: Mutex<HashSet<String>>,
+}
 
 impl FakePush {
     /// Returns the latest pushes to `token`, newest first.
     pub fn list_pushes(&self, token: &str) -> Vec<PushNotification> {
-        self.0.lock().get(token).cloned().unwrap_or_default().into()
+        self.pushes_by_token
+            .lock()
+            .get(token)
+            .cloned()
+            .unwrap_or_default()
+            .into()
     }
 }
 
@@ -28,7 +39,12 @@ impl PushProvider for FakePush {
         if device.token.starts_with(INVALID_TOKEN_PREFIX) {
             return Err(PushError::InvalidToken);
         }
-        let mut pushes_by_token = self.0.lock();
+        if device.token.starts_with(FLAKY_TOKEN_PREFIX)
+            && self.failed_tokens.lock().insert(device.token.clone())
+        {
+            return Err(anyhow!("gateway is unavailable").into());
+        }
+        let mut pushes_by_token = self.pushes_by_token.lock();
         let pushes = pushes_by_token.entry(device.token.clone()).or_default();
         pushes.push_front(notification.clone());
         pushes.truncate(MAX_PUSH_COUNT_PER_TOKEN);

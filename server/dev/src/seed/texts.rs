@@ -17,16 +17,18 @@ use shopbell::{
     },
     phone::RemoteAddress,
     state::AppState,
-    threads::{ThreadActivity, append_message},
+    threads::{ThreadActivity, append_message, set_needs_reply},
 };
 use uuid::Uuid;
 
-use self::DemoKind::{AutoReply, Delivered, Failed, Read, Unread, UnreadPhoto};
+use self::DemoKind::{AutoReply, Delivered, Failed, Read, Unanswered, Unread, UnreadPhoto};
 use super::media::{HEATER_IMAGE, SINK_IMAGE, build_image_part};
 
 #[derive(Clone, Copy)]
 pub enum DemoKind {
     Read,
+    /// Read, and still needs a reply.
+    Unanswered,
     Unread,
     UnreadPhoto(&'static [u8]),
     Delivered,
@@ -53,12 +55,12 @@ const TEXTS: &[DemoText] = &[
     ("+14155550131", 350, Read, "Will do. The tenant in 4B is at (415) 555-0146 if you need to get in."),
     ("+14155550131", 181, Delivered, "Unit 4B is all set."),
     ("+14155550156", 245, Delivered, "Thanks for showing me around, James. I’ll have a number for you today."),
-    ("+14155550156", 233, Read, "Great. Does that include patching the drywall?"),
+    ("+14155550156", 233, Unanswered, "Great. Does that include patching the drywall?"),
     ("+14155550163", 3 * DAY, Read, "The water pressure upstairs is so much better. Thank you, Sam!"),
     ("+14155550163", 3 * DAY - 12, Delivered, "Glad to hear it! See you at 9 for the outdoor tap."),
     ("+14155550163", 339, Failed, "Running 10 minutes late"),
     ("+14155550110", DAY, Read, "Order 2291 is ready for pickup."),
-    ("+14155550172", DAY + 30, Read, "Are you around this evening? The tub is backing up."),
+    ("+14155550172", DAY + 30, Unanswered, "Are you around this evening? The tub is backing up."),
     ("+14155550172", DAY + 30, AutoReply(AutoReplyKind::OffHours), "Thanks for your message. We’re closed right now and will reply when we open."),
 ];
 
@@ -102,16 +104,16 @@ pub async fn store_demo_text(state: &AppState, user_id: UserId, text: DemoText) 
     let activity = match kind {
         Unread | UnreadPhoto(_) => ThreadActivity::CustomerText,
         Delivered | Failed => ThreadActivity::ManualText,
-        Read | AutoReply(_) => ThreadActivity::Other,
+        Read | Unanswered | AutoReply(_) => ThreadActivity::Other,
     };
     let (id, remote_number) = (
         MessageId::generate_id(),
         &RemoteAddress::from(number.to_owned()),
     );
     let time = state.now() - SignedDuration::from_mins(age_minutes);
-    let connection = &mut *state.get_connection().await?;
+    let mut transaction = state.begin_transaction().await?;
     let (thread_id, at) =
-        append_message(connection, user_id, remote_number, id, activity, time).await?;
+        append_message(&mut transaction, user_id, remote_number, id, activity, time).await?;
     let message = NewMessage {
         id,
         user_id,
@@ -122,13 +124,13 @@ pub async fn store_demo_text(state: &AppState, user_id: UserId, text: DemoText) 
         at,
     };
     match kind {
-        Read | Unread | UnreadPhoto(_) => {
-            let (keyword, is_read) = (Keyword::from_body(body), matches!(kind, Read));
-            insert_inbound_message(connection, &message, None, keyword, is_read).await?;
+        Read | Unanswered | Unread | UnreadPhoto(_) => {
+            let (keyword, is_read) = (Keyword::from_body(body), matches!(kind, Read | Unanswered));
+            insert_inbound_message(&mut transaction, &message, None, keyword, is_read).await?;
         }
         Delivered | Failed => {
             store_sent_text(
-                connection,
+                &mut transaction,
                 &message,
                 MessageOrigin::Manual,
                 matches!(kind, Delivered),
@@ -136,10 +138,20 @@ pub async fn store_demo_text(state: &AppState, user_id: UserId, text: DemoText) 
             .await?;
         }
         AutoReply(kind) => {
-            store_sent_text(connection, &message, MessageOrigin::AutoReply(kind), true).await?
+            store_sent_text(
+                &mut transaction,
+                &message,
+                MessageOrigin::AutoReply(kind),
+                true,
+            )
+            .await?
         }
     }
-    Ok(record_contact_activity(connection, user_id, remote_number, at).await?)
+    if matches!(kind, Unanswered) {
+        set_needs_reply(&mut transaction, user_id, thread_id, at).await?;
+    }
+    record_contact_activity(&mut transaction, user_id, remote_number, at).await?;
+    transaction.commit().await
 }
 
 /// Stores an outbound text whose receipt has arrived.

@@ -6,6 +6,7 @@ use serde::{Deserialize, Serialize};
 use super::{
     pacing::release_send_lease,
     planning::{Step, Wait, abort_campaign, plan_step},
+    texts::has_pending_recipient,
 };
 use crate::{
     campaigns::{CampaignState, models::WaitReason, queries::lock_campaign},
@@ -73,17 +74,16 @@ impl AdvanceCampaign {
                 Step::Stop => return Ok(None),
             };
             let result = deliver_message(state, attempt).await;
-            release_send_lease(
-                &mut *state.get_connection().await?,
-                self.user_id,
-                state.now(),
-            )
-            .await?;
+            let mut connection = state.get_connection().await?;
+            release_send_lease(&mut connection, self.user_id, state.now()).await?;
             if let Some(deferral) = result? {
                 return Ok(Some(Wait::Indefinite(match deferral {
                     Deferral::CarrierUnavailable => WaitReason::CarrierUnavailable,
                     Deferral::CarrierRateLimit => WaitReason::CarrierRateLimit,
                 })));
+            }
+            if has_pending_recipient(&mut connection, self.campaign_id).await? {
+                return Ok(Some(Wait::Pacing));
             }
         }
     }

@@ -1,6 +1,9 @@
 //! The next text of a campaign. At most one of its texts is queued at a time.
 
-use diesel::{dsl::not, prelude::*};
+use diesel::{
+    dsl::{exists, not},
+    prelude::*,
+};
 use diesel_async::RunQueryDsl;
 use jiff::Timestamp;
 
@@ -156,6 +159,17 @@ pub async fn needs_stop_notice(
         .await
         .optional()?;
     Ok(is_opt_in_latest.unwrap_or(true))
+}
+
+pub async fn has_pending_recipient(
+    connection: &mut Connection,
+    campaign_id: CampaignId,
+) -> QueryResult<bool> {
+    let recipients =
+        pending_recipients::table.filter(pending_recipients::campaign_id.eq(campaign_id));
+    diesel::select(exists(recipients))
+        .get_result(connection)
+        .await
 }
 
 async fn take_pending_recipient(

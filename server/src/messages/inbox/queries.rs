@@ -91,7 +91,12 @@ async fn load_threads(
                 InboxView::All | InboxView::Vip => query,
             };
             if let Some(numbers) = filter.select_contact_numbers(user_id) {
-                query = query.filter(threads::remote_number.eq_any(numbers));
+                // As a plain IN this becomes a join, which builds every matching row before the sort.
+                query = query.filter(
+                    threads::remote_number
+                        .eq_any(numbers)
+                        .is_distinct_from(false),
+                );
             }
             if let Some((time, id)) = page.decode_time_cursor::<ThreadId>()? {
                 query = query

@@ -7,6 +7,7 @@ use shopbell::{
     calls::CallEngine,
     db::{DatabaseAddress, PooledConnection, ids::UserId},
     jobs::{Queue, count_due_jobs, enqueue_maintenance_jobs},
+    providers::carrier_events::CarrierEventHandler,
     server::build_job_registry,
     state::AppState,
 };
@@ -130,6 +131,11 @@ impl TestApp {
 
     pub async fn get_connection(&self) -> PooledConnection {
         self.state.get_connection().await.unwrap()
+    }
+
+    pub fn get_carrier_event_handler(&self) -> &dyn CarrierEventHandler {
+        let (dev_server, _) = self.instance.as_ref().unwrap();
+        &*dev_server.server.carrier_event_handler
     }
 
     pub fn get_storage_directory(&self) -> &Path {

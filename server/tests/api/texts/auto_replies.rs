@@ -76,6 +76,21 @@ async fn limit_spans_reply_kinds() {
 }
 
 #[tokio::test]
+async fn limit_spans_calls_and_texts() {
+    let line = spawn_closed_line().await;
+
+    line.post(
+        "/dev/calls",
+        json!({ "from": CUSTOMER, "to": line.owner.e164 }),
+    )
+    .await
+    .expect_success();
+    line.wait_for_accepted_text().await;
+
+    assert_eq!(receive_text_at(&line, "10:00:01").await, 1);
+}
+
+#[tokio::test]
 async fn limit_is_per_number() {
     let line = spawn_closed_line().await;
 

@@ -3,6 +3,7 @@ mod auto_replies;
 mod daily_cap;
 mod delivery;
 mod inbound;
+mod inbound_attachments;
 mod inbox;
 mod line;
 mod pushes;

@@ -2,10 +2,22 @@ use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use serde_json::json;
 use shopbell::db::schema::devices;
-use shopbell_dev::fakes::push::INVALID_TOKEN_PREFIX;
+use shopbell_dev::fakes::push::{FLAKY_TOKEN_PREFIX, INVALID_TOKEN_PREFIX};
 
 use super::{CUSTOMER, OTHER_CUSTOMER, TestLine, line::PUSH_TOKEN};
-use crate::contacts::{create_contact, update_contact};
+use crate::{
+    contacts::{create_contact, update_contact},
+    support::wait_until,
+};
+
+/// Returns the token of the new phone.
+async fn register_second_phone(line: &TestLine, token_prefix: &str) -> String {
+    let token = format!("{token_prefix}phone");
+    line.post("/devices", json!({ "token": token, "platform": "ios" }))
+        .await
+        .expect_success();
+    token
+}
 
 #[tokio::test]
 async fn push_names_the_contact_and_the_thread() {
@@ -98,8 +110,7 @@ async fn token_that_another_account_registers_gets_no_more_pushes() {
 #[tokio::test]
 async fn invalid_token_is_removed_and_the_other_phone_is_notified_once() {
     let line = TestLine::spawn().await;
-    let device = json!({ "token": format!("{INVALID_TOKEN_PREFIX}1"), "platform": "ios" });
-    line.post("/devices", device).await.expect_success();
+    register_second_phone(&line, INVALID_TOKEN_PREFIX).await;
 
     line.receive_text(CUSTOMER, "Hello").await;
 
@@ -111,4 +122,43 @@ async fn invalid_token_is_removed_and_the_other_phone_is_notified_once() {
         .await
         .unwrap();
     assert_eq!(tokens, [PUSH_TOKEN]);
+}
+
+#[tokio::test]
+async fn failed_push_is_repeated_only_for_its_own_phone() {
+    let line = TestLine::spawn().await;
+    let flaky_token = register_second_phone(&line, FLAKY_TOKEN_PREFIX).await;
+
+    line.receive_text(CUSTOMER, "Hello").await;
+
+    assert_eq!(line.fetch_pushes().await.len(), 1);
+    assert_eq!(line.app.fakes.push.list_pushes(&flaky_token).len(), 1);
+}
+
+#[tokio::test]
+async fn failed_ring_push_is_repeated_only_for_its_own_phone() {
+    let line = TestLine::spawn().await;
+    let flaky_token = register_second_phone(&line, FLAKY_TOKEN_PREFIX).await;
+
+    line.post(
+        "/dev/calls",
+        json!({ "from": CUSTOMER, "to": line.owner.e164 }),
+    )
+    .await
+    .expect_success();
+    wait_until("the ring is repeated", async || {
+        !line.app.fakes.push.list_pushes(&flaky_token).is_empty()
+    })
+    .await;
+
+    assert_eq!(line.fetch_pushes().await.len(), 1);
+}
+
+#[tokio::test]
+async fn long_text_is_truncated_in_its_push() {
+    let line = TestLine::spawn().await;
+
+    line.receive_text(CUSTOMER, &"🔧".repeat(1600)).await;
+
+    assert_eq!(line.fetch_pushes().await[0]["body"], "🔧".repeat(240) + "…");
 }

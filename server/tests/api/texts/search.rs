@@ -77,3 +77,13 @@ async fn texts_of_another_owner_are_not_found() {
 
     assert!(search_bodies(&other_owner, "water").await.is_empty());
 }
+
+#[tokio::test]
+async fn texts_of_a_blocked_number_are_not_found() {
+    let line = TestLine::spawn().await;
+    line.receive_text(CUSTOMER, "No hot water").await;
+
+    line.set_blocked(CUSTOMER, true).await;
+
+    assert!(search_bodies(&line, "water").await.is_empty());
+}
