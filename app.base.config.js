@@ -24,6 +24,9 @@ exports.buildBaseConfig = (assetDirectory) => ({
   ios: {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 
 import getPort, { portNumbers } from 'get-port';
 
-import { buildDevServer, DEV_SERVER_PATH } from './devServer.mjs';
+import { buildServerBinaries, DEV_SERVER_PATH } from './devServer.mjs';
 
 const POLL_INTERVAL_MS = 100;
 
@@ -47,7 +47,7 @@ async function waitUntilReachable(url) {
   }
 }
 
-buildDevServer();
+buildServerBinaries();
 process.on('SIGINT', () => stopProcesses(0));
 process.on('SIGTERM', () => stopProcesses(0));
 

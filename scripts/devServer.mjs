@@ -6,8 +6,8 @@ export const DEV_SERVER_PATH = path.resolve(
   'debug/shopbell-dev',
 );
 
-/** Builds `shopbell-dev`, and exits this process when the build fails. */
-export function buildDevServer() {
+/** Builds `shopbell` and `shopbell-dev`, and exits this process when the build fails. */
+export function buildServerBinaries() {
   const { error, status } = spawnSync('cargo', ['build', '--manifest-path', 'server/Cargo.toml'], {
     stdio: 'inherit',
   });

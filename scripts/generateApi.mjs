@@ -5,11 +5,11 @@ import { parseArgs } from 'node:util';
 
 import openapiTS, { astToString, COMMENT_HEADER } from 'openapi-typescript';
 
-import { buildDevServer, DEV_SERVER_PATH } from './devServer.mjs';
+import { buildServerBinaries, DEV_SERVER_PATH } from './devServer.mjs';
 
 const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
 
-buildDevServer();
+buildServerBinaries();
 const document = execFileSync(DEV_SERVER_PATH, ['openapi'], { encoding: 'utf8' });
 const types = await openapiTS(document, { defaultNonNullable: false });
 const generatedFiles = {

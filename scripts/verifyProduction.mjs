@@ -1,9 +1,12 @@
-// Exports the production entry for iOS and Android, and fails if it contains a module from dev/.
+// Fails if the iOS bundle, the Android bundle or the server's binary contains development code.
 import assert from 'node:assert';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { buildServerBinaries, DEV_SERVER_PATH } from './devServer.mjs';
+
+const TEST_LOGIN_ROUTE = '/dev/sessions';
 const PLATFORMS = ['ios', 'android'];
 
 function exportBundles() {
@@ -30,10 +33,21 @@ function listBundledModules(platform) {
   return JSON.parse(readFileSync(path.join(directory, sourceMapName), 'utf8')).sources;
 }
 
-exportBundles();
-for (const platform of PLATFORMS) {
+function verifyBundle(platform) {
   const modules = listBundledModules(platform);
   assert(modules.includes('/src/App.tsx'), `the ${platform} source map does not list /src/App.tsx`);
   const devModules = modules.filter((modulePath) => modulePath.startsWith('/dev/'));
   assert(devModules.length === 0, `the ${platform} bundle contains ${devModules.join(', ')}`);
 }
+
+function verifyServerBinary() {
+  const productionPath = path.join(path.dirname(DEV_SERVER_PATH), 'shopbell');
+  const hasTestLogin = (binaryPath) => readFileSync(binaryPath).includes(TEST_LOGIN_ROUTE);
+  assert(hasTestLogin(DEV_SERVER_PATH), `${DEV_SERVER_PATH} lacks ${TEST_LOGIN_ROUTE}`);
+  assert(!hasTestLogin(productionPath), `${productionPath} contains ${TEST_LOGIN_ROUTE}`);
+}
+
+exportBundles();
+PLATFORMS.forEach(verifyBundle);
+buildServerBinaries();
+verifyServerBinary();

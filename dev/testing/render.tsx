@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -33,6 +33,12 @@ async function waitUntilStarted() {
   await screen.findByTestId(CONTENT_TEST_ID, { includeHiddenElements: true });
 }
 
+/** Renders the whole app with `routes` as its stack, or at its first screen without them. */
+export async function renderRoutes(app: TestApp, routes?: InitialState['routes']) {
+  render(<AppNavigation initialState={routes && { routes }} />, { wrapper: createWrapper(app) });
+  await waitUntilStarted();
+}
+
 /** Renders the whole app. With `routeName`, that screen is open above the tabs. */
 export async function renderApp<Name extends keyof RootParamList>(
   app: TestApp,
@@ -40,9 +46,7 @@ export async function renderApp<Name extends keyof RootParamList>(
   params?: RootParamList[Name],
 ) {
   const parentRoutes = routeName === 'Tabs' ? [] : [{ name: 'Tabs' }];
-  const initialState = routeName && { routes: [...parentRoutes, { name: routeName, params }] };
-  render(<AppNavigation initialState={initialState} />, { wrapper: createWrapper(app) });
-  await waitUntilStarted();
+  await renderRoutes(app, routeName && [...parentRoutes, { name: routeName, params }]);
 }
 
 /** Renders the whole app with the tab `tabName` selected. */
@@ -50,9 +54,7 @@ export async function renderTab(
   app: TestApp,
   tabName: NonNullable<NonNullable<RootParamList['Tabs']>['screen']>,
 ) {
-  const initialState = { routes: [{ name: 'Tabs', state: { routes: [{ name: tabName }] } }] };
-  render(<AppNavigation initialState={initialState} />, { wrapper: createWrapper(app) });
-  await waitUntilStarted();
+  await renderRoutes(app, [{ name: 'Tabs', state: { routes: [{ name: tabName }] } }]);
 }
 
 /** Renders one component inside the app's providers, without the screens. */

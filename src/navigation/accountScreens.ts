@@ -1,4 +1,5 @@
 import { EditRegistrationScreen } from '../screens/account/EditRegistrationScreen';
+import { ExportScreen } from '../screens/account/ExportScreen';
 import { NumberDetailsScreen } from '../screens/account/NumberDetailsScreen';
 import { PaywallScreen } from '../screens/account/PaywallScreen';
 import { RegistrationScreen } from '../screens/account/RegistrationScreen';
@@ -30,6 +31,7 @@ export const accountScreens = {
   Settings: SettingsScreen,
   NumberDetails: NumberDetailsScreen,
   Subscription: SubscriptionScreen,
+  Export: ExportScreen,
   Registration: RegistrationScreen,
   EditRegistration: { screen: EditRegistrationScreen, options: { animation: 'slide_from_bottom' } },
 } as const;

@@ -74,6 +74,8 @@ export function installAccountRoutes(server: InMemoryServer, initialAccount: Sch
 
   server.handle('get', '/config', () => config);
   server.handle('get', '/account', () => account);
+  server.handle('delete', '/account', () => {});
+  server.handle('get', '/export/{kind}', () => new Response('header\r\n'));
 
   server.handle('post', '/auth/code', () => {});
   server.handle('post', '/auth/verify', ({ body }) =>

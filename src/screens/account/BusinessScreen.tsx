@@ -1,18 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAccount } from '../../account/useAccount';
+import { BusinessTools } from '../../components/account/BusinessTools';
 import { NumberCard } from '../../components/account/NumberCard';
 import { SubscriptionCard } from '../../components/account/SubscriptionCard';
-import { AvailabilityRow } from '../../components/availability/AvailabilityRow';
 import { DoNotDisturbRow } from '../../components/availability/DoNotDisturbRow';
 import { ConnectionBanner } from '../../components/system/ConnectionBanner';
-import {
-  LargeTitle,
-  NoticeCard,
-  ScrollScreen,
-  SettingsGroup,
-  SettingsRow,
-} from '../../components/ui';
+import { LargeTitle, NoticeCard, ScrollScreen, SettingsGroup } from '../../components/ui';
 
 export function BusinessScreen() {
   const navigation = useNavigation();
@@ -35,16 +29,7 @@ export function BusinessScreen() {
         <DoNotDisturbRow />
       </SettingsGroup>
       <SubscriptionCard />
-      <SettingsGroup>
-        <AvailabilityRow />
-        <SettingsRow
-          icon="settings"
-          tone="neutral"
-          title="Settings"
-          subtitle="Greeting, subscription, account"
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </SettingsGroup>
+      <BusinessTools />
     </ScrollScreen>
   );
 }

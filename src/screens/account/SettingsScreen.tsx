@@ -6,6 +6,7 @@ import { REGISTRATION_TAGS } from '../../account/registration';
 import { summarizeSubscription } from '../../account/subscription';
 import { useAccount, useBusinessNumber } from '../../account/useAccount';
 import { AppearanceRow } from '../../components/account/AppearanceRow';
+import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { NotificationsRow } from '../../components/account/NotificationsRow';
 import { NumberStatusTag } from '../../components/account/NumberStatusTag';
@@ -20,6 +21,7 @@ import {
   Tag,
   Text,
 } from '../../components/ui';
+import { GreetingRow } from '../../components/voicemail/GreetingRow';
 import { formatPhoneNumber } from '../../lib/phone';
 import { spacing } from '../../theme';
 
@@ -38,6 +40,13 @@ export function SettingsScreen() {
           subtitle={number?.locality}
           trailing={<NumberStatusTag />}
           onPress={() => navigation.navigate('NumberDetails')}
+        />
+        <GreetingRow />
+        <SettingsRow
+          icon="ban"
+          tone="danger"
+          title="Blocked numbers"
+          onPress={() => navigation.navigate('BlockedNumbers')}
         />
       </SettingsGroup>
       <SettingsGroup title="Business">
@@ -61,9 +70,15 @@ export function SettingsScreen() {
       <SettingsGroup title="App">
         <NotificationsRow />
         <AppearanceRow />
+        <SettingsRow
+          icon="download"
+          title="Export data"
+          onPress={() => navigation.navigate('Export')}
+        />
       </SettingsGroup>
       <SettingsGroup title="Account" detail={user.email}>
         <SignOutRow />
+        <DeleteAccountRow />
       </SettingsGroup>
       <LegalLinks>
         <View style={styles.version}>

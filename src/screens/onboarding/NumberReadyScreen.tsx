@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeTrialEnd, summarizeSubscription } from '../../account/subscription';
 import { useAccount } from '../../account/useAccount';
 import { NumberCard } from '../../components/account/NumberCard';
+import { NextSteps } from '../../components/onboarding/NextSteps';
 import { Button, LabelDot, ScrollScreen, StatusHeading, Text } from '../../components/ui';
 import { playHaptic } from '../../lib/haptics';
 import { useNow } from '../../lib/useNow';
@@ -43,6 +44,7 @@ export function NumberReadyScreen() {
             : summarizeSubscription(subscription)}
         </Text>
       </View>
+      <NextSteps />
     </ScrollScreen>
   );
 }

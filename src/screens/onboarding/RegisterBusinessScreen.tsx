@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useAccount } from '../../account/useAccount';
 import { useSignOut } from '../../auth/useSignOut';
+import { DeleteAccountSheet } from '../../components/account/DeleteAccountSheet';
 import { RegistrationForm } from '../../components/account/RegistrationForm';
 import { StepBar } from '../../components/onboarding/StepBar';
 import { showRequestError } from '../../components/system/showRequestError';
@@ -13,6 +14,7 @@ export function RegisterBusinessScreen() {
   const { user, business } = useAccount();
   const signOut = useSignOut();
   const [wasRegisteredEarlier] = useState(business !== null);
+  const [isDeletionVisible, setIsDeletionVisible] = useState(false);
 
   useEffect(() => {
     if (wasRegisteredEarlier) {
@@ -32,21 +34,33 @@ export function RegisterBusinessScreen() {
           tone: 'neutral',
           onPress: () => signOut.mutate(undefined, { onError: showRequestError }),
         },
+        {
+          label: 'Delete account',
+          icon: 'trash',
+          isDestructive: true,
+          onPress: () => setIsDeletionVisible(true),
+        },
       ],
     });
   }
 
   return (
-    <RegistrationForm
-      header={<StepBar step={1} onBack={showExitOptions} />}
-      introduction={
-        <Heading
-          title="Register your business"
-          message="Carriers check these details so your texts reach customers."
-        />
-      }
-      submitLabel="Continue"
-      onSubmitted={() => navigation.navigate('PickNumber')}
-    />
+    <>
+      <RegistrationForm
+        header={<StepBar step={1} onBack={showExitOptions} />}
+        introduction={
+          <Heading
+            title="Register your business"
+            message="Carriers check these details so your texts reach customers."
+          />
+        }
+        submitLabel="Continue"
+        onSubmitted={() => navigation.navigate('PickNumber')}
+      />
+      <DeleteAccountSheet
+        isVisible={isDeletionVisible}
+        onClose={() => setIsDeletionVisible(false)}
+      />
+    </>
   );
 }

@@ -1,0 +1,92 @@
+import { openSettings } from '../account/steps';
+import { expect, test } from '../support/screenshots';
+
+const SETTINGS_ROWS = {
+  'number-details': /^\(415\)/,
+  subscription: /^Subscription/,
+  registration: /^Registration/,
+  appearance: /^Appearance/,
+  export: /^Export data/,
+  'sign-out': /^Sign out/,
+  'delete-account': /^Delete account/,
+};
+
+test.afterEach(({ simulator, owner }) =>
+  simulator.updateOwner(owner, { subscriptionState: 'trial', registrationStatus: 'approved' }),
+);
+
+test('Business and Settings', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await page.getByRole('tab', { name: 'Business' }).click();
+  await expect(page.getByText('in your free trial')).toBeVisible();
+  await saveScreenshot('business');
+
+  await openSettings(page);
+  await saveScreenshot('settings');
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('status').filter({ hasText: 'No connection' })).toBeVisible();
+  await saveScreenshot('settings-offline');
+});
+
+for (const [name, rowName] of Object.entries(SETTINGS_ROWS)) {
+  test(name, async ({ page, openApp, saveScreenshot }) => {
+    await openApp();
+    await openSettings(page);
+    await page.getByRole('button', { name: rowName }).click();
+    await saveScreenshot(name);
+  });
+}
+
+test('subscription states', async ({ page, openApp, simulator, owner, saveScreenshot }) => {
+  const headings = [
+    ['active', 'You’re subscribed'],
+    ['grace', 'Your payment is overdue'],
+    ['expired', 'Your line is paused'],
+  ] as const;
+  await openApp();
+  await openSettings(page);
+  await page.getByRole('button', { name: SETTINGS_ROWS.subscription }).click();
+
+  for (const [subscriptionState, name] of headings) {
+    await simulator.updateOwner(owner, { subscriptionState });
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await saveScreenshot(`subscription-${subscriptionState}`);
+  }
+});
+
+test('expired line', async ({ page, openApp, simulator, owner, saveScreenshot }) => {
+  await simulator.updateOwner(owner, { subscriptionState: 'expired' });
+  await openApp({ isPushDenied: true });
+  await page.getByRole('button', { name: 'New text' }).click();
+  await expect(page.getByRole('button', { name: 'Renew for' })).toBeVisible();
+  await saveScreenshot('paywall');
+
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('tab', { name: 'Business' }).click();
+  await saveScreenshot('business-expired');
+
+  await openSettings(page);
+  await saveScreenshot('settings-expired');
+});
+
+test('rejected registration', async ({ page, openApp, simulator, owner, saveScreenshot }) => {
+  await simulator.updateOwner(owner, { registrationStatus: 'rejected' });
+  await openApp();
+  await page.getByRole('tab', { name: 'Business' }).click();
+  await saveScreenshot('business-rejected');
+
+  await page.getByRole('button', { name: 'See why' }).click();
+  await saveScreenshot('registration-rejected');
+
+  await page.getByRole('button', { name: 'Edit and resubmit' }).click();
+  await expect(page.getByText('What to fix')).toBeVisible();
+  await saveScreenshot('edit-registration');
+});
+
+test('account that does not load', async ({ page, openApp, saveScreenshot }) => {
+  await page.route('**/account', (route) => route.abort());
+  await openApp();
+  await expect(page.getByText('Couldn’t load your account')).toBeVisible();
+  await saveScreenshot('account-error');
+});
