@@ -1,3 +1,4 @@
+import type { Schemas } from '../api/types';
 import type { Message, TimelineItem } from './models';
 import type { OutboxText } from './outbox/store';
 
@@ -11,7 +12,7 @@ export type DisplayedMessage = Partial<Message> &
   };
 
 type Entry = { id: string; at: string } & (
-  { message: DisplayedMessage; call?: undefined } | { call: never; message?: undefined }
+  { message: DisplayedMessage; call?: undefined } | { call: Schemas['Call']; message?: undefined }
 );
 
 export type ConversationRow = Entry & {
@@ -33,8 +34,10 @@ function toMessageEntry(message: DisplayedMessage): Entry {
   return { id: message.id, at: message.at, message };
 }
 
-function toEntries({ message }: TimelineItem): Entry[] {
-  return message ? [toMessageEntry(message)] : [];
+function toEntry(item: TimelineItem): Entry {
+  return item.type === 'message'
+    ? toMessageEntry(item.message)
+    : { id: item.call.id, at: item.call.at, call: item.call };
 }
 
 function isLaterDay(previous: Entry, next: Entry): boolean {
@@ -79,7 +82,7 @@ export function buildConversationRows({
   outboxTexts,
   hasOlder,
 }: ConversationContent): ConversationRow[] {
-  const serverEntries = items.flatMap(toEntries);
+  const serverEntries = items.map(toEntry);
   const outboxEntries = outboxTexts
     .filter((text) => !serverEntries.some(({ id }) => id === text.id))
     .map((text) => toMessageEntry(toDisplayedMessage(text)));

@@ -45,7 +45,7 @@ export function getTimelineQueryOptions(
 export function addTimelineMessage(queryClient: QueryClient, message: Message): void {
   const queryKey = getTimelineQueryKey(message.threadId);
   updatePagedItems<TimelineItem>(queryClient, queryKey, (items, pageIndex) =>
-    pageIndex > 0 || items.some((item) => item.message?.id === message.id)
+    pageIndex > 0 || items.some((item) => item.type === 'message' && item.message.id === message.id)
       ? items
       : [{ type: 'message', message }, ...items],
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
@@ -5,11 +6,12 @@ import { useUpdateNumberFlags } from '../../contacts/useUpdateNumberFlags';
 import { formatPhoneNumber, isFullNumber } from '../../lib/phone';
 import type { Thread } from '../../messaging/models';
 import { COMPACT_FONT_SCALE, createThemedStyles, sizes, spacing } from '../../theme';
+import { usePlaceCall } from '../calling/usePlaceCall';
 import { ContactAvatar } from '../contacts/ContactAvatar';
 import { ContactTitle } from '../contacts/ContactTitle';
 import { ConnectionBanner } from '../system/ConnectionBanner';
 import { showRequestError } from '../system/showRequestError';
-import { Button, Icon, NavBar, Text } from '../ui';
+import { Button, Icon, IconButton, NavBar, PressableScale, Text } from '../ui';
 import { useBlockThread } from './useBlockThread';
 
 export const OFFLINE_TEXTS_MESSAGE = 'Texts will send when you’re back online.';
@@ -21,14 +23,43 @@ interface ConversationHeaderProps {
 
 export function ConversationHeader({ remoteNumber, thread }: ConversationHeaderProps) {
   const styles = useStyles();
+  const navigation = useNavigation();
+  const placeCall = usePlaceCall();
   const contact = thread?.contact;
   // A short code or a sender name can be neither called nor saved.
   const isDialable = isFullNumber(remoteNumber);
 
+  function openContact() {
+    if (contact) {
+      navigation.navigate('ContactSheet', { contactId: contact.id });
+    } else {
+      navigation.navigate('ContactForm', { phone: remoteNumber });
+    }
+  }
+
   return (
     <>
-      <NavBar hasDivider>
-        <View style={styles.title}>
+      <NavBar
+        hasDivider
+        trailing={
+          isDialable && (
+            <IconButton
+              variant="soft"
+              icon="call"
+              label="Call"
+              size={40}
+              iconSize={20}
+              onPress={() => placeCall(remoteNumber, contact)}
+            />
+          )
+        }
+      >
+        <PressableScale
+          accessibilityHint={contact ? 'Opens the contact' : 'Adds a contact'}
+          disabled={!thread || !isDialable}
+          onPress={openContact}
+          style={styles.title}
+        >
           <ContactAvatar contact={contact} size={40} />
           <View style={styles.titleText}>
             <ContactTitle
@@ -39,10 +70,12 @@ export function ConversationHeader({ remoteNumber, thread }: ConversationHeaderP
             />
             {thread && isDialable && <Subtitle thread={thread} />}
           </View>
-        </View>
+        </PressableScale>
       </NavBar>
       {thread?.blocked && <BlockedBar remoteNumber={remoteNumber} />}
-      {thread && !thread.blocked && !contact && <UnknownNumberBar thread={thread} />}
+      {thread && !thread.blocked && !contact && (
+        <UnknownNumberBar thread={thread} onAddContact={isDialable ? openContact : undefined} />
+      )}
       <ConnectionBanner offlineMessage={OFFLINE_TEXTS_MESSAGE} style={styles.banner} />
     </>
   );

@@ -6,6 +6,7 @@ import { formatDay } from '../../lib/time';
 import type { ConversationRow } from '../../messaging/conversationRows';
 import { createThemedStyles, spacing } from '../../theme';
 import { Banner, FadeInView, Text } from '../ui';
+import { CallEntry } from './CallEntry';
 import { GROUP_GAP, MessageBubble } from './MessageBubble';
 
 const KEYWORD_NOTICES = {
@@ -59,7 +60,9 @@ export const ConversationRowView = memo(function ConversationRowView({
             isGroupStart={row.isGroupStart}
             hasCaption={row.hasCaption}
           />
-        ) : null}
+        ) : (
+          <CallEntry call={row.call} />
+        )}
         {notice && <Banner {...notice} />}
       </View>
     </View>

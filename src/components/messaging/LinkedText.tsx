@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useBusinessCountry } from '../../account/useAccount';
+import { useOutboundGuard } from '../../account/useOutboundGuard';
 import { splitLinks, type LinkTarget } from '../../messaging/textLinks';
 import { useServices } from '../../services/useServices';
 import { Text } from '../ui';
@@ -19,7 +21,7 @@ export function LinkedText({ text, ...linkProps }: LinkedTextProps) {
   const country = useBusinessCountry();
   const segments = useMemo(() => splitLinks(text, country), [text, country]);
   return segments.map((segment, index) =>
-    segment.target && 'url' in segment.target ? (
+    segment.target ? (
       <Link key={index} text={segment.text} target={segment.target} {...linkProps} />
     ) : (
       segment.text
@@ -33,11 +35,15 @@ function Link({
   isUnderlined,
   onLongPress,
 }: LinkedTextProps & { target: LinkTarget }) {
+  const navigation = useNavigation();
   const { system } = useServices();
+  const guardOutbound = useOutboundGuard();
 
   function openTarget() {
     if ('url' in target) {
       system.openUrl(target.url);
+    } else {
+      guardOutbound(() => navigation.navigate('Dialer', { number: target.phoneNumber }));
     }
   }
 

@@ -1,6 +1,8 @@
 import { useUpdateContact } from '../../contacts/useUpdateContact';
+import { isFullNumber } from '../../lib/phone';
 import type { Thread } from '../../messaging/models';
 import { useUpdateThread } from '../../messaging/useThread';
+import { usePlaceCall } from '../calling/usePlaceCall';
 import { showRequestError } from '../system/showRequestError';
 import type { SwipeAction } from '../ui';
 import { useBlockThread } from './useBlockThread';
@@ -11,6 +13,7 @@ function listActions(...actions: (SwipeAction | false | null | undefined)[]): Sw
 
 /** The swipe actions of a row in Messages. */
 export function useThreadActions(thread: Thread | undefined) {
+  const placeCall = usePlaceCall();
   const blockThread = useBlockThread();
   const { mutate: updateThread } = useUpdateThread({ onError: showRequestError });
   const { mutate: updateContact } = useUpdateContact({ onError: showRequestError });
@@ -18,10 +21,16 @@ export function useThreadActions(thread: Thread | undefined) {
     return {};
   }
 
-  const { contact } = thread;
+  const { contact, remoteNumber } = thread;
   const isUnread = thread.unreadCount > 0;
   return {
     leftActions: listActions(
+      isFullNumber(remoteNumber) && {
+        label: 'Call',
+        icon: 'call',
+        tone: 'success',
+        onPress: () => placeCall(remoteNumber, contact),
+      },
       {
         label: isUnread ? 'Read' : 'Unread',
         icon: isUnread ? 'chatbubble' : 'chatbubble-ellipses',
