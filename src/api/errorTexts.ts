@@ -55,9 +55,9 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   message_not_deletable: 'This text is already on its way.',
   message_not_retryable: 'A campaign text can’t be sent again.',
   saved_reply_limit_reached: 'You can keep up to 100 saved replies.',
-  invalid_image: 'This picture can’t be opened. Choose another one.',
-  image_too_large: 'This picture is larger than 5 MB. Choose a smaller one.',
-  image_dimensions_too_large: 'This picture has too many pixels. Choose a smaller one.',
+  invalid_image: 'This photo can’t be opened. Choose another one.',
+  image_too_large: 'This photo is larger than 5 MB. Choose a smaller one.',
+  image_dimensions_too_large: 'This photo has too many pixels. Choose a smaller one.',
 
   // Campaigns
   registration_not_approved: 'You can send campaigns once your registration is approved.',

@@ -1,13 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsOnline } from '../../api/connection';
 import { getErrorText } from '../../api/errorTexts';
 import type { PagedQuery } from '../../api/usePagedQuery';
 import { useInboxFilterOptions } from '../../messaging/inboxFilter';
 import { sizes } from '../../theme';
+import { usePullToRefresh } from '../system/usePullToRefresh';
 import { Button, EmptyState, ErrorState, ListSkeleton, Screen } from '../ui';
 import { InboxHeader, type InboxHeaderProps } from './InboxHeader';
 
@@ -87,15 +87,8 @@ export function InboxList<Item>({
 
 function ItemList<Item>({ query, rowHeight, ...listProps }: ItemListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const pullToRefresh = usePullToRefresh(query.refetch);
   useScrollToTop(listRef);
-
-  async function refreshItems() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   const nextPagePlaceholder = query.error ? (
     <Button variant="text" icon="refresh" label="Load more" onPress={query.loadMore} />
@@ -112,9 +105,7 @@ function ItemList<Item>({ query, rowHeight, ...listProps }: ItemListProps<Item>)
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
-      // Offline, a refetch stays paused until the connection returns.
-      refreshing={isRefreshing && isOnline}
-      onRefresh={refreshItems}
+      {...pullToRefresh}
       ListFooterComponent={query.hasMore ? nextPagePlaceholder : null}
       contentContainerStyle={styles.content}
     />

@@ -41,7 +41,12 @@ export function CallEntry({ call }: { call: Schemas['Call'] }) {
               </Text>
               {` · ${formatDuration(voicemail.durationSec)}`}
             </Text>
-            <TranscriptPreview voicemail={voicemail} numberOfLines={1} />
+            <TranscriptPreview
+              voicemail={voicemail}
+              variant="footnote"
+              color="textSecondary"
+              numberOfLines={1}
+            />
           </PressableScale>
         </Card>
       )}

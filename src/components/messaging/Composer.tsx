@@ -82,6 +82,7 @@ export function Composer({ draftKey, onSend, autoFocus }: ComposerProps) {
             <Input
               aria-label="Message"
               multiline
+              hitSlop={spacing.sm}
               autoFocus={autoFocus}
               value={draft.body}
               onChangeText={(text) => updateDraft(draftKey, { body: text })}
@@ -126,14 +127,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.fill,
   },
-  inputBox: { flex: 1, justifyContent: 'center' },
+  inputBox: { flex: 1, justifyContent: 'center', paddingVertical: spacing.sm },
   placeholder: { position: 'absolute', left: spacing.lg, right: 0, pointerEvents: 'none' },
-  input: {
-    minHeight: 44,
-    maxHeight: 132,
-    paddingLeft: spacing.lg,
-    paddingTop: 11,
-    paddingBottom: 11,
-  },
+  input: { maxHeight: 116, paddingLeft: spacing.lg, paddingTop: 3, paddingBottom: 3 },
   send: { margin: spacing.xs },
 }));

@@ -9,11 +9,12 @@ import type { ConversationRow } from '../../messaging/conversationRows';
 import type { Conversation } from '../../messaging/useConversation';
 import { radii, shadows, spacing } from '../../theme';
 import {
-  Button,
+  Banner,
   EmptyState,
   ErrorState,
   FadeInView,
   IconButton,
+  IconTile,
   Skeleton,
   SkeletonBlock,
   Text,
@@ -65,6 +66,7 @@ function ListContent(props: ConversationListProps) {
   }
   return (
     <EmptyState
+      illustration={<IconTile icon="chatbubbles" size={56} />}
       title="Start the conversation"
       message={
         <>
@@ -150,7 +152,13 @@ function EarlierRowsStatus({ conversation }: { conversation: Conversation }) {
         </Text>
       )}
       {isOnline && error && (
-        <Button variant="text" icon="refresh" label="Load earlier texts" onPress={refetch} />
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title="Couldn’t load earlier texts"
+          action={{ label: 'Retry', onPress: refetch }}
+          style={styles.banner}
+        />
       )}
       {isOnline && !error && <BubbleSkeleton widths={SKELETON_BUBBLE_WIDTHS.slice(0, 1)} />}
     </View>
@@ -173,6 +181,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   listStart: { height: spacing.lg },
   earlierRows: { justifyContent: 'center', minHeight: 70 },
+  banner: { marginHorizontal: spacing.lg },
   latestButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
   skeleton: { gap: spacing.sm, padding: spacing.lg },
   outbound: { alignItems: 'flex-end' },

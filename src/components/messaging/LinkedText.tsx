@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useBusinessCountry } from '../../account/useAccount';
-import { useOutboundGuard } from '../../account/useOutboundGuard';
 import { splitLinks, type LinkTarget } from '../../messaging/textLinks';
-import { useServices } from '../../services/useServices';
 import { Text } from '../ui';
+import { useOpenLink } from './useOpenLink';
 
 interface LinkedTextProps {
   text: string;
@@ -16,7 +14,7 @@ interface LinkedTextProps {
   onLongPress?: () => void;
 }
 
-/** Goes inside a Text. Web addresses open in the browser, and numbers in Shopbell's dialer. */
+/** Goes inside a Text, and makes its web addresses and phone numbers tappable. */
 export function LinkedText({ text, ...linkProps }: LinkedTextProps) {
   const country = useBusinessCountry();
   const segments = useMemo(() => splitLinks(text, country), [text, country]);
@@ -35,24 +33,13 @@ function Link({
   isUnderlined,
   onLongPress,
 }: LinkedTextProps & { target: LinkTarget }) {
-  const navigation = useNavigation();
-  const { system } = useServices();
-  const guardOutbound = useOutboundGuard();
-
-  function openTarget() {
-    if ('url' in target) {
-      system.openUrl(target.url);
-    } else {
-      guardOutbound(() => navigation.navigate('Dialer', { number: target.phoneNumber }));
-    }
-  }
-
+  const openLink = useOpenLink();
   return (
     <Text
       role="link"
       weight={isUnderlined ? 'medium' : 'semibold'}
       color={isUnderlined ? undefined : 'primaryText'}
-      onPress={openTarget}
+      onPress={() => openLink(target)}
       onLongPress={onLongPress}
       style={isUnderlined && styles.underlined}
     >

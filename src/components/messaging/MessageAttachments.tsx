@@ -100,7 +100,15 @@ function PhotoContent({ photo }: { photo: Photo }) {
       <Image alt="" source={source} style={StyleSheet.absoluteFill} />
       {progress !== undefined && (
         <View style={[StyleSheet.absoluteFill, styles.uploadOverlay]}>
-          <ProgressBar label="Uploading photo" value={Math.round(progress * 100)} max={100} />
+          <Text variant="caption" weight="semibold" color="onHero" numberOfLines={1}>
+            Uploading…
+          </Text>
+          <ProgressBar
+            label="Uploading photo"
+            value={Math.round(progress * 100)}
+            max={100}
+            height={4}
+          />
         </View>
       )}
     </>
@@ -149,7 +157,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   photo: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.fill },
-  uploadOverlay: { justifyContent: 'center', padding: spacing.lg, backgroundColor: colors.scrim },
+  uploadOverlay: {
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    padding: spacing.md,
+    backgroundColor: colors.scrim,
+  },
   file: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -77,8 +77,12 @@ export function MessageBubble({ message, isGroupStart, hasCaption }: MessageBubb
                 pressed && styles.pressed,
               ]}
             >
-              <Text color={background === 'primary' ? 'onPrimary' : 'text'}>
-                <LinkedText text={message.body} isUnderlined onLongPress={showActions} />
+              <Text color={background === 'primary' ? 'onPrimary' : 'text'} style={styles.body}>
+                <LinkedText
+                  text={message.body}
+                  isUnderlined={isOutbound}
+                  onLongPress={showActions}
+                />
               </Text>
             </Pressable>
           )}
@@ -100,6 +104,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
+  body: { textAlign: 'auto' },
   pressed: { opacity: 0.85 },
   retry: { minHeight: 32, borderRadius: radii.full },
 });

@@ -1,15 +1,20 @@
 import * as Clipboard from 'expo-clipboard';
 
+import { useBusinessCountry } from '../../account/useAccount';
 import { useOutboundGuard } from '../../account/useOutboundGuard';
 import { playHaptic } from '../../lib/haptics';
 import { formatDay, formatTime } from '../../lib/time';
 import type { DisplayedMessage } from '../../messaging/conversationRows';
+import { splitLinks } from '../../messaging/textLinks';
 import { useDeleteMessage, useRetryMessage } from '../../messaging/useMessageMutations';
 import { showRequestError } from '../system/showRequestError';
 import { showActionSheet, showToast, type SheetAction } from '../ui';
+import { useOpenLink } from './useOpenLink';
 
 export function useMessageActions(message: DisplayedMessage) {
   const guardOutbound = useOutboundGuard();
+  const country = useBusinessCountry();
+  const openLink = useOpenLink();
   const retrying = useRetryMessage();
   const deleting = useDeleteMessage();
   // A campaign's counts derive from its texts, so the server neither retries nor deletes them.
@@ -29,6 +34,13 @@ export function useMessageActions(message: DisplayedMessage) {
     const actions: SheetAction[] = [];
     if (message.body !== '') {
       actions.push({ label: 'Copy', icon: 'copy', onPress: copyBody });
+    }
+    // A screen reader reads the bubble as one element, so it reaches the links only here.
+    for (const { text, target } of splitLinks(message.body, country)) {
+      if (target && !actions.some(({ label }) => label === text)) {
+        const icon = 'url' in target ? 'globe' : 'call';
+        actions.push({ label: text, icon, onPress: () => openLink(target) });
+      }
     }
     if (canRetry || message.outboxText) {
       actions.push({ label: 'Retry', icon: 'refresh', onPress: retryMessage });

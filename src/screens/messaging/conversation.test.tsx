@@ -3,10 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { buildExpiredAccount } from '../../../dev/fakes/api/account';
+import { buildCall } from '../../../dev/fakes/api/calls';
 import { buildThread, CUSTOMER_NUMBER } from '../../../dev/fakes/api/messaging';
+import { buildVoicemail } from '../../../dev/fakes/api/voicemails';
 import { renderConversation, sendMessage, typeMessage } from '../../../dev/testing/conversation';
 import { pressButton, pressControl } from '../../../dev/testing/press';
-import { setOnline } from '../../../dev/testing/render';
+import { renderApp, setOnline } from '../../../dev/testing/render';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
 import type { Message } from '../../messaging/models';
 import { isThreadOpen } from '../../messaging/openThread';
@@ -81,6 +83,32 @@ describe('bubbles', () => {
 
     expect(await screen.findByText('Start the conversation')).toBeOnTheScreen();
   });
+});
+
+test('a conversation that opens at a message requests the page around it', async () => {
+  const { id } = app.records.addMessage({ body: 'Gate code 4821' });
+
+  await renderApp(app, 'Conversation', { remoteNumber: CUSTOMER_NUMBER, messageId: id });
+
+  await screen.findByText('Gate code 4821');
+  expect(app.server.getRequests('get', '/threads/{id}/timeline')).toMatchObject([
+    { query: { aroundMessageId: id } },
+  ]);
+});
+
+test('a call and its voicemail appear in the conversation', async () => {
+  const voicemail = buildVoicemail({ transcript: 'There’s a puddle.' });
+  const call = buildCall({ outcome: 'voicemail', endReason: 'no_answer', voicemail });
+  app.server.handle('get', '/threads/{id}/timeline', () => ({
+    items: [{ type: 'call', call }],
+    nextCursor: null,
+    previousCursor: null,
+  }));
+
+  await renderConversation(app);
+
+  expect(await screen.findByText('Missed call')).toBeOnTheScreen();
+  expect(screen.getByText('There’s a puddle.')).toBeOnTheScreen();
 });
 
 describe('sending', () => {
