@@ -198,3 +198,13 @@ button:disabled {
   border-radius: 8px;
   object-fit: cover;
 }
+
+#calls select {
+  width: 0;
+  min-width: 100%;
+  text-overflow: ellipsis;
+}
+
+#calls li .row {
+  margin-block: 8px 4px;
+}

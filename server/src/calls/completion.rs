@@ -83,7 +83,7 @@ pub async fn complete_call(state: &AppState, call: &FinishedCall) -> ApiResult<(
         write_recording(state, &voicemail_key, &call.recording).await?;
     }
     match commit_outcome(state, call, outcome).await {
-        // The account was deleted during the call.
+        // The account has been erased, so nothing else would delete the file.
         Err(error) if error.code == ErrorCode::NotFound => {
             state.storage.delete_file(&voicemail_key).await
         }

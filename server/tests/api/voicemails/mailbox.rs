@@ -61,6 +61,20 @@ async fn label_filter_lists_only_voicemails_of_its_contacts() {
 }
 
 #[tokio::test]
+async fn search_finds_a_transcript_regardless_of_case_and_accents() {
+    let (line, _call) = spawn_line_with_two_voicemails().await;
+    let call = line
+        .receive_voicemail(OTHER_NUMBER, "No hot water in the Café")
+        .await;
+    line.app.run_due_jobs().await;
+
+    let results = line.owner.get("/search?query=CAFE").await.expect_success();
+
+    assert_eq!(results["voicemails"].as_array().unwrap().len(), 1);
+    assert_eq!(results["voicemails"][0]["callId"], call["id"]);
+}
+
+#[tokio::test]
 async fn deletion_erases_the_audio_and_keeps_the_call() {
     let (line, call) = spawn_line_with_two_voicemails().await;
 

@@ -1,11 +1,17 @@
 use std::time::Duration;
 
 use serde_json::{Value, json};
-use shopbell::audio::AudioClip;
+use shopbell::{
+    audio::AudioClip,
+    providers::voice::{LegEndReason, LegStatus},
+};
 use shopbell_dev::fakes::{speech_clips::CALL_BACK, voice::FakeCallState};
 
 use super::download_audio;
-use crate::calls::fixtures::{CUSTOMER_NUMBER, TestLine, generate_tone};
+use crate::{
+    calls::fixtures::{CUSTOMER_NUMBER, TestLine, generate_tone},
+    support::wait_until,
+};
 
 async fn spawn_dnd_line() -> TestLine {
     TestLine::spawn_with_rules(json!({ "dndOn": true })).await
@@ -109,4 +115,28 @@ async fn retry_adds_the_transcript_after_an_outage() {
         fetch_processed_voicemail(&line).await["transcript"],
         "Call me"
     );
+}
+
+#[tokio::test]
+async fn voicemail_for_an_account_deleted_during_the_call_is_not_kept() {
+    let line = spawn_dnd_line().await;
+    let call = line.receive_call().await;
+    line.speak_after_beep(&call, generate_tone(400.0, 2000))
+        .await;
+    line.owner.delete("/account").await.expect_success();
+    line.app.run_due_jobs().await;
+
+    call.report_customer_status(LegStatus::Ended(LegEndReason::HungUp));
+
+    wait_until("the call has ended", async || {
+        line.app.call_engine.count_running_calls() == 0
+    })
+    .await;
+    line.advance_seconds(60);
+    line.app.run_due_jobs().await;
+    let owner_directory = line
+        .app
+        .get_storage_directory()
+        .join(line.owner.user_id.to_string());
+    assert!(!owner_directory.exists());
 }
