@@ -55,8 +55,10 @@ export async function startDevServer(hasDemoData: boolean): Promise<RunningServe
     STORAGE_URL: storageDirectory,
     SEED_DEMO: String(hasDemoData),
   };
-  const server = spawn(DEV_SERVER_PATH, { env, stdio: ['ignore', 'ignore', 'inherit'] });
+  const server = spawn(DEV_SERVER_PATH, { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exitPromise = once(server, 'exit');
+  let output = '';
+  server.stdout.on('data', (chunk) => (output += chunk));
 
   async function stopServer() {
     server.kill('SIGKILL');
@@ -66,6 +68,8 @@ export async function startDevServer(hasDemoData: boolean): Promise<RunningServe
   }
 
   await waitForServer(url, stopServer);
+  // The server answers while it seeds the demo, and prints this line afterwards.
+  await expect.poll(() => output, { timeout: START_TIMEOUT_MS }).toContain('Listening on');
   return { url, stop: stopServer };
 }
 
