@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useBusinessCountry } from '../../account/useAccount';
 import { useIsOnline } from '../../api/connection';
 import { formatCount } from '../../lib/formatCount';
-import { parseEmergencyNumber } from '../../lib/phone';
+import { parseEmergencyNumber, parsePhoneInput } from '../../lib/phone';
 import { Text, TextLink, useAnnouncement } from '../ui';
 
 interface DialerCaptionProps {
@@ -12,6 +15,8 @@ interface DialerCaptionProps {
 
 /** The line below the dialed number. It shows the most important thing that is true of it. */
 export function DialerCaption({ input, error, matchCount }: DialerCaptionProps) {
+  const navigation = useNavigation();
+  const parsed = parsePhoneInput(input, useBusinessCountry());
   const isOnline = useIsOnline();
 
   if (parseEmergencyNumber(input)) {
@@ -24,6 +29,15 @@ export function DialerCaption({ input, error, matchCount }: DialerCaptionProps) 
   }
   if (error) return <Notice color="danger" text={error} />;
   if (!isOnline) return <Notice color="textMuted" text="Calls need Wi-Fi or mobile data." />;
+  if (matchCount === 0 && parsed.isValid) {
+    return (
+      <TextLink
+        variant="footnote"
+        label="Add contact"
+        onPress={() => navigation.navigate('ContactForm', { phone: parsed.e164 })}
+      />
+    );
+  }
   return matchCount ? (
     <Text variant="footnote" color="textMuted">
       {formatCount(matchCount, 'matching contact')}

@@ -11,7 +11,13 @@ import { showToast, type SheetAction, type SwipeAction } from '../ui';
 import { usePlaceCall } from './usePlaceCall';
 
 /** The commands for one call in the history. A withheld number can't be called, texted or saved. */
-export function useCallActions({ remoteNumber, contact, direction, routingReason }: Call) {
+export function useCallActions({
+  remoteNumber,
+  contact,
+  direction,
+  routingReason,
+  voicemail,
+}: Call) {
   const navigation = useNavigation();
   const placeCall = usePlaceCall();
   const blockThread = useBlockThread();
@@ -50,6 +56,16 @@ export function useCallActions({ remoteNumber, contact, direction, routingReason
     };
   }
 
+  const voicemailActions: SheetAction[] = voicemail
+    ? [
+        {
+          label: 'Open voicemail',
+          icon: 'recording',
+          tone: 'accent',
+          onPress: () => navigation.navigate('VoicemailDetail', { voicemailId: voicemail.id }),
+        },
+      ]
+    : [];
   if (!isFullNumber(remoteNumber)) {
     const historyAction: SheetAction = {
       label: 'View history',
@@ -57,7 +73,7 @@ export function useCallActions({ remoteNumber, contact, direction, routingReason
       tone: 'neutral',
       onPress: openConversation,
     };
-    return { replyActions: [], otherActions: [historyAction] };
+    return { replyActions: [], otherActions: [...voicemailActions, historyAction] };
   }
 
   const replyActions: SwipeAction[] = [
@@ -69,5 +85,18 @@ export function useCallActions({ remoteNumber, contact, direction, routingReason
     },
     { label: 'Text', icon: 'chatbubble', tone: 'primary', onPress: openConversation },
   ];
-  return { replyActions, otherActions: [getFlagAction()] };
+  const contactAction: SheetAction = contact
+    ? {
+        label: 'View contact',
+        icon: 'person',
+        tone: 'neutral',
+        onPress: () => navigation.navigate('ContactSheet', { contactId: contact.id }),
+      }
+    : {
+        label: 'Add contact',
+        icon: 'person-add',
+        tone: 'neutral',
+        onPress: () => navigation.navigate('ContactForm', { phone: remoteNumber }),
+      };
+  return { replyActions, otherActions: [...voicemailActions, contactAction, getFlagAction()] };
 }
