@@ -52,7 +52,13 @@ exports.buildBaseConfig = (assetDirectory) => ({
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-callkit-telecom',
-      { microphonePermission: MICROPHONE_PERMISSION, cameraPermission: CAMERA_PERMISSION },
+      {
+        microphonePermission: MICROPHONE_PERMISSION,
+        cameraPermission: CAMERA_PERMISSION,
+        // In seconds. They match the server, because a phone without a connection gets no end event.
+        incomingCallTimeout: 25,
+        outgoingCallTimeout: 105,
+      },
     ],
     [
       'expo-contacts',

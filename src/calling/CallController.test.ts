@@ -9,10 +9,11 @@ const CONNECTED_AT = '2027-03-09T22:41:00Z';
 
 let phone: CallControllerFixture;
 
-beforeEach(() => {
+beforeEach(async () => {
   // Reading a response body needs real microtasks.
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   phone = new CallControllerFixture();
+  await advanceTime();
 });
 
 afterEach(() => jest.useRealTimers());
@@ -53,6 +54,16 @@ describe('a ringing call', () => {
     await phone.updateRecord({ state: 'ringing' });
 
     expect(phone.call).toBeNull();
+  });
+
+  test('is found when it began before the controller started', async () => {
+    phone.stopController();
+    await phone.receiveCall();
+
+    phone.controller.start();
+    await advanceTime();
+
+    expect(phone.call?.phase).toBe('incoming');
   });
 
   test('is found after a socket reconnection', async () => {

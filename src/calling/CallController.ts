@@ -19,6 +19,8 @@ export class CallController {
   start(): () => void {
     this.isStopped = false;
     const unsubscribe = this.dependencies.systemCalls.subscribe(this.createSystemListeners());
+    // The socket can deliver `ready` and a ring while the account is still loading.
+    this.syncLiveCalls();
     return () => {
       this.isStopped = true;
       unsubscribe();
@@ -45,9 +47,9 @@ export class CallController {
     if (!this.isInCall()) this.closeSession();
   }
 
-  /** Reads a call that an event or a push named. */
+  /** Reads a call that an event named. Events are not repeated, so a failed read is retried once. */
   syncCall(callId: string): void {
-    ignoreFailure(this.loadCall(callId));
+    ignoreFailure(this.loadCall(callId).catch(() => this.loadCall(callId)));
   }
 
   /** Catches up on events that were missed while the socket was down. */

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildRingingCall } from '../../../dev/fakes/api/calls';
 import { buildContact, buildLabel } from '../../../dev/fakes/api/contacts';

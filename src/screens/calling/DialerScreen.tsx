@@ -24,10 +24,15 @@ const MAX_VISIBLE_MATCH_COUNT = 3;
 const SEARCHABLE_INPUT_PATTERN = /^\+?\d{3,}$/;
 
 export function DialerScreen({ route }: StaticScreenProps<{ number?: string } | undefined>) {
+  const initialNumber = route.params?.number ?? '';
+  return <Dialer key={initialNumber} initialNumber={initialNumber} />;
+}
+
+function Dialer({ initialNumber }: { initialNumber: string }) {
   const navigation = useNavigation();
   const country = useBusinessCountry();
   const isOnline = useIsOnline();
-  const [input, setInput] = useState(() => toDialInput(route.params?.number ?? '', country));
+  const [input, setInput] = useState(() => toDialInput(initialNumber, country));
   const [rejection, setRejection] = useState<{ input: string; error: string } | null>(null);
   const [isSearching, setIsSearching] = useState(false);
   const searchQuery = SEARCHABLE_INPUT_PATTERN.test(input) ? input : '';
