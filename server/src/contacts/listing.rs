@@ -72,10 +72,14 @@ impl ContactFilter {
             condition = Box::new(condition.and(build_search_condition(query)));
         }
         if let Some(label_id) = self.label_id {
-            let labeled_ids = contact_labels::table
+            // A count is one index lookup per contact. IN or EXISTS becomes a join, whose plan is
+            // quadratic after a large import until the table statistics are updated.
+            let assignment_count = contact_labels::table
+                .filter(contact_labels::contact_id.eq(contacts::id))
                 .filter(contact_labels::label_id.eq(label_id))
-                .select(contact_labels::contact_id);
-            condition = Box::new(condition.and(contacts::id.eq_any(labeled_ids)));
+                .count()
+                .single_value();
+            condition = Box::new(condition.and(assignment_count.assume_not_null().gt(0)));
         }
         if let Some(vip) = self.vip {
             condition = Box::new(condition.and(contacts::vip.eq(vip)));

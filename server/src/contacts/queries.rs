@@ -1,6 +1,10 @@
 use std::collections::HashMap;
 
-use diesel::prelude::*;
+use diesel::{
+    dsl::sql,
+    prelude::*,
+    sql_types::{Array, Bool, Text, Timestamptz, Uuid},
+};
 use diesel_async::RunQueryDsl;
 use jiff::Timestamp;
 
@@ -9,6 +13,7 @@ use crate::{
     db::{
         Connection,
         ids::{ContactId, UserId},
+        prepare_query,
         schema::{contact_phones, contacts},
     },
     phone::{E164, RemoteAddress},
@@ -33,9 +38,13 @@ pub async fn find_contacts_by_phones(
     user_id: UserId,
     phones: &[&E164],
 ) -> QueryResult<Vec<Contact>> {
+    // Diesel caches no statement with an SQL literal, so the plan always fits the size of `phones`.
+    let is_listed = sql::<Bool>("e164 = ANY(")
+        .bind::<Array<Text>, _>(phones)
+        .sql(")");
     let contact_ids = contact_phones::table
         .filter(contact_phones::user_id.eq(user_id))
-        .filter(contact_phones::e164.eq_any(phones))
+        .filter(is_listed)
         .select(contact_phones::contact_id);
     contacts::table
         .filter(contacts::id.eq_any(contact_ids))
@@ -78,14 +87,15 @@ pub async fn record_contact_activity(
     remote_number: &RemoteAddress,
     time: Timestamp,
 ) -> QueryResult<()> {
-    let contact_id = contact_phones::table
-        .find((user_id, remote_number))
-        .select(contact_phones::contact_id);
-    diesel::update(contacts::table)
-        .filter(contacts::id.eq_any(contact_id))
-        .filter(contacts::last_activity_at.lt(time))
-        .set(contacts::last_activity_at.eq(time))
-        .execute(connection)
-        .await?;
+    prepare_query(
+        "UPDATE contacts SET last_activity_at = $time
+         WHERE id = (SELECT contact_id FROM contact_phones WHERE user_id = $user_id AND e164 = $e164)
+             AND last_activity_at < $time",
+    )
+    .bind::<Uuid>("user_id", user_id)
+    .bind::<Text>("e164", remote_number)
+    .bind::<Timestamptz>("time", time)
+    .execute(connection)
+    .await?;
     Ok(())
 }

@@ -13,7 +13,7 @@ use crate::{
         labels::add_labels,
         number_flags::set_blocked,
         queries::find_contacts_by_phones,
-        storing::{check_contact_limit, store_contacts},
+        storing::{check_contact_limit, discard_cached_plans, store_contacts},
     },
     db::ids::{ContactId, UserId},
     error::{ApiError, ApiResult},
@@ -39,6 +39,7 @@ pub async fn import_contacts(
 
     let mut transaction = state.begin_transaction().await?;
     lock_user(&mut transaction, user_id).await?;
+    discard_cached_plans(&mut transaction).await?;
     let matches = find_contacts_by_phones(&mut transaction, user_id, &phones).await?;
     let blocked_ids: HashSet<ContactId> = matches
         .iter()

@@ -10,10 +10,14 @@ use diesel_async::RunQueryDsl;
 use super::models::LabelAssignment;
 use crate::{
     auth::lock_user,
+    contacts::{
+        listing::{ContactFilter, load_contact_ids},
+        storing::discard_cached_plans,
+    },
     db::{
         Connection,
         ids::{ContactId, LabelId, UserId},
-        schema::{contact_labels, contacts, labels},
+        schema::{contact_labels, labels},
     },
     error::{ApiError, ApiResult},
     events::Event,
@@ -28,13 +32,16 @@ pub async fn apply_assignment(
     let contact_ids = &assignment.contact_ids;
     let mut transaction = state.begin_transaction().await?;
     lock_user(&mut transaction, user_id).await?;
+    discard_cached_plans(&mut transaction).await?;
     check_contacts_exist(&mut transaction, user_id, contact_ids).await?;
     check_labels_exist(&mut transaction, user_id, &assignment.remove_label_ids).await?;
-    diesel::delete(contact_labels::table)
-        .filter(contact_labels::label_id.eq_any(&assignment.remove_label_ids))
-        .filter(contact_labels::contact_id.eq_any(contact_ids))
-        .execute(&mut transaction)
-        .await?;
+    diesel::sql_query(
+        "DELETE FROM contact_labels WHERE label_id = ANY($1) AND contact_id = ANY($2)",
+    )
+    .bind::<Array<Uuid>, _>(&assignment.remove_label_ids)
+    .bind::<Array<Uuid>, _>(contact_ids)
+    .execute(&mut transaction)
+    .await?;
     let added_ids = &assignment.add_label_ids;
     add_labels(&mut transaction, user_id, contact_ids, added_ids).await?;
     transaction.publish_event(user_id, Event::ContactsChanged);
@@ -104,14 +111,12 @@ async fn check_contacts_exist(
     user_id: UserId,
     contact_ids: &[ContactId],
 ) -> ApiResult<()> {
-    let owned_count: i64 = contacts::table
-        .filter(contacts::user_id.eq(user_id))
-        .filter(contacts::id.eq_any(contact_ids))
-        .count()
-        .get_result(connection)
-        .await?;
-    let distinct_ids: HashSet<&ContactId> = contact_ids.iter().collect();
-    if owned_count as usize != distinct_ids.len() {
+    let owned_ids = load_contact_ids(connection, user_id, &ContactFilter::default()).await?;
+    let owned_ids: HashSet<ContactId> = owned_ids.into_iter().collect();
+    if !contact_ids
+        .iter()
+        .all(|contact_id| owned_ids.contains(contact_id))
+    {
         return Err(ApiError::not_found("contact"));
     }
     Ok(())

@@ -149,6 +149,19 @@ async fn update_with_a_label_of_another_owner_changes_nothing() {
 }
 
 #[tokio::test]
+async fn new_contact_has_the_last_activity_of_its_earlier_texts() {
+    let app = TestApp::spawn().await;
+    let owner = app.create_owner().await;
+    let text = json!({ "from": OTHER_NUMBER, "to": owner.e164, "body": "Free today?" });
+    app.post("/dev/messages", text).await.expect_success();
+
+    let contact = create_contact(&owner, "Maria", &[MAIN_NUMBER, OTHER_NUMBER]).await;
+
+    let threads = owner.get_items("/threads").await;
+    assert_eq!(contact["lastActivityAt"], threads[0]["lastMessage"]["at"]);
+}
+
+#[tokio::test]
 async fn deleted_contact_is_not_found() {
     let app = TestApp::spawn().await;
     let owner = app.create_owner().await;

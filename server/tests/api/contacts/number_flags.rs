@@ -150,6 +150,22 @@ async fn blocked_list_names_the_contact() {
 }
 
 #[tokio::test]
+async fn blocked_list_continues_after_its_cursor() {
+    let app = TestApp::spawn().await;
+    let owner = app.create_owner().await;
+    let contact = create_contact(&owner, "Brad", &[MAIN_NUMBER, OTHER_NUMBER]).await;
+    update_contact(&owner, &contact, json!({ "blocked": true })).await;
+    let first_page = owner.get("/blocked-numbers?limit=1").await.expect_success();
+
+    let cursor = first_page["nextCursor"].as_str().unwrap();
+    let items = owner
+        .get_items(&format!("/blocked-numbers?cursor={cursor}"))
+        .await;
+
+    assert_eq!(items[0]["remoteNumber"], OTHER_NUMBER);
+}
+
+#[tokio::test]
 async fn not_spam_leaves_the_other_flags_unchanged() {
     let app = TestApp::spawn().await;
     let owner = app.create_owner().await;
