@@ -104,6 +104,8 @@ pub async fn delete_unsent_campaign(
     campaign_id: CampaignId,
 ) -> ApiResult<()> {
     let mut transaction = state.begin_transaction().await?;
+    // An edit locks the attachment and the campaign in the opposite order, under this same lock.
+    lock_user(&mut transaction, user_id).await?;
     let campaign = lock_campaign(&mut transaction, user_id, campaign_id).await?;
     if campaign.started_at.is_some() {
         return Err(build_state_error(&campaign));
