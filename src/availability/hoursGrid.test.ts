@@ -1,8 +1,8 @@
 import { buildGridBars } from './hoursGrid';
 
-test('a daytime interval is one bar with a long and a short label', () => {
+test('a daytime interval is one bar with labels of decreasing length', () => {
   expect(buildGridBars({ day: 1, start: '08:30', end: '18:00' })).toEqual([
-    { day: 1, startMinute: 510, endMinute: 1080, labels: ['8:30 AM – 6 PM', '8:30 – 6'] },
+    { day: 1, startMinute: 510, endMinute: 1080, labels: ['8:30 AM – 6 PM', '8:30 – 6', '8:30–6'] },
   ]);
 });
 

@@ -32,7 +32,8 @@ function formatInterval({ start, end }: OfficeInterval): string {
 }
 
 function buildLabels(fullLabel: string): string[] {
-  return [fullLabel, fullLabel.replace(/ [AP]M/g, '')];
+  const shortLabel = fullLabel.replace(/ [AP]M/g, '');
+  return [fullLabel, shortLabel, shortLabel.replace(' – ', '–')];
 }
 
 /** An overnight interval becomes two bars, the second at the start of the next day. */

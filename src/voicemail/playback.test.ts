@@ -1,6 +1,7 @@
 import { FakeAudioPlayback } from '../../dev/fakes/FakeAudioPlayback';
 import {
   DEFAULT_PLAYBACK_OPTIONS,
+  IN_CALL_PLAYBACK_OPTIONS,
   pausePlayback,
   playClip,
   stopPlayback,
@@ -67,6 +68,12 @@ test('a clip that is stopped while its output is being selected never plays', as
   await pendingStart;
 
   expect(service.players).toMatchObject([{ state: 'released' }]);
+});
+
+test('a ringing call’s own clip plays without selecting an output', async () => {
+  await playClip(service, CLIP, IN_CALL_PLAYBACK_OPTIONS);
+
+  expect(service).toMatchObject({ output: null, players: [{ state: 'playing' }] });
 });
 
 test('pausing releases the earpiece', async () => {

@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getData, type ApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
 import { useApi } from '../api/useApi';
+import { countCodePoints } from '../messaging/models';
 import type { FileService } from '../services/files';
 import { useServices } from '../services/useServices';
 import { pausePlayback } from './playback';
@@ -24,7 +25,7 @@ const GREETING_KEY = ['greeting'];
 const SPOKEN_WORDS_PER_SECOND = 2.5;
 
 export function isGreetingTextTooLong(text: string): boolean {
-  return Array.from(text).length > MAX_GREETING_TEXT_LENGTH;
+  return countCodePoints(text) > MAX_GREETING_TEXT_LENGTH;
 }
 
 export function estimateSpeechSeconds(text: string): number {

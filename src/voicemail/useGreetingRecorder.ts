@@ -61,6 +61,10 @@ export function useGreetingRecorder(onError: (error: unknown) => void) {
   }
 
   async function startRecording() {
+    // A second tap can arrive while the first still awaits the microphone permission.
+    if (stopController.current) {
+      return;
+    }
     stopController.current = new AbortController();
     const { signal } = stopController.current;
     stopPlayback();
@@ -72,6 +76,8 @@ export function useGreetingRecorder(onError: (error: unknown) => void) {
     } catch (error) {
       setState(IDLE_STATE);
       onError(error);
+    } finally {
+      stopController.current = null;
     }
   }
 

@@ -34,7 +34,7 @@ export function ScreeningRow({ value, onChange }: ScreeningRowProps) {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title="Screen unknown callers"
-        subtitle="Private numbers, and anyone not in your contacts."
+        subtitle="Anyone who isn’t in your contacts."
         options={SCREENING_OPTIONS}
         value={value}
         onChange={onChange}

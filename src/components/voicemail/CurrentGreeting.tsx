@@ -4,7 +4,7 @@ import { useMediaSource } from '../../auth/useMediaSource';
 import { formatDuration } from '../../lib/time';
 import { GREETING_KIND_NAMES, useSaveGreeting, type Greeting } from '../../voicemail/useGreeting';
 import { showRequestError } from '../system/showRequestError';
-import { Button, confirmAction, SettingsGroup, SettingsRow, Tag } from '../ui';
+import { confirmAction, NavBarAction, SettingsGroup, SettingsRow, Tag } from '../ui';
 import { PlayTile } from './PlayTile';
 import { useAudioClip } from './useAudioClip';
 
@@ -19,10 +19,32 @@ interface CurrentGreetingProps {
   isRecording: boolean;
 }
 
-/** Plays what callers hear now, and returns to the standard greeting. */
+/** Plays what callers hear now. */
 export function CurrentGreeting({ greeting, isRecording }: CurrentGreetingProps) {
   const source = useMediaSource()(greeting.audioUrl);
   const { isPlaying, togglePlayback } = useAudioClip(source.cacheKey);
+
+  return (
+    <SettingsGroup>
+      <SettingsRow
+        leading={
+          <PlayTile
+            name="current greeting"
+            isPlaying={isPlaying}
+            isDisabled={isRecording}
+            onPress={() => togglePlayback(source)}
+          />
+        }
+        title="Current greeting"
+        subtitle={describeGreeting(greeting)}
+        trailing={<Tag tone="success" label="In use" />}
+      />
+    </SettingsGroup>
+  );
+}
+
+/** The navigation bar's command that returns to the standard greeting. */
+export function ResetGreetingAction() {
   const saveGreeting = useSaveGreeting();
 
   async function confirmReset() {
@@ -39,31 +61,11 @@ export function CurrentGreeting({ greeting, isRecording }: CurrentGreetingProps)
   }
 
   return (
-    <>
-      <SettingsGroup>
-        <SettingsRow
-          leading={
-            <PlayTile
-              name="current greeting"
-              isPlaying={isPlaying}
-              isDisabled={isRecording}
-              onPress={() => togglePlayback(source)}
-            />
-          }
-          title="Current greeting"
-          subtitle={describeGreeting(greeting)}
-          trailing={<Tag tone="success" label="In use" />}
-        />
-      </SettingsGroup>
-      {greeting.kind !== 'default' && !isRecording && (
-        <Button
-          variant="text"
-          size="small"
-          label="Use the standard greeting"
-          isLoading={saveGreeting.isPending}
-          onPress={confirmReset}
-        />
-      )}
-    </>
+    <NavBarAction
+      label="Reset"
+      accessibilityLabel="Reset to the standard greeting"
+      isDisabled={saveGreeting.isPending}
+      onPress={confirmReset}
+    />
   );
 }

@@ -10,7 +10,7 @@ const PENDING_NOTICE = {
   icon: 'pulse',
   tone: 'accent',
   title: 'Transcribing…',
-  message: 'The text appears here in a moment.\nYou can listen already.',
+  message: 'The text appears here in a moment.\nYou can listen in the meantime.',
 } as const;
 
 const FAILED_NOTICE = {

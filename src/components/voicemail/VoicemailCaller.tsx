@@ -1,18 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { describeRoutingReason } from '../../calling/describeCall';
 import { useLabelsById } from '../../contacts/useLabels';
+import { isFullNumber } from '../../lib/phone';
 import { formatDay, formatTime } from '../../lib/time';
 import { spacing } from '../../theme';
 import type { Voicemail } from '../../voicemail/voicemailCache';
 import { ContactAvatar } from '../contacts/ContactAvatar';
 import { ContactTitle } from '../contacts/ContactTitle';
-import { LabelCaption, Text } from '../ui';
+import { LabelCaption, PressableScale, Text, TextLink } from '../ui';
 
 const MAX_LABEL_COUNT = 3;
 
 /** Who left the voicemail, when and why. It opens a saved contact, or offers to save the number. */
 export function VoicemailCaller({ voicemail }: { voicemail: Voicemail }) {
+  const navigation = useNavigation();
   const { contact, remoteNumber, at } = voicemail;
   const labels = useLabelsById(contact?.labelIds).slice(0, MAX_LABEL_COUNT);
 
@@ -34,12 +37,28 @@ export function VoicemailCaller({ voicemail }: { voicemail: Voicemail }) {
           {labels.map(({ id, name, color }) => (
             <LabelCaption key={id} name={name} color={color} />
           ))}
+          {!contact && isFullNumber(remoteNumber) && (
+            <TextLink
+              label="Add contact"
+              variant="footnote"
+              onPress={() => navigation.navigate('ContactForm', { phone: remoteNumber })}
+            />
+          )}
         </View>
       </View>
     </View>
   );
 
-  return content;
+  return contact ? (
+    <PressableScale
+      accessibilityHint="Opens the contact"
+      onPress={() => navigation.navigate('ContactSheet', { contactId: contact.id }, { pop: true })}
+    >
+      {content}
+    </PressableScale>
+  ) : (
+    content
+  );
 }
 
 const styles = StyleSheet.create({

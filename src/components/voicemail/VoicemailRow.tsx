@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getDisplayName } from '../../contacts/displayName';
+import { isDeepEqual } from '../../lib/isDeepEqual';
 import { formatListTime } from '../../lib/time';
 import { spacing } from '../../theme';
 import { useSetVoicemailRead } from '../../voicemail/useVoicemails';
@@ -21,6 +22,8 @@ interface VoicemailRowProps {
   voicemail: Voicemail;
   /** Highlighted in the transcript. */
   query?: string;
+  /** From `useToday`, so that the time is relabelled at midnight. */
+  today?: number;
 }
 
 function useSwipeActions(
@@ -49,7 +52,11 @@ function useSwipeActions(
 }
 
 /** The tile plays the voicemail in place, and the rest of the row opens its detail. */
-export const VoicemailRow = memo(function VoicemailRow({ voicemail, query }: VoicemailRowProps) {
+export const VoicemailRow = memo(function VoicemailRow({
+  voicemail,
+  query,
+  today,
+}: VoicemailRowProps) {
   const navigation = useNavigation();
   const swipeActions = useSwipeActions(voicemail);
   const { id, contact, remoteNumber, read } = voicemail;
@@ -74,7 +81,7 @@ export const VoicemailRow = memo(function VoicemailRow({ voicemail, query }: Voi
             weight={read ? 'regular' : 'semibold'}
             color={read ? 'textMuted' : 'primaryText'}
           >
-            {formatListTime(voicemail.at)}
+            {formatListTime(voicemail.at, today)}
           </Text>
         </View>
         <TranscriptPreview
@@ -89,7 +96,7 @@ export const VoicemailRow = memo(function VoicemailRow({ voicemail, query }: Voi
       </View>
     </SwipeRow>
   );
-});
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   tileSpace: { width: PLAY_TILE_WIDTH },

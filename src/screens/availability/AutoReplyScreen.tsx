@@ -21,6 +21,7 @@ import {
   TextCard,
   useDiscardGuard,
 } from '../../components/ui';
+import { countCodePoints } from '../../messaging/models';
 
 export function AutoReplyScreen({ route }: StaticScreenProps<{ field: AutoReplyField }>) {
   const { field } = route.params;
@@ -44,7 +45,7 @@ function AutoReplyEditor({ field, availability }: AutoReplyEditorProps) {
   const [text, setText] = useState(initialText);
   const { allowLeaving } = useDiscardGuard(text !== initialText);
   const { title, explanation } = AUTO_REPLIES[field];
-  const isTooLong = Array.from(text).length > MAX_AUTO_REPLY_LENGTH;
+  const isTooLong = countCodePoints(text) > MAX_AUTO_REPLY_LENGTH;
 
   function saveReply() {
     textUpdate.mutate(

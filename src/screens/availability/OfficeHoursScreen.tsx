@@ -18,6 +18,7 @@ import {
   SwitchRow,
   useDiscardGuard,
 } from '../../components/ui';
+import { isDeepEqual } from '../../lib/isDeepEqual';
 
 const TITLE = 'Office hours';
 const DAY_DIVIDER_INSET = 78;
@@ -42,7 +43,7 @@ function OfficeHoursEditor({ availability }: { availability: Availability }) {
     timezone: availability.timezone,
   });
   const [draft, setDraft] = useState(initialDraft);
-  const { allowLeaving } = useDiscardGuard(draft !== initialDraft);
+  const { allowLeaving } = useDiscardGuard(!isDeepEqual(draft, initialDraft));
   const { officeHoursEnabled, weekly, timezone } = draft;
   const changeDraft = (changes: Partial<HoursDraft>) => setDraft({ ...draft, ...changes });
 

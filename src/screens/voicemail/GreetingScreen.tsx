@@ -18,7 +18,7 @@ import {
   useDiscardGuard,
   type Segment,
 } from '../../components/ui';
-import { CurrentGreeting } from '../../components/voicemail/CurrentGreeting';
+import { CurrentGreeting, ResetGreetingAction } from '../../components/voicemail/CurrentGreeting';
 import { GreetingRecorderCard } from '../../components/voicemail/GreetingRecorderCard';
 import { GreetingTextCard } from '../../components/voicemail/GreetingTextCard';
 import { pausePlayback } from '../../voicemail/playback';
@@ -97,6 +97,9 @@ function GreetingEditor({ greeting }: { greeting: Greeting }) {
     showToast('Greeting saved');
   }
 
+  const header = (
+    <NavBar title={TITLE} trailing={greeting.kind !== 'default' && <ResetGreetingAction />} />
+  );
   const footer = (
     <>
       {draft && <RequestError error={saveGreeting.error} />}
@@ -110,7 +113,7 @@ function GreetingEditor({ greeting }: { greeting: Greeting }) {
   );
 
   return (
-    <ScrollScreen background="grouped" header={<NavBar title={TITLE} />} footer={footer}>
+    <ScrollScreen background="grouped" header={header} footer={footer}>
       <ConnectionBanner offlineMessage="Reconnect to save a new greeting." />
       {greeting.isTextAvailable && (
         <SegmentedControl

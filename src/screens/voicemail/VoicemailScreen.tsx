@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { InboxList } from '../../components/inbox/InboxList';
 import { Button, EmptyState } from '../../components/ui';
 import { VOICEMAIL_ROW_HEIGHT, VoicemailRow } from '../../components/voicemail/VoicemailRow';
+import { useToday } from '../../lib/useToday';
 import { useInboxFilter } from '../../messaging/inboxFilter';
 import { useVoicemails } from '../../voicemail/useVoicemails';
 
 export function VoicemailScreen() {
   const navigation = useNavigation();
   const voicemails = useVoicemails(useInboxFilter());
+  const today = useToday();
 
   return (
     <InboxList
@@ -16,7 +18,7 @@ export function VoicemailScreen() {
       offlineMessage="You can read your voicemail. Reconnect to listen."
       query={voicemails}
       keyExtractor={(voicemail) => voicemail.id}
-      renderItem={({ item }) => <VoicemailRow voicemail={item} />}
+      renderItem={({ item }) => <VoicemailRow voicemail={item} today={today} />}
       rowHeight={VOICEMAIL_ROW_HEIGHT}
       emptyState={
         <EmptyState

@@ -143,7 +143,7 @@ test('the owner can return to the standard greeting', async () => {
   app.records.greeting.kind = 'recorded';
   await renderApp(app, 'Greeting');
 
-  await pressButton('Use the standard greeting');
+  await pressButton('Reset to the standard greeting');
   await pressButton('Erase my greeting');
 
   expect(await screen.findByText('Standard · 0:06')).toBeOnTheScreen();

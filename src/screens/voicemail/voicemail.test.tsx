@@ -5,6 +5,7 @@ import { buildVoicemail } from '../../../dev/fakes/api/voicemails';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp, renderTab, setOnline } from '../../../dev/testing/render';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
+import { useVoicemailPlaybackOptions } from '../../voicemail/playbackOptions';
 import type { Voicemail } from '../../voicemail/voicemailCache';
 
 const TRANSCRIPT = 'The water heater is knocking.';
@@ -13,6 +14,7 @@ let app: TestApp;
 let voicemail: Voicemail;
 
 beforeEach(() => {
+  useVoicemailPlaybackOptions.setState(useVoicemailPlaybackOptions.getInitialState());
   app = createTestApp();
   voicemail = buildVoicemail({ transcript: TRANSCRIPT });
   app.records.voicemails.push(voicemail);
