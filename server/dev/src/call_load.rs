@@ -147,9 +147,11 @@ async fn exchange_frames(
             Some(frame) = phone.frames.recv() => {
                 delays.extend(decode_send_time(&frame).map(|time| epoch.elapsed() - time));
             }
-            () = sleep_until(deadline) => return Ok(delays),
+            () = sleep_until(deadline) => break,
         }
     }
+    phone.close_connection()?;
+    Ok(delays)
 }
 
 fn encode_send_time(time: Duration) -> Vec<u8> {
