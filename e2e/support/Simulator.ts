@@ -26,6 +26,7 @@ interface InboundText {
   body: string;
   carrierRef?: string;
   imageCount?: number;
+  fileCount?: number;
 }
 
 interface InboundCall {
@@ -40,6 +41,7 @@ interface SentText {
   carrierRef: string;
   to: string;
   body: string;
+  mediaUrls: string[];
   at: string;
 }
 

@@ -13,9 +13,10 @@ export function useTimeline(threadId: string | undefined, aroundMessageId?: stri
 
   // An event's refetch cancels the request for an older page, so the request is kept as state.
   const pageCount = data?.pages.length ?? 0;
-  const [requestedPageCount, setRequestedPageCount] = useState(0);
-  const shouldFetchOlder =
-    hasNextPage && pageCount < requestedPageCount && fetchStatus === 'idle' && !error;
+  const [request, setRequest] = useState({ aroundMessageId, pageCount: 0 });
+  const isOlderRequested =
+    request.aroundMessageId === aroundMessageId && request.pageCount > pageCount;
+  const shouldFetchOlder = isOlderRequested && hasNextPage && fetchStatus === 'idle' && !error;
   useEffect(() => {
     if (shouldFetchOlder) {
       fetchNextPage();
@@ -35,7 +36,7 @@ export function useTimeline(threadId: string | undefined, aroundMessageId?: stri
     error,
     hasOlder: hasNextPage,
     hasNewer: hasPreviousPage,
-    loadOlder: () => setRequestedPageCount(pageCount + 1),
+    loadOlder: () => setRequest({ aroundMessageId, pageCount: pageCount + 1 }),
     loadNewer,
     refetch: query.refetch,
   };

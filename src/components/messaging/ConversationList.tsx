@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useState, type RefObject } from 'react';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useState, type RefObject } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api/connection';
 import { getErrorText } from '../../api/errorTexts';
@@ -22,13 +21,13 @@ import {
 import { BusinessNumberText } from './BusinessNumberText';
 import { ConversationRowView } from './ConversationRowView';
 
-/** New rows are followed while the distance to the end is below this part of the list's height. */
-const AUTOSCROLL_THRESHOLD = 0.25;
-/** How many rows stay visible above the message that the conversation opens at. */
-const CONTEXT_ROW_COUNT = 1;
+/** Within this distance of the latest row, the list follows new rows. */
+const FOLLOW_DISTANCE = 80;
+/** One-line bubbles that fill a tall screen. */
+const SCREEN_ROW_COUNT = 18;
 const SKELETON_BUBBLE_WIDTHS = [220, 160, 240, 130, 200];
 
-export type ConversationListRef = FlashListRef<ConversationRow>;
+export type ConversationListRef = FlatList<ConversationRow>;
 
 interface ConversationListProps {
   conversation: Conversation;
@@ -77,51 +76,63 @@ function ListContent(props: ConversationListProps) {
   );
 }
 
+/**
+ * The list is inverted, so its scroll offset is measured from the latest row. An older page, the
+ * keyboard and a growing composer then need no correction of the offset.
+ */
 function RowList({ conversation, messageId, listRef, onShowLatest }: ConversationListProps) {
-  const { rows, hasNewer, loadOlder, loadNewer } = conversation;
+  const { hasNewer, loadOlder, loadNewer } = conversation;
+  const rows = useMemo(() => [...conversation.rows].reverse(), [conversation.rows]);
   const today = useToday();
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const [initialLastRowId] = useState(rows.at(-1)?.id);
-  const [initialScrollIndex] = useState(() => {
-    const index = rows.findIndex(({ id }) => id === messageId);
-    return index < 0 ? rows.length - 1 : Math.max(0, index - CONTEXT_ROW_COUNT);
-  });
-  const initialLastIndex = rows.findIndex(({ id }) => id === initialLastRowId);
+  const [position, setPosition] = useState<'initial' | 'latest' | 'earlier'>('initial');
+  const isAwayFromLatest = position === 'earlier' || hasNewer;
+  const [initialLatestRowId] = useState(rows[0]?.id);
+  const newRowCount = rows.findIndex(({ id }) => id === initialLatestRowId);
+  const [initialIndex] = useState(() => rows.findIndex(({ id }) => id === messageId));
 
-  function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    setIsScrolledUp(distanceToEnd > layoutMeasurement.height);
+  function scrollToMessage() {
+    if (initialIndex > 0) {
+      listRef.current?.scrollToIndex({ index: initialIndex, viewPosition: 0.5, animated: false });
+    }
   }
+
+  const handleMount = useEffectEvent(scrollToMessage);
+  useEffect(() => handleMount(), []);
 
   return (
     <>
-      <FlashList
+      <FlatList
         ref={listRef}
-        testID="conversation-list"
+        inverted
         data={rows}
-        keyExtractor={(row) => row.id}
-        getItemType={(row) => (row.message ? 'message' : 'call')}
         renderItem={({ item, index }) => (
           <ConversationRowView
             row={item}
             today={today}
-            isNew={initialLastIndex >= 0 && index > initialLastIndex}
+            isNew={index < newRowCount}
             isHighlighted={item.id === messageId}
           />
         )}
-        initialScrollIndex={initialScrollIndex}
-        maintainVisibleContentPosition={{
-          autoscrollToBottomThreshold: hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
-        }}
-        onStartReached={loadOlder}
-        onStartReachedThreshold={1}
-        onEndReached={loadNewer}
-        onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
+        initialNumToRender={initialIndex + SCREEN_ROW_COUNT}
+        windowSize={7}
+        // The row is rendered but not measured yet.
+        onScrollToIndexFailed={() => requestAnimationFrame(scrollToMessage)}
+        maintainVisibleContentPosition={isAwayFromLatest ? { minIndexForVisible: 0 } : undefined}
+        onEndReached={loadOlder}
+        // Before the first scroll, a newer page would shift initialIndex.
+        onStartReached={position === 'initial' ? undefined : loadNewer}
+        onEndReachedThreshold={2}
+        onStartReachedThreshold={2}
+        onScroll={({ nativeEvent }) =>
+          setPosition(nativeEvent.contentOffset.y > FOLLOW_DISTANCE ? 'earlier' : 'latest')
+        }
+        scrollEventThrottle={50}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={<EarlierRowsStatus conversation={conversation} />}
+        ListFooterComponent={<EarlierRowsStatus conversation={conversation} />}
+        contentContainerStyle={styles.content}
       />
-      {(isScrolledUp || hasNewer) && (
+      {isAwayFromLatest && (
         <FadeInView style={styles.latestButton}>
           <IconButton
             variant="outline"
@@ -179,6 +190,8 @@ function BubbleSkeleton({ widths }: { widths: number[] }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // A short conversation starts below the header.
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
   listStart: { height: spacing.lg },
   earlierRows: { justifyContent: 'center', minHeight: 70 },
   banner: { marginHorizontal: spacing.lg },

@@ -67,7 +67,7 @@ export const ConversationRowView = memo(function ConversationRowView({
       </View>
     </View>
   );
-  return isNew ? <FadeInView key={row.id}>{content}</FadeInView> : content;
+  return isNew ? <FadeInView>{content}</FadeInView> : content;
 }, isDeepEqual);
 
 // Gaps are below a row, so loading an older page changes the height of no visible row.

@@ -32,7 +32,7 @@ export function DraftImages({ images, isImporting, onRemove }: DraftImagesProps)
       {images.map((image, index) => (
         <View key={image.fileName}>
           <Image
-            alt={`Attached photo ${index + 1}`}
+            accessibilityLabel={`Attached photo ${index + 1}`}
             source={files.getFileUri(image.fileName)}
             style={styles.thumbnail}
           />

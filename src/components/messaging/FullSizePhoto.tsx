@@ -20,9 +20,9 @@ export function FullSizePhoto({ image }: { image: Attachment }) {
 
   return (
     <View accessible role="img" aria-label="Full-size photo" style={[size, styles.photo]}>
-      <Image alt="" source={thumbnailSource} style={StyleSheet.absoluteFill} />
+      <Image accessibilityLabel="" source={thumbnailSource} style={StyleSheet.absoluteFill} />
       <Image
-        alt=""
+        accessibilityLabel=""
         source={source}
         // Zooming needs every pixel.
         allowDownscaling={false}

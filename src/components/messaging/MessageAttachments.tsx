@@ -61,7 +61,7 @@ export function MessageAttachments({ message, onLongPress }: MessageAttachmentsP
           {photos.map((photo, index) => (
             <PressableScale
               // The key stays the same when the uploaded photo replaces the local one.
-              key={`${message.id}/${index}`}
+              key={index}
               aria-label={photos.length > 1 ? `Photo ${index + 1} of ${photos.length}` : 'Photo'}
               onPress={() =>
                 outboxText ? onLongPress() : navigation.navigate('PhotoViewer', { images, index })
@@ -97,7 +97,7 @@ function PhotoContent({ photo }: { photo: Photo }) {
   return (
     <>
       <Icon name="image-outline" size={28} color="outline" />
-      <Image alt="" source={source} style={StyleSheet.absoluteFill} />
+      <Image accessibilityLabel="" source={source} style={StyleSheet.absoluteFill} />
       {progress !== undefined && (
         <View style={[StyleSheet.absoluteFill, styles.uploadOverlay]}>
           <Text variant="caption" weight="semibold" color="onHero" numberOfLines={1}>

@@ -101,7 +101,14 @@ function Thumbnail({ path }: { path: string }) {
   const styles = useStyles();
   const getMediaSource = useMediaSource();
   const source = useMemo(() => getMediaSource(path), [getMediaSource, path]);
-  return <Image alt="" source={source} recyclingKey={source.cacheKey} style={styles.thumbnail} />;
+  return (
+    <Image
+      accessibilityLabel=""
+      source={source}
+      recyclingKey={source.cacheKey}
+      style={styles.thumbnail}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -59,11 +59,5 @@ export function useMessageActions(message: DisplayedMessage) {
     }
   }
 
-  return {
-    showActions,
-    canRetry,
-    retryMessage,
-    // A recycled list cell keeps the mutation of its previous message.
-    isRetrying: retrying.isPending && retrying.variables.id === message.id,
-  };
+  return { showActions, canRetry, retryMessage, isRetrying: retrying.isPending };
 }

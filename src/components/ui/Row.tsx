@@ -24,7 +24,8 @@ export function Row({ onPress, onLongPress, disabled, style, ...viewProps }: Row
       {...swipeRow?.accessibilityProps}
       {...viewProps}
       disabled={disabled}
-      onPress={() => onPress()}
+      // The release that ends a swipe is not a press.
+      onPress={() => !swipeRow?.isOpen && onPress()}
       onLongPress={onLongPress ?? swipeRow?.showActions}
       style={({ pressed }) => [styles.row, (pressed || swipeRow?.isOpen) && styles.pressed, style]}
     />

@@ -42,7 +42,7 @@ function ConversationContent({
     if (messageId) {
       navigation.dispatch(CommonActions.setParams({ messageId: undefined }));
     } else {
-      listRef.current?.scrollToEnd({ animated: true });
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }
 

@@ -1,0 +1,156 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Route } from '@playwright/test';
+
+import { createApi } from '../support/fixtures';
+import { MessagesPage } from '../support/messaging';
+import { test as base, expect } from '../support/screenshots';
+
+const MARIA_NUMBER = '+14155550118';
+const THREADS_URL = /\/threads(\?|$)/;
+const TIMELINE_URL = /\/timeline/;
+
+const test = base.extend<{ messagesPage: MessagesPage }>({
+  messagesPage: ({ page }, use) => use(new MessagesPage(page)),
+});
+
+test('Messages and a conversation', async ({
+  page,
+  context,
+  simulator,
+  openApp,
+  messagesPage,
+  saveScreenshot,
+}) => {
+  await openApp();
+  await messagesPage.getRow('James Okafor').click();
+  await messagesPage.composer.fill('The repipe comes to $2,400 with parts and labor.');
+  await messagesPage.getButton('Back').click();
+  await saveScreenshot('messages');
+
+  await messagesPage.swipeRight(messagesPage.getRow('Priya Nair'));
+  await saveScreenshot('messages-swipe');
+  await messagesPage.getButton('Hide actions').click({ position: { x: 20, y: 20 } });
+
+  await messagesPage.getRow('Maria Alvarez').click();
+  await messagesPage.sendText('That’s the trap seal. Easy fix.');
+  await messagesPage.sendText('I can be there at 4.');
+  await expect(messagesPage.getText(/^(Queued|Sent \d)/)).toHaveCount(0);
+  await simulator.setFaults({ rejectedNumbers: [MARIA_NUMBER] });
+  await messagesPage.sendText('Same gate code?');
+  await expect(messagesPage.getButton('Retry')).toBeVisible();
+  await page.route(/\/messages$/, () => {});
+  await messagesPage.sendText('Put a bucket under it for now.');
+  await saveScreenshot('conversation');
+
+  await messagesPage.getButton('Photo').click();
+  await saveScreenshot('photo-viewer');
+  await messagesPage.getButton('Close').click();
+
+  await context.setOffline(true);
+  await saveScreenshot('conversation-offline');
+  await messagesPage.getButton('Back').click();
+  await saveScreenshot('messages-offline');
+});
+
+test('an unknown number and saved replies', async ({ openApp, messagesPage, saveScreenshot }) => {
+  await openApp();
+  await messagesPage.getRow('(415) 555-0177').click();
+  await messagesPage.getButton('Saved replies').click();
+  await expect(messagesPage.getText('Free estimate')).toBeVisible();
+  await saveScreenshot('saved-replies-sheet');
+
+  await messagesPage.getButton('Edit').click();
+  await saveScreenshot('saved-replies');
+
+  await messagesPage.getRow('Free estimate').click();
+  await saveScreenshot('saved-reply-form');
+});
+
+test('New text', async ({ page, openApp, messagesPage, saveScreenshot }) => {
+  await openApp();
+  await messagesPage.getButton('New text').click();
+  await page.getByRole('textbox', { name: 'To' }).fill('Mar');
+  await expect(messagesPage.getText(/^\d matches/)).toBeVisible();
+  await saveScreenshot('new-text');
+
+  await page.getByRole('textbox', { name: 'To' }).fill('555-0199');
+  await messagesPage.sendText('Hi, it’s Sam from Harbor Plumbing.');
+  await expect(page.getByText('No contact matches')).toBeVisible();
+  await saveScreenshot('new-text-invalid');
+});
+
+test('loading and errors', async ({ page, openApp, messagesPage, saveScreenshot }) => {
+  async function saveFailingLoad(url: RegExp, name: string, startLoad: () => Promise<void>) {
+    const pendingRoutes: Route[] = [];
+    const rejectRoute = (route: Route) => route.fulfill({ status: 500 });
+    await page.route(url, (route) => pendingRoutes.push(route));
+    await startLoad();
+    await expect(page.getByRole('progressbar')).toHaveCSS('opacity', '1');
+    await saveScreenshot(`${name}-loading`);
+
+    await page.route(url, rejectRoute);
+    await Promise.all(pendingRoutes.map(rejectRoute));
+    await expect(messagesPage.getButton('Retry')).toBeVisible();
+    await saveScreenshot(`${name}-error`);
+    await page.unrouteAll();
+  }
+
+  await saveFailingLoad(THREADS_URL, 'messages', openApp);
+  await messagesPage.getButton('Retry').click();
+  await saveFailingLoad(TIMELINE_URL, 'conversation', () =>
+    messagesPage.getRow('Priya Nair').click(),
+  );
+});
+
+test('a new line with unusual texts', async ({
+  page,
+  simulator,
+  serverUrl,
+  openApp,
+  messagesPage,
+  saveScreenshot,
+}) => {
+  const session = await simulator.createOwner();
+  const parties = { from: MARIA_NUMBER, to: session.e164 };
+  await openApp({ session });
+  await expect(messagesPage.getText('No conversations yet')).toBeVisible();
+  await saveScreenshot('messages-empty');
+
+  await createApi(serverUrl, session.token).POST('/contacts', {
+    body: { name: 'Maximiliana Featherstonehaugh-Cholmondeley', phones: [MARIA_NUMBER], vip: true },
+  });
+  await messagesPage.startConversation(MARIA_NUMBER);
+  await expect(messagesPage.getText('Start the conversation')).toBeVisible();
+  await saveScreenshot('conversation-empty');
+
+  await simulator.sendText({ ...parties, body: '', imageCount: 3, fileCount: 1 });
+  await simulator.sendText({ ...parties, body: 'See example.com/heater or call 415-555-0125 🙏' });
+  await simulator.sendText({
+    ...parties,
+    body: 'هل يمكنك الحضور اليوم؟ السخان يسرّب الماء منذ الصباح.',
+  });
+  await simulator.sendText({ ...parties, body: 'Cancel' });
+  await expect(messagesPage.getText('Opted out')).toBeVisible();
+  await saveScreenshot('conversation-attachments');
+
+  await page.route(/\/messages$/, (route) =>
+    route.fulfill({ status: 429, json: { code: 'daily_limit_reached' } }),
+  );
+  await messagesPage.sendText('Did you mean your 3 PM appointment?');
+  await messagesPage.attachPhoto(await readFile('assets/icon.png'));
+  await messagesPage.composer.fill('The repipe includes all parts. '.repeat(52));
+  await expect(messagesPage.getButton('Remove photo 1')).toBeVisible();
+  await saveScreenshot('conversation-limits');
+
+  await page.route(/\/attachments$/, () => {});
+  await messagesPage.sendText('Our new logo');
+  await messagesPage.attachPhoto(Buffer.from('not a JPEG'));
+  await expect(messagesPage.getButton('OK')).toBeVisible();
+  await saveScreenshot('conversation-upload');
+
+  await openApp({ session, isPushDenied: true });
+  await page.getByRole('radio', { name: 'Unread' }).click();
+  await expect(messagesPage.getButton('Clear filter')).toBeVisible();
+  await saveScreenshot('messages-empty-filter');
+});
