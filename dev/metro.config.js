@@ -1,5 +1,3 @@
-const path = require('node:path');
+const { buildMetroConfig } = require('./buildMetroConfig');
 
-const { getDefaultConfig } = require('expo/metro-config');
-
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.join(__dirname, '..')] };
+module.exports = buildMetroConfig(__dirname);

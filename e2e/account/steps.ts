@@ -42,7 +42,7 @@ export async function reserveNumber(page: Page, area: string) {
     .getByRole('radio')
     .first()
     .click();
-  await expect(page.getByText(/Held for/)).toBeVisible();
+  await expect(page.getByLabel(/Held for/)).toBeVisible();
 }
 
 export async function openSettings(page: Page) {

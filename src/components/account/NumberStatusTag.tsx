@@ -9,6 +9,6 @@ export function NumberStatusTag() {
   return number.status === 'active' ? (
     <Tag label="Active" tone="success" />
   ) : (
-    <Tag label="Suspended" tone="warning" />
+    <Tag label="Paused" tone="warning" />
   );
 }

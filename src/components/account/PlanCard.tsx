@@ -17,7 +17,7 @@ export function PlanCard() {
   return (
     <Card isPadded={false} style={styles.card}>
       <BrandGradient style={styles.header}>
-        <BellMark size={32} />
+        <BellMark size={28} />
         <Text variant="headline" color="onHero" style={styles.name}>
           Shopbell
         </Text>
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.tight,
+    columnGap: spacing.xs,
     padding: spacing.lg,
   },
   name: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -12,7 +12,6 @@ const SCALLOP_RADIUS = STRIPE_WIDTH / 2;
 const DRAWING_HEIGHT = 800;
 const GRADIENT_TOP = 420;
 const HIGHLIGHT_TOP = 560;
-const BELL_TO_WINDOW_RATIO = 0.175;
 
 function buildStripePath(index: number): string {
   const scallop = `a${SCALLOP_RADIUS} ${SCALLOP_RADIUS} 0 0 0 ${STRIPE_WIDTH} 0`;
@@ -30,10 +29,9 @@ const VERTICAL_GRADIENT = {
 } as const;
 
 /** The logo on a shop awning. It extends under the status bar and takes the spare height. */
-export function Awning() {
+export function Awning({ isCompact }: { isCompact: boolean }) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
 
   return (
     <View style={[styles.awning, { paddingTop: top + spacing.sm }]}>
@@ -58,7 +56,7 @@ export function Awning() {
           <Path d={HIGHLIGHT_PATH} fill="url(#highlight)" />
         </Svg>
       </View>
-      <BellMark size={Math.round(height * BELL_TO_WINDOW_RATIO)} />
+      <BellMark size={isCompact ? 64 : 148} />
       <Text variant="display" weight="bold" color="onHero" maxFontSizeMultiplier={1}>
         Shopbell
       </Text>
@@ -72,6 +70,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingBottom: spacing.xxxl,
+    paddingBottom: SCALLOP_RADIUS + spacing.md,
   },
 });

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAccount } from '../../account/useAccount';
 import { formatPhoneNumber } from '../../lib/phone';
@@ -7,6 +7,9 @@ import { formatDuration } from '../../lib/time';
 import { useCountdown } from '../../lib/useNow';
 import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../theme';
 import { Divider, Icon, RADIO_ROW_DIVIDER_INSET, RadioRow, SectionHeader, Text } from '../ui';
+
+/** Below this window width the timer omits its words, so that the number stays on one line. */
+const MIN_REGULAR_WIDTH = 360;
 
 export interface NumberSelection {
   selectedNumber?: string;
@@ -59,17 +62,21 @@ export function NumberList({ title, detail, numbers, selectedNumber, onSelect }:
 function ReservationTimer({ reservedUntil }: { reservedUntil: string }) {
   const styles = useStyles();
   const remainingSeconds = useCountdown(Date.parse(reservedUntil));
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const time = formatDuration(remainingSeconds);
+  const label = remainingSeconds > 0 ? `Held for ${time}` : 'Hold ended';
   return (
     <View style={styles.timer}>
       <Icon name="timer-outline" size={12} color="primaryText" />
       <Text
+        aria-label={label}
         variant="caption"
         weight="semibold"
         color="primaryText"
         isTabular
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
-        {remainingSeconds > 0 ? `Held for ${formatDuration(remainingSeconds)}` : 'Hold ended'}
+        {isCompact ? time : label}
       </Text>
     </View>
   );

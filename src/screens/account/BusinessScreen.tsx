@@ -10,12 +10,22 @@ import { LargeTitle, NoticeCard, ScrollScreen, SettingsGroup } from '../../compo
 
 export function BusinessScreen() {
   const navigation = useNavigation();
-  const { business } = useAccount();
+  const { business, phoneNumber, subscription } = useAccount();
+  const isSuspendedByOperator =
+    phoneNumber?.status === 'suspended' && subscription.state !== 'expired';
 
   return (
     <ScrollScreen background="grouped" header={<LargeTitle title="Business" />}>
       <ConnectionBanner />
       <NumberCard />
+      {isSuspendedByOperator && (
+        <NoticeCard
+          tone="danger"
+          icon="ban"
+          title="Your account is suspended"
+          message="You can’t call or text. Contact support to restore your line."
+        />
+      )}
       {business?.registrationStatus === 'rejected' && (
         <NoticeCard
           tone="danger"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAccount, useBusinessNumber } from '../../account/useAccount';
 import { BillingButton } from '../../components/account/BillingButton';
@@ -66,6 +67,7 @@ export function PaywallScreen() {
             label="Emergency call"
             color="danger"
             onPress={callEmergencyNumber}
+            style={styles.emergencyLink}
           />
         </NavBar>
       }
@@ -91,3 +93,7 @@ export function PaywallScreen() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  emergencyLink: { alignSelf: 'flex-start', marginLeft: spacing.sm },
+});

@@ -38,6 +38,7 @@ export function SettingsScreen() {
           icon="call"
           title={number ? formatPhoneNumber(number.e164) : 'No number'}
           subtitle={number?.locality}
+          subtitleLineCount={1}
           trailing={<NumberStatusTag />}
           onPress={() => navigation.navigate('NumberDetails')}
         />

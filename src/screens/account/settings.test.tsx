@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
+import { buildPhoneNumber } from '../../../dev/fakes/api/account';
 import { pressButton, pressControl } from '../../../dev/testing/press';
-import { renderApp, setOnline } from '../../../dev/testing/render';
+import { renderApp, renderTab, setOnline } from '../../../dev/testing/render';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
 import { enqueueText } from '../../messaging/outbox/store';
 
@@ -38,6 +39,14 @@ describe('number details', () => {
 
     expect(await screen.findByRole('button', { name: /Harbor Heating/ })).toBeOnTheScreen();
   });
+});
+
+test('a suspension by the operator is explained on the Business tab', async () => {
+  app.records.account.phoneNumber = buildPhoneNumber({ status: 'suspended' });
+
+  await renderTab(app, 'Business');
+
+  expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
 });
 
 test('denied notifications link to the phone’s Settings', async () => {

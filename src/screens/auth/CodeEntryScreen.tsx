@@ -72,7 +72,11 @@ export function CodeEntryScreen({
         }
       />
       <View style={styles.code}>
-        <CodeInput code={code} onChange={handleCodeChange} hasError={verification.isError} />
+        <CodeInput
+          code={code}
+          onChange={handleCodeChange}
+          hasError={verification.isError && !isTransientError(verification.error)}
+        />
         <RequestError error={verification.error} />
       </View>
       <View style={styles.links}>

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppConfig } from '../../account/useAppConfig';
@@ -10,6 +10,9 @@ import { Awning } from '../../components/auth/Awning';
 import { PlatformSignInButtons } from '../../components/auth/PlatformSignInButtons';
 import { Button, Heading, Text } from '../../components/ui';
 import { spacing } from '../../theme';
+
+/** Below this window height the logo and title shrink, so that every button stays in view. */
+const MIN_REGULAR_HEIGHT = 700;
 
 const INTRODUCTION = {
   title: 'Your business line,\non the phone you own',
@@ -30,6 +33,7 @@ const END_NOTICES = {
 export function WelcomeScreen() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const { bottom } = useSafeAreaInsets();
   const { data: config } = useAppConfig();
   const openLegalPage = useOpenLegalPage();
@@ -41,9 +45,13 @@ export function WelcomeScreen() {
       contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}
     >
       {isFocused && <StatusBar style="light" />}
-      <Awning />
+      <Awning isCompact={isCompact} />
       <View style={styles.introduction}>
-        <Heading align="center" {...(endReason ? END_NOTICES[endReason] : INTRODUCTION)} />
+        <Heading
+          align="center"
+          variant={isCompact ? 'title2' : 'title1'}
+          {...(endReason ? END_NOTICES[endReason] : INTRODUCTION)}
+        />
       </View>
       <View style={styles.actions}>
         <Button
