@@ -4,21 +4,20 @@ import { nativeAudioPlayback } from '../../src/services/native/audioPlayback';
 import { nativeImages } from '../../src/services/native/images';
 import { createServerSubscriptionService } from '../../src/services/serverSubscription';
 import { createDevIdentityService, DEMO_EMAIL } from '../fakes/devIdentity';
-import { FakePushService } from '../fakes/FakePushService';
 import { FakeSystemCalls } from '../fakes/FakeSystemCalls';
 import { previewAddressBook } from './addressBook';
 import { previewAudioRecorder } from './audioRecorder';
 import { previewCallMedia } from './callMedia';
 import { previewFiles } from './files';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { createPreviewPush } from './push';
 import { setRingtonePlaying } from './ringtone';
-import { API_URL_KEY, PUSH_DENIED_KEY } from './storageKeys';
+import { API_URL_KEY } from './storageKeys';
 import { previewSystem } from './system';
 import { previewTokenStorage } from './tokenStorage';
 import { previewUploads } from './uploads';
 
 const apiUrl = localStorage.getItem(API_URL_KEY) ?? process.env.EXPO_PUBLIC_API_URL;
-const isPushDenied = localStorage.getItem(PUSH_DENIED_KEY) === 'true';
 
 registerApp({
   transport: createNetworkTransport(apiUrl),
@@ -26,7 +25,7 @@ registerApp({
   identity: createDevIdentityService(apiUrl, () =>
     prompt('E-mail address of the test Apple or Google account', DEMO_EMAIL),
   ),
-  push: new FakePushService(isPushDenied ? 'denied' : 'granted'),
+  push: createPreviewPush(),
   createSubscriptionService: (api) => createServerSubscriptionService(api, previewSystem),
   callMedia: previewCallMedia,
   systemCalls: new FakeSystemCalls(setRingtonePlaying),

@@ -2,13 +2,15 @@ import {
   createStaticNavigation,
   DarkTheme,
   DefaultTheme,
+  useNavigationContainerRef,
   type InitialState,
 } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { OverlayHost } from '../components/ui';
 import { useTheme } from '../theme';
 import { RootStack } from './RootStack';
+import { usePushNavigation } from './usePushNavigation';
 
 const Navigation = createStaticNavigation(RootStack);
 
@@ -18,10 +20,15 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, isDark]);
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  usePushNavigation(navigationRef, isReady);
 
   return (
     <>
       <Navigation
+        ref={navigationRef}
+        onReady={() => setIsReady(true)}
         theme={navigationTheme}
         initialState={initialState}
         documentTitle={{ enabled: false }}

@@ -3,11 +3,15 @@ import type { PropsWithChildren } from 'react';
 import { useAppStage } from '../account/appStage';
 import { useOpenNumberReady } from '../account/useOpenNumberReady';
 import { useAvailabilitySync } from '../availability/useAvailability';
+import { useCampaignEvents } from '../campaigns/campaignCache';
 import { CallOverlay } from '../components/calling/CallOverlay';
 import { MinimizedCallInset } from '../components/calling/MinimizedCallBar';
 import { useContactEvents } from '../contacts/contactCache';
 import { useOutboxSender } from '../messaging/outbox/useOutboxSender';
 import { useThreadEvents } from '../messaging/useThreadEvents';
+import { useDeviceRegistration } from '../notifications/useDeviceRegistration';
+import { useNotificationDisplay } from '../notifications/useNotificationDisplay';
+import { usePushPermissionRequest } from '../notifications/usePushPermission';
 import { usePlaybackInterruptions } from '../voicemail/usePlaybackInterruptions';
 import { useVoicemailEvents } from '../voicemail/useVoicemails';
 
@@ -32,5 +36,9 @@ function MainOverlay() {
   useOutboxSender();
   useVoicemailEvents();
   usePlaybackInterruptions();
+  useCampaignEvents();
+  usePushPermissionRequest();
+  useDeviceRegistration();
+  useNotificationDisplay();
   return <CallOverlay />;
 }

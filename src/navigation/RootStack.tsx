@@ -4,9 +4,11 @@ import { useAppStage } from '../account/appStage';
 import { accountScreens, onboardingScreens, signInScreens } from './accountScreens';
 import { availabilityScreens } from './availabilityScreens';
 import { callingScreens } from './callingScreens';
+import { campaignScreens } from './campaignScreens';
 import { contactScreens } from './contactScreens';
 import { messagingScreens } from './messagingScreens';
 import { RootLayout } from './RootLayout';
+import { searchScreens } from './searchScreens';
 import { Tabs } from './Tabs';
 import { voicemailScreens } from './voicemailScreens';
 
@@ -30,6 +32,8 @@ export const RootStack = createNativeStackNavigator({
         ...accountScreens,
         ...availabilityScreens,
         ...voicemailScreens,
+        ...searchScreens,
+        ...campaignScreens,
       },
     },
   },

@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { PushPermission } from '../services/push';
 import { useServices } from '../services/useServices';
 
-/** Invalidate it after `push.register()`, which can change the permission. */
-export const PUSH_PERMISSION_QUERY_KEY = ['pushPermission'];
+const PUSH_PERMISSION_QUERY_KEY = ['pushPermission'];
 
 /** The notification permission, read again whenever the app returns from the phone's Settings. */
 export function usePushPermission(): PushPermission | undefined {
@@ -15,4 +15,16 @@ export function usePushPermission(): PushPermission | undefined {
     networkMode: 'always',
     meta: { persist: false },
   }).data;
+}
+
+/** Asks for the notification permission once per launch. Mount it once. */
+export function usePushPermissionRequest(): void {
+  const { push } = useServices();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    push
+      .requestPermission()
+      .then((permission) => queryClient.setQueryData(PUSH_PERMISSION_QUERY_KEY, permission));
+  }, [push, queryClient]);
 }

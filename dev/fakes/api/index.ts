@@ -2,9 +2,11 @@ import type { Schemas } from '../../../src/api/types';
 import { installAccountRoutes } from './account';
 import { installAvailabilityRoutes } from './availability';
 import { installCallRoutes } from './calls';
+import { installCampaignRoutes } from './campaigns';
 import { installContactRoutes } from './contacts';
 import { InMemoryServer } from './InMemoryServer';
 import { installMessagingRoutes } from './messaging';
+import { installSearchRoutes } from './search';
 import { installSquareRoutes } from './square';
 import { installVoicemailRoutes } from './voicemails';
 
@@ -22,6 +24,9 @@ export function createInMemoryApi(account: Schemas['Account']) {
     ...installAvailabilityRoutes(server),
     ...installMessagingRoutes(server),
     ...installVoicemailRoutes(server),
+    ...installSearchRoutes(server),
+    ...installCampaignRoutes(server),
   };
+  server.handle('post', '/devices', () => {});
   return { server, records };
 }

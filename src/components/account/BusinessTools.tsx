@@ -4,6 +4,7 @@ import { useLabels } from '../../contacts/useLabels';
 import { formatCount } from '../../lib/formatCount';
 import { useSavedReplies } from '../../messaging/savedReplies';
 import { AvailabilityRow } from '../availability/AvailabilityRow';
+import { CampaignsRow } from '../campaigns/CampaignsRow';
 import { SettingsGroup, SettingsRow } from '../ui';
 
 const NAMED_LABEL_COUNT = 2;
@@ -24,6 +25,7 @@ export function BusinessTools() {
   return (
     <SettingsGroup>
       <AvailabilityRow />
+      <CampaignsRow />
       <SettingsRow
         icon="pricetag"
         tone="warning"

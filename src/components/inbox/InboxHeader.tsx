@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useInboxFilterOptions } from '../../messaging/inboxFilter';
 import { usePushPermission } from '../../notifications/usePushPermission';
+import { SEARCH_PLACEHOLDER } from '../../search/useSearch';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme';
 import { LineStatusPill } from '../availability/LineStatusPill';
 import { ConnectionBanner } from '../system/ConnectionBanner';
-import { Banner, Chip, ChipRow, LargeTitle } from '../ui';
+import { Banner, Chip, ChipRow, LargeTitle, SearchButton } from '../ui';
 
 export interface InboxHeaderProps {
   title: string;
@@ -16,9 +18,15 @@ export interface InboxHeaderProps {
 }
 
 export function InboxHeader({ title, offlineMessage, hasFilterChips = true }: InboxHeaderProps) {
+  const navigation = useNavigation();
   return (
     <>
       <LargeTitle title={title} trailing={<LineStatusPill />} />
+      <SearchButton
+        placeholder={SEARCH_PLACEHOLDER}
+        onPress={() => navigation.navigate('Search')}
+        containerStyle={styles.search}
+      />
       {hasFilterChips && <FilterChips />}
       <ConnectionBanner offlineMessage={offlineMessage} style={styles.banner} />
       <NotificationsWarning />
@@ -64,5 +72,6 @@ function NotificationsWarning() {
 }
 
 const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   banner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });

@@ -7,6 +7,7 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () 
 jest.mock('expo-notifications');
 
 const notifications = jest.mocked(Notifications);
+const foregroundHandler = notifications.setNotificationHandler.mock.lastCall?.[0];
 
 const notification: Notifications.Notification = {
   date: 0,
@@ -33,28 +34,41 @@ function answerPermissionPrompt(granted: boolean) {
     canAskAgain: false,
     expires: 'never',
   });
-  notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: 'a1b2' });
 }
 
 test('registration returns the device token', async () => {
-  answerPermissionPrompt(true);
+  notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: 'a1b2' });
 
   expect(await nativePush.register()).toEqual({ token: 'a1b2', platform: 'ios' });
 });
 
-test('a denied permission gives no token', async () => {
-  answerPermissionPrompt(false);
+test('a replaced token reaches the token handler', () => {
+  const handler = jest.fn();
+  nativePush.onToken(handler);
 
-  expect(await nativePush.register()).toBeNull();
+  notifications.addPushTokenListener.mock.lastCall?.[0]({ type: 'android', data: 'c3d4' });
+
+  expect(handler).toHaveBeenCalledWith('c3d4');
 });
 
-test('a foreground notification reaches the message handler', () => {
-  const handler = jest.fn();
-  nativePush.onMessage(handler);
+test('a refused prompt reports the permission as denied', async () => {
+  answerPermissionPrompt(false);
 
-  notifications.addNotificationReceivedListener.mock.lastCall?.[0](notification);
+  expect(await nativePush.requestPermission()).toBe('denied');
+});
+
+test.each([
+  ['alert', true],
+  ['hide', false],
+] as const)('presentation %s sets the banner and the sound to %s', async (presentation, isOn) => {
+  const handler = jest.fn(() => presentation);
+  const unsubscribe = nativePush.onMessage(handler);
+
+  const behavior = await foregroundHandler?.handleNotification(notification);
 
   expect(handler).toHaveBeenCalledWith(expectedMessage);
+  expect(behavior).toMatchObject({ shouldShowBanner: isOn, shouldPlaySound: isOn });
+  unsubscribe();
 });
 
 test('the notification that launched the app is opened once', () => {
@@ -74,11 +88,38 @@ test('Android gets its channels even when the permission is denied', async () =>
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   answerPermissionPrompt(false);
 
-  await nativePush.register();
+  await nativePush.requestPermission();
 
   expect(notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
     'messages',
     expect.objectContaining({ name: 'Texts' }),
   );
   platform.restore();
+});
+
+test('iOS shows the badge count', async () => {
+  await nativePush.setBadgeCount(3);
+
+  expect(notifications.setBadgeCountAsync).toHaveBeenCalledWith(3);
+});
+
+test('a badge count of 0 cancels no Android notification', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await nativePush.setBadgeCount(0);
+
+  expect(notifications.setBadgeCountAsync).not.toHaveBeenCalled();
+  platform.restore();
+});
+
+test('only the matching notifications are dismissed', async () => {
+  const content = { ...notification.request.content, data: { type: 'voicemail' } };
+  notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    notification,
+    { date: 0, request: { identifier: 'notification-2', trigger: null, content } },
+  ]);
+
+  await nativePush.dismissNotifications(({ data }) => data.type === 'voicemail');
+
+  expect(notifications.dismissNotificationAsync.mock.calls).toEqual([['notification-2']]);
 });

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { PushMessage, PushService } from '../push';
+import type { PushData, PushMessage, PushPresentation, PushService } from '../push';
 import { getIncomingCallId } from './callNotifications';
 
 /** Android channels by the `channelId` that the server sends. */
@@ -24,18 +24,22 @@ async function createAndroidChannels() {
 }
 
 function toPushMessage({ request: { content } }: Notifications.Notification): PushMessage {
-  return { title: content.title, body: content.body, data: content.data ?? {} };
+  return { title: content.title, body: content.body, data: (content.data ?? {}) as PushData };
 }
+
+const messageHandlers = new Set<(message: PushMessage) => PushPresentation>();
 
 Notifications.setNotificationHandler({
   async handleNotification(notification) {
+    const message = toPushMessage(notification);
+    const presentations = Array.from(messageHandlers, (handler) => handler(message));
     // In the foreground, the call screen announces an incoming call.
-    const shouldAlert = getIncomingCallId(notification) === null;
+    const shouldAlert = getIncomingCallId(notification) === null && !presentations.includes('hide');
     return {
       shouldShowBanner: shouldAlert,
       shouldShowList: shouldAlert,
       shouldPlaySound: shouldAlert,
-      shouldSetBadge: true,
+      shouldSetBadge: shouldAlert,
     };
   },
 });
@@ -45,24 +49,27 @@ export const nativePush: PushService = {
     return (await Notifications.getPermissionsAsync()).status;
   },
 
-  async register() {
+  async requestPermission() {
     // Android 13 shows the permission prompt only once a channel exists.
     if (Platform.OS === 'android') {
       await createAndroidChannels();
     }
-    const { granted } = await Notifications.requestPermissionsAsync();
-    if (!granted) {
-      return null;
-    }
+    return (await Notifications.requestPermissionsAsync()).status;
+  },
+
+  async register() {
     const { type, data } = await Notifications.getDevicePushTokenAsync();
     return { token: data, platform: type === 'ios' ? 'ios' : 'android' };
   },
 
-  onMessage(handler) {
-    const subscription = Notifications.addNotificationReceivedListener((notification) =>
-      handler(toPushMessage(notification)),
-    );
+  onToken(handler) {
+    const subscription = Notifications.addPushTokenListener(({ data }) => handler(data));
     return () => subscription.remove();
+  },
+
+  onMessage(handler) {
+    messageHandlers.add(handler);
+    return () => void messageHandlers.delete(handler);
   },
 
   onOpen(handler) {
@@ -81,6 +88,23 @@ export const nativePush: PushService = {
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
     return () => subscription.remove();
+  },
+
+  async setBadgeCount(count) {
+    // Android derives the badge from the delivered notifications. A count of 0 would cancel all of
+    // them, including that of a ringing call.
+    if (Platform.OS === 'ios') {
+      await Notifications.setBadgeCountAsync(count);
+    }
+  },
+
+  async dismissNotifications(shouldDismiss) {
+    const notifications = await Notifications.getPresentedNotificationsAsync();
+    await Promise.all(
+      notifications
+        .filter((notification) => shouldDismiss(toPushMessage(notification)))
+        .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+    );
   },
 
   async clearNotifications() {

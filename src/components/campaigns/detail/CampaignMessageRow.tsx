@@ -1,0 +1,24 @@
+import type { Schemas } from '../../../api/types';
+import { getFailureReason } from '../../../campaigns/campaignTexts';
+import { summarizeMessage } from '../../../messaging/messageTexts';
+import { MessageResultRow } from '../../messaging/MessageResultRow';
+import { Tag } from '../../ui';
+
+/** A customer's reply, or a campaign text that failed. */
+export function CampaignMessageRow({ message }: { message: Schemas['MessageWithContact'] }) {
+  return message.status === 'failed' ? (
+    <MessageResultRow
+      message={message}
+      text={getFailureReason(message)}
+      tag={<Tag label="Failed" tone="danger" />}
+      hasDivider={false}
+    />
+  ) : (
+    <MessageResultRow
+      message={message}
+      text={summarizeMessage(message)}
+      tag={message.keyword === 'opt_out' && <Tag label="Opted out" tone="warning" />}
+      hasDivider={false}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLabelsById } from '../../../contacts/useLabels';
+import { spacing } from '../../../theme';
+import { LabelPickerSheet } from '../../contacts/labels/LabelPickerSheet';
+import { Chip, ChipGroup, DetailRow, IconButton } from '../../ui';
+import { ROW_LABEL_WIDTH } from './NameRow';
+
+interface LabelsRowProps {
+  labelIds: string[];
+  onChange: (labelIds: string[]) => void;
+}
+
+export function LabelsRow({ labelIds, onChange }: LabelsRowProps) {
+  const labels = useLabelsById(labelIds);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const openPicker = () => setIsPickerVisible(true);
+
+  return (
+    <>
+      <DetailRow label="To" labelWidth={ROW_LABEL_WIDTH}>
+        <ChipGroup style={styles.chips}>
+          {labels.map((label) => (
+            <View key={label.id} style={styles.chip}>
+              <Chip
+                variant="removable"
+                label={label.name}
+                dotColor={label.color}
+                onPress={() => onChange(labelIds.filter((id) => id !== label.id))}
+              />
+            </View>
+          ))}
+          {labels.length > 0 ? (
+            <IconButton variant="outline" icon="add" label="Add labels" onPress={openPicker} />
+          ) : (
+            <Chip icon="add" label="Add labels" onPress={openPicker} />
+          )}
+        </ChipGroup>
+      </DetailRow>
+      <LabelPickerSheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        labelIds={labelIds}
+        onChange={onChange}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flex: 1, columnGap: spacing.tight },
+  chip: { maxWidth: '100%' },
+});
