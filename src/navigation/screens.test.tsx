@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildCampaign } from '../../dev/fakes/api/campaigns';
 import { buildContact } from '../../dev/fakes/api/contacts';
 import { buildVoicemail } from '../../dev/fakes/api/voicemails';
 import { renderRoutes } from '../../dev/testing/render';
@@ -7,12 +8,15 @@ import { createTestApp } from '../../dev/testing/testApp';
 import { RootStack } from './RootStack';
 import { Tabs } from './Tabs';
 
+const campaign = buildCampaign();
 const contact = buildContact();
 const voicemail = buildVoicemail();
 
 /** The parameters of the routes that require any. */
 const ROUTE_PARAMS: Record<string, object | undefined> = {
   AutoReply: { field: 'dndReply' },
+  CampaignDetail: { campaignId: campaign.id },
+  CampaignMessages: { campaignId: campaign.id, kind: 'replies' },
   CodeEntry: { email: 'sam@example.com' },
   ContactSheet: { contactId: contact.id },
   Conversation: { remoteNumber: '+14155550118' },
@@ -24,6 +28,7 @@ const { groups } = RootStack.config;
 
 function createOnboardedApp() {
   const app = createTestApp();
+  app.records.campaigns.push({ ...campaign });
   app.records.contacts.push({ ...contact });
   app.records.voicemails.push({ ...voicemail });
   return app;
