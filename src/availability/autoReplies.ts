@@ -5,17 +5,17 @@ export const MAX_AUTO_REPLY_LENGTH = 1600;
 /** The auto-replies, by the field that holds their text. */
 export const AUTO_REPLIES = {
   offHoursReply: {
-    title: 'Off-hours auto-reply',
+    name: 'Off-hours',
     tone: 'warning',
     explanation: 'Answers calls and texts outside office hours, when you choose Auto-reply there.',
   },
   dndReply: {
-    title: 'Do not disturb auto-reply',
+    name: 'Do not disturb',
     tone: 'accent',
     explanation: 'Answers calls and texts while Do not disturb is on.',
   },
   missedCallReply: {
-    title: 'Missed-call auto-reply',
+    name: 'Missed-call',
     tone: 'primary',
     explanation: 'Goes to callers whose call rang and wasn’t answered.',
   },

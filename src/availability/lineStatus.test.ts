@@ -1,7 +1,12 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { buildLineStatus } from '../../dev/fakes/api/availability';
 import { buildLoadedAvailability } from '../../dev/testing/availability';
+import { renderAppHook } from '../../dev/testing/render';
+import { createTestApp } from '../../dev/testing/testApp';
 import type { Schemas } from '../api/types';
-import { describeLineStatus, formatUpcomingTime } from './lineStatus';
+import { describeLineStatus, formatUpcomingTime, useLineStatus } from './lineStatus';
+import { useAvailability } from './useAvailability';
 
 test.each([
   ['2027-03-09T18:30:00-08:00', '6:30 PM'],
@@ -24,4 +29,17 @@ test.each<[Partial<Schemas['LineStatus']>, string]>([
   const availability = buildLoadedAvailability({ lineStatus: buildLineStatus(status) });
 
   expect(describeLineStatus(availability).label).toBe(expectedLabel);
+});
+
+test('a status whose next change has passed is unknown', async () => {
+  const app = createTestApp();
+  app.records.availability.lineStatus.changesAt = '2027-03-09T14:00:00-08:00';
+
+  const { result } = await renderAppHook(app, () => ({
+    ...useAvailability(),
+    status: useLineStatus(),
+  }));
+
+  await waitFor(() => expect(result.current.availability).toBeDefined());
+  expect(result.current.status).toBeNull();
 });

@@ -39,6 +39,11 @@ export function formatUpcomingTime(
   return zonedTime.format('MMM D');
 }
 
+export function describeDndEnd(availability: Availability): string {
+  const { dndUntil } = availability;
+  return `On until ${dndUntil ? formatUpcomingTime(dndUntil, availability) : 'you turn it off'}`;
+}
+
 export function describeLineStatus(availability: Availability): LineStatusText {
   const { state, changesAt } = availability.lineStatus;
   const { closedLabel, openDetail } = OFF_HOURS_TEXTS[availability.offHoursAction];

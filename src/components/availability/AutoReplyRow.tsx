@@ -15,12 +15,12 @@ interface AutoReplyRowProps {
 
 export function AutoReplyRow({ field, availability }: AutoReplyRowProps) {
   const navigation = useNavigation();
-  const { title, tone } = AUTO_REPLIES[field];
+  const { name, tone } = AUTO_REPLIES[field];
   return (
     <SettingsRow
       icon="flash"
       tone={tone}
-      title={title}
+      title={`${name} auto-reply`}
       subtitle={availability[field]}
       subtitleLineCount={1}
       detail={isAutoReplyEnabled(field, availability) ? undefined : 'Off'}

@@ -1,19 +1,10 @@
 import { useState } from 'react';
 
-import { formatUpcomingTime } from '../../availability/lineStatus';
-import {
-  useAvailability,
-  useUpdateAvailability,
-  type Availability,
-} from '../../availability/useAvailability';
+import { describeDndEnd } from '../../availability/lineStatus';
+import { useAvailability, useUpdateAvailability } from '../../availability/useAvailability';
 import { showRequestError } from '../system/showRequestError';
 import { SwitchRow } from '../ui';
 import { DoNotDisturbSheet } from './DoNotDisturbSheet';
-
-function describeEnd(availability: Availability): string {
-  const { dndUntil } = availability;
-  return `On until ${dndUntil ? formatUpcomingTime(dndUntil, availability) : 'you turn it off'}`;
-}
 
 /** A row for a SettingsGroup. Turning it on asks for how long. */
 export function DoNotDisturbRow({ hasExplanation = true }: { hasExplanation?: boolean }) {
@@ -36,7 +27,7 @@ export function DoNotDisturbRow({ hasExplanation = true }: { hasExplanation?: bo
         icon="moon"
         tone="accent"
         title="Do not disturb"
-        subtitle={availability?.dndOn ? describeEnd(availability) : explanation}
+        subtitle={availability?.dndOn ? describeDndEnd(availability) : explanation}
         value={availability?.dndOn ?? false}
         isDisabled={!availability}
         onValueChange={handleValueChange}

@@ -7,7 +7,7 @@ import {
   listDndOptions,
   type DndOption,
 } from '../../availability/dndOptions';
-import { formatUpcomingTime } from '../../availability/lineStatus';
+import { describeDndEnd, formatUpcomingTime } from '../../availability/lineStatus';
 import {
   useAvailability,
   useUpdateAvailability,
@@ -84,7 +84,9 @@ function LoadedSheet({
       icon="moon"
       tone="accent"
       title="Do not disturb"
-      subtitle="All calls go to voicemail, VIPs too."
+      subtitle={
+        availability.dndOn ? describeDndEnd(availability) : 'All calls go to voicemail, VIPs too.'
+      }
       footer={
         <Actions availability={availability} option={selectedOption} onSubmit={handleSubmit} />
       }

@@ -12,7 +12,7 @@ const BAR_HEIGHT = 22;
 const BAR_RADIUS = 7;
 const MARKER_WIDTH = 48;
 /** The average width of a character of a bar's label. */
-const LABEL_CHARACTER_WIDTH = 6;
+const LABEL_CHARACTER_WIDTH = 6.5;
 const AXIS_MARKS = [
   { minute: 6 * 60, label: '6 AM' },
   { minute: 12 * 60, label: 'Noon' },

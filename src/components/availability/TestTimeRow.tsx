@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Availability } from '../../availability/useAvailability';
-import { formatTime } from '../../lib/time';
+import { formatShortTime } from '../../lib/time';
 import { ZonedDateTimePicker } from '../system/ZonedDateTimePicker';
 import { DetailRow, Icon, IconTile, Text } from '../ui';
 
+const NO_BREAK_SPACE = '\u00a0';
 const DAY_FORMATS = {
   sameDay: '[Today]',
   nextDay: 'dddd',
@@ -42,7 +43,7 @@ export function TestTimeRow({ availability: { now, timezone }, time, onChange }:
       >
         <IconTile icon="calendar" shape="circle" />
         <Text weight="medium" style={styles.time}>
-          {time.calendar(now, DAY_FORMATS)}, {formatTime(time)}
+          {time.calendar(now, DAY_FORMATS)}, {formatShortTime(time).replace(' ', NO_BREAK_SPACE)}
         </Text>
       </DetailRow>
       {isPicking && (

@@ -4,8 +4,9 @@ import { useIsInCall } from '../../calling/useCall';
 import { formatDuration } from '../../lib/time';
 import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../theme';
 import type { GreetingRecorder } from '../../voicemail/useGreetingRecorder';
+import { showCallInProgressToast } from '../calling/showCallInProgressToast';
 import { useMicrophoneAccess } from '../calling/useMicrophoneAccess';
-import { Button, ButtonRow, Card, PressableScale, showToast, Tag, Text, Waveform } from '../ui';
+import { Button, ButtonRow, Card, PressableScale, Tag, Text, Waveform } from '../ui';
 import { useAudioClip } from './useAudioClip';
 
 const WAVEFORM_HEIGHT = 60;
@@ -26,7 +27,7 @@ export function GreetingRecorderCard({ recorder }: { recorder: GreetingRecorder 
 
   async function handleStart() {
     if (isInCall) {
-      showToast('Finish your current call first', { icon: 'call' });
+      showCallInProgressToast();
     } else if (await requestMicrophoneAccess('record your greeting')) {
       await recorder.startRecording();
     }

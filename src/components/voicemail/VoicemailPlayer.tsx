@@ -94,7 +94,7 @@ const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md },
-  controls: { flexDirection: 'row' },
+  controls: { flexDirection: 'row', marginHorizontal: -spacing.md },
   control: { flex: 1, alignItems: 'center', gap: spacing.xs },
   controlCircle: {
     ...centered,

@@ -9,6 +9,7 @@ import {
   seekClip,
   usePlaybackStore,
 } from '../../voicemail/playback';
+import { showCallInProgressToast } from '../calling/showCallInProgressToast';
 import { showErrorToast, showToast } from '../ui';
 
 function showPlaybackError() {
@@ -28,7 +29,7 @@ export function useAudioClip(id: string) {
   /** Returns false, and says why, when `source` cannot be played now. */
   function checkPlayable(source: AudioSource, { output } = DEFAULT_PLAYBACK_OPTIONS): boolean {
     if (isInCall && output) {
-      showToast('Finish your current call first', { icon: 'call' });
+      showCallInProgressToast();
       return false;
     }
     if (!isOnline && source.uri.startsWith('http')) {

@@ -25,26 +25,30 @@ import { countCodePoints } from '../../messaging/models';
 
 export function AutoReplyScreen({ route }: StaticScreenProps<{ field: AutoReplyField }>) {
   const { field } = route.params;
+  const title = `${AUTO_REPLIES[field].name} reply`;
   return (
-    <AvailabilityGate title={AUTO_REPLIES[field].title}>
-      {(availability) => <AutoReplyEditor field={field} availability={availability} />}
+    <AvailabilityGate title={title}>
+      {(availability) => (
+        <AutoReplyEditor title={title} field={field} availability={availability} />
+      )}
     </AvailabilityGate>
   );
 }
 
 interface AutoReplyEditorProps {
+  title: string;
   field: AutoReplyField;
   availability: Availability;
 }
 
-function AutoReplyEditor({ field, availability }: AutoReplyEditorProps) {
+function AutoReplyEditor({ title, field, availability }: AutoReplyEditorProps) {
   const navigation = useNavigation();
   const textUpdate = useUpdateAvailability();
   const switchUpdate = useUpdateAvailability(showRequestError);
   const [initialText] = useState(availability[field]);
   const [text, setText] = useState(initialText);
   const { allowLeaving } = useDiscardGuard(text !== initialText);
-  const { title, explanation } = AUTO_REPLIES[field];
+  const { explanation } = AUTO_REPLIES[field];
   const isTooLong = countCodePoints(text) > MAX_AUTO_REPLY_LENGTH;
 
   function saveReply() {

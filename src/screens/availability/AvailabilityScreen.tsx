@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import { ALWAYS_OPEN_HOURS } from '../../availability/hoursGrid';
 import { useUpdateAvailability, type Availability } from '../../availability/useAvailability';
@@ -23,6 +24,8 @@ import {
 import { formatTimeZone } from '../../lib/timeZone';
 
 const TITLE = 'Availability';
+/** In a narrower window, "Test my rules" would touch the title. */
+const MIN_FULL_LABEL_WIDTH = 350;
 
 const OFF_HOURS_ACTIONS: Segment<Availability['offHoursAction']>[] = [
   { value: 'ring', label: 'Ring', icon: 'call-outline', selectedIcon: 'call' },
@@ -38,17 +41,29 @@ export function AvailabilityScreen() {
   );
 }
 
+function RuleTestAction() {
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <NavBarAction
+      label={width / fontScale < MIN_FULL_LABEL_WIDTH ? 'Test' : 'Test my rules'}
+      accessibilityLabel="Test my rules"
+      onPress={() => navigation.navigate('RuleTest')}
+    />
+  );
+}
+
 function AvailabilitySettings({ availability }: { availability: Availability }) {
   const navigation = useNavigation();
   const { mutate: updateAvailability } = useUpdateAvailability(showRequestError);
   const { officeHoursEnabled } = availability;
   const openEditor = () => navigation.navigate('OfficeHours');
-  const testAction = (
-    <NavBarAction label="Test my rules" onPress={() => navigation.navigate('RuleTest')} />
-  );
 
   return (
-    <ScrollScreen background="grouped" header={<NavBar title={TITLE} trailing={testAction} />}>
+    <ScrollScreen
+      background="grouped"
+      header={<NavBar title={TITLE} trailing={<RuleTestAction />} />}
+    >
       <ConnectionBanner offlineMessage="Your rules keep working. Reconnect to change them." />
       <Section
         title={

@@ -15,7 +15,7 @@ export function VoicemailScreen() {
   return (
     <InboxList
       title="Voicemail"
-      offlineMessage="You can read your voicemail. Reconnect to listen."
+      offlineMessage="You can read your voicemail, but not play it."
       query={voicemails}
       keyExtractor={(voicemail) => voicemail.id}
       renderItem={({ item }) => <VoicemailRow voicemail={item} today={today} />}

@@ -194,6 +194,17 @@ describe('Voicemail detail', () => {
     await waitFor(() => expect(getPlayer()?.state).toBe('released'));
   });
 
+  test('nothing plays during a call', async () => {
+    await renderDetail();
+    await pressButton('Call back');
+    await pressButton('Minimize call');
+
+    await pressButton('Play');
+
+    expect(screen.getByText('Finish your current call first')).toBeOnTheScreen();
+    expect(app.services.audioPlayback).toMatchObject({ output: null, players: [] });
+  });
+
   test('Text opens the caller’s conversation', async () => {
     await renderDetail();
 
