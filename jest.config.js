@@ -7,6 +7,7 @@ const sharedOptions = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     { ...sharedOptions, displayName: 'iOS', preset: 'jest-expo' },

@@ -1,7 +1,7 @@
 // Fails if the iOS bundle, the Android bundle or the server's binary contains development code.
 import assert from 'node:assert';
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildServerBinaries, DEV_SERVER_PATH } from './devServer.mjs';
@@ -10,6 +10,9 @@ const TEST_LOGIN_ROUTE = '/dev/sessions';
 const PLATFORMS = ['ios', 'android'];
 
 function exportBundles() {
+  // Metro caches the inlined API address in TMPDIR, from where a release build could reuse it.
+  const cacheDirectory = path.resolve('node_modules/.cache/verify-production');
+  mkdirSync(cacheDirectory, { recursive: true });
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync(
     'expo',
@@ -18,6 +21,7 @@ function exportBundles() {
       stdio: 'inherit',
       env: {
         ...process.env,
+        TMPDIR: cacheDirectory,
         EXPO_PUBLIC_API_URL: 'https://api.example.com',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
