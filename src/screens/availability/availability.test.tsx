@@ -29,7 +29,11 @@ describe('Availability', () => {
   });
 
   test('a switch moves before the server answers', async () => {
-    app.server.handle('put', '/availability', () => new Promise<never>(() => {}));
+    let sendResponse = () => {};
+    app.server.handle('put', '/availability', async () => {
+      await new Promise<void>((resolve) => (sendResponse = resolve));
+      return app.records.availability;
+    });
     await renderApp(app, 'Availability');
 
     await pressControl('switch', SPAM_SWITCH);
@@ -37,6 +41,7 @@ describe('Availability', () => {
     expect(
       await screen.findByRole('switch', { name: SPAM_SWITCH, checked: false }),
     ).toBeOnTheScreen();
+    await act(async () => sendResponse());
   });
 
   test('an offline change is reverted and reported', async () => {
