@@ -81,7 +81,7 @@ export function ConversationHeader({ remoteNumber, thread }: ConversationHeaderP
   );
 }
 
-function Subtitle({ thread: { contact, remoteNumber, optedOut } }: { thread: Thread }) {
+function Subtitle({ thread: { contact, remoteNumber } }: { thread: Thread }) {
   const styles = useStyles();
   const contactText = contact?.name ? formatPhoneNumber(remoteNumber) : 'Contact';
   return (
@@ -94,7 +94,6 @@ function Subtitle({ thread: { contact, remoteNumber, optedOut } }: { thread: Thr
         style={styles.titleText}
       >
         {contact ? contactText : 'Unknown number'}
-        {optedOut && ' · Opted out'}
       </Text>
       <Icon name="chevron-forward" size={12} color="textMuted" />
     </View>

@@ -70,7 +70,6 @@ export const ConversationRowView = memo(function ConversationRowView({
   return isNew ? <FadeInView>{content}</FadeInView> : content;
 }, isDeepEqual);
 
-// Gaps are below a row, so loading an older page changes the height of no visible row.
 const useStyles = createThemedStyles(({ colors }) => ({
   grouped: { paddingBottom: GROUP_GAP },
   groupEnd: { paddingBottom: spacing.sm },

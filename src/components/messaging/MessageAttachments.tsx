@@ -100,8 +100,8 @@ function PhotoContent({ photo }: { photo: Photo }) {
       <Image accessibilityLabel="" source={source} style={StyleSheet.absoluteFill} />
       {progress !== undefined && (
         <View style={[StyleSheet.absoluteFill, styles.uploadOverlay]}>
-          <Text variant="caption" weight="semibold" color="onHero" numberOfLines={1}>
-            Uploading…
+          <Text variant="caption" weight="semibold" color="onHero" isTabular>
+            {Math.round(progress * 100)}%
           </Text>
           <ProgressBar
             label="Uploading photo"

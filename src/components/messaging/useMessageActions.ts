@@ -17,7 +17,7 @@ export function useMessageActions(message: DisplayedMessage) {
   const openLink = useOpenLink();
   const retrying = useRetryMessage();
   const deleting = useDeleteMessage();
-  // A campaign's counts derive from its texts, so the server neither retries nor deletes them.
+  // The server neither retries nor deletes a campaign text.
   const isEditable = ['queued', 'failed'].includes(message.status) && !message.campaignId;
   const canRetry = isEditable && message.status === 'failed';
 
