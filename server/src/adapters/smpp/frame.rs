@@ -6,6 +6,7 @@ use tokio_util::codec::{Decoder, LengthDelimitedCodec};
 
 /// Room for the largest `message_payload` and every other field.
 const MAX_FRAME_LENGTH: usize = 128 * 1024;
+const HEADER_LENGTH: usize = 16;
 const RESPONSE_FLAG: u32 = 0x8000_0000;
 
 pub struct Frame {
@@ -24,6 +25,9 @@ impl Frame {
         let command_id = header.try_get_u32()?.into();
         let status = header.try_get_u32()?.into();
         let sequence_number = header.try_get_u32()?;
+        if command_id == CommandId::DeliverSm {
+            replace_non_ascii_sender(&mut bytes[HEADER_LENGTH..]);
+        }
         let command = CommandCodec::new()
             .with_max_length(MAX_FRAME_LENGTH)
             .decode(&mut bytes);
@@ -42,6 +46,19 @@ impl Frame {
     pub fn is_response(&self) -> bool {
         u32::from(self.command_id) & RESPONSE_FLAG != 0
     }
+}
+
+/// The library refuses a PDU whose `source_addr` is not ASCII, which would lose the text.
+fn replace_non_ascii_sender(body: &mut [u8]) {
+    // `source_addr` follows the NUL that ends `service_type`, and one byte each for TON and NPI.
+    let sender = body
+        .iter_mut()
+        .skip_while(|byte| **byte != 0)
+        .skip(3)
+        .take_while(|byte| **byte != 0);
+    sender
+        .filter(|byte| !byte.is_ascii())
+        .for_each(|byte| *byte = b'?');
 }
 
 /// `command_length` counts itself, so each frame keeps its length field.

@@ -81,11 +81,11 @@ async fn segment_is_not_acknowledged_while_the_database_is_down() {
 
 #[tokio::test]
 async fn undecodable_delivery_does_not_block_the_next() {
-    const NON_ASCII_SENDER_PDU: &[u8] = b"\0\0\0\x18\0\0\0\x05\0\0\0\0\0\0\0\x07\0\x05\0Caf\xE9\0";
+    const TRUNCATED_PDU: &[u8] = b"\0\0\0\x18\0\0\0\x05\0\0\0\0\0\0\0\x07\0\x05\0Caf\xE9\0";
     let center = MessageCenter::spawn().await;
     let mut connection = center.bind_client(&[]).await;
 
-    connection.send_bytes(NON_ASCII_SENDER_PDU).await;
+    connection.send_bytes(TRUNCATED_PDU).await;
     let response = connection.expect_command(CommandId::DeliverSmResp).await;
     connection.deliver(build_delivery(0, b"Hello")).await;
 
@@ -94,6 +94,19 @@ async fn undecodable_delivery_does_not_block_the_next() {
         (7, CommandStatus::EsmeRxPAppn)
     );
     assert_eq!(center.handler.get_bodies(), ["Hello"]);
+}
+
+#[tokio::test]
+async fn text_from_a_non_ascii_sender_is_stored() {
+    const HEADER: &[u8] = b"\0\0\0\x32\0\0\0\x05\0\0\0\0\0\0\0\x07";
+    const BODY: &[u8] = b"\0\x05\0Caf\xE9\0\x01\x0114155550142\0\0\0\0\0\0\0\0\0\0\x02Hi";
+    let center = MessageCenter::spawn().await;
+    let mut connection = center.bind_client(&[]).await;
+
+    connection.send_bytes(&[HEADER, BODY].concat()).await;
+    connection.expect_command(CommandId::DeliverSmResp).await;
+
+    assert_eq!(center.handler.get_bodies(), ["Hi"]);
 }
 
 #[tokio::test]
