@@ -17,6 +17,17 @@ const SCREENSHOT_VARIANTS = {
   small: { ...SMALL_PHONE, colorScheme: 'light' },
 } as const;
 
+const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--allow-loopback-in-peer-connection',
+    '--autoplay-policy=no-user-gesture-required',
+    '--font-render-hinting=none',
+    '--disable-gpu',
+  ],
+};
+
 export default defineConfig<TestOptions, WorkerOptions>({
   fullyParallel: true,
   workers: Math.max(2, Math.floor(availableParallelism() / 2)),
@@ -31,20 +42,21 @@ export default defineConfig<TestOptions, WorkerOptions>({
     timezoneId: 'America/Los_Angeles',
     permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--use-fake-device-for-media-stream',
-        '--allow-loopback-in-peer-connection',
-        '--autoplay-policy=no-user-gesture-required',
-        '--font-render-hinting=none',
-        '--disable-gpu',
-      ],
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: ['interop/**', 'screenshots/**'] },
-    { name: 'interop', testDir: 'e2e/interop' },
+    {
+      name: 'interop',
+      testDir: 'e2e/interop',
+      // The production server sends no CORS headers, because a phone needs none.
+      use: {
+        launchOptions: {
+          ...LAUNCH_OPTIONS,
+          args: [...LAUNCH_OPTIONS.args, '--disable-web-security'],
+        },
+      },
+    },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, variant]) => ({
       name,
       testDir: 'e2e/screenshots',

@@ -49,20 +49,15 @@ type Settings = Awaited<ReturnType<typeof buildSettings>>;
 export class Deployment {
   /** Everything that the server has logged. */
   log = '';
-  private readonly server: ChildProcess;
-  private readonly exitPromise: Promise<unknown>;
+  private server!: ChildProcess;
+  private exitPromise!: Promise<unknown>;
 
   private constructor(
     readonly settings: Settings,
     private readonly pushGateway: Server,
   ) {
     execFileSync(DEV_SERVER_PATH, ['create-database'], { env: this.buildEnvironment() });
-    this.server = spawn(SERVER_PATH, ['serve'], {
-      env: this.buildEnvironment(),
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    this.server.stdout?.on('data', (chunk) => (this.log += chunk));
-    this.exitPromise = once(this.server, 'exit');
+    this.spawnServer();
   }
 
   static async start(peerSettings: Record<string, string>): Promise<Deployment> {
@@ -88,11 +83,14 @@ export class Deployment {
     return (await promisify(execFile)(SERVER_PATH, commandArguments, { env })).stdout;
   }
 
-  /** Sends SIGTERM and returns the exit code. */
-  async terminate(): Promise<number | null> {
+  /** Sends SIGTERM, starts a new process after the exit, and returns the exit code. */
+  async terminateAndRestart(): Promise<number | null> {
     this.server.kill('SIGTERM');
     await this.exitPromise;
-    return this.server.exitCode;
+    const { exitCode } = this.server;
+    this.spawnServer();
+    await waitForServer(this.url, () => this.stop());
+    return exitCode;
   }
 
   async stop() {
@@ -101,6 +99,15 @@ export class Deployment {
     this.pushGateway.close();
     execFileSync(DEV_SERVER_PATH, ['drop-database'], { env: this.buildEnvironment() });
     await rm(this.settings.STORAGE_URL, { recursive: true });
+  }
+
+  private spawnServer() {
+    this.server = spawn(SERVER_PATH, ['serve'], {
+      env: this.buildEnvironment(),
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    this.server.stdout?.on('data', (chunk) => (this.log += chunk));
+    this.exitPromise = once(this.server, 'exit');
   }
 
   private buildEnvironment() {
