@@ -1,5 +1,7 @@
 //! The error type of every route and workflow.
 
+use std::fmt;
+
 use actix_web::{HttpResponse, ResponseError, http::StatusCode};
 use diesel::result::{DatabaseErrorKind, Error as DieselError};
 use serde::Serialize;
@@ -149,15 +151,14 @@ impl ErrorCode {
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
-#[derive(Debug, Serialize, ToSchema, thiserror::Error)]
-#[error("{message}")]
+#[derive(Debug, Serialize, ToSchema)]
 pub struct ApiError {
     pub code: ErrorCode,
     /// A technical description for developers, never shown to users.
     pub message: String,
     /// Logged, never sent to the client.
     #[serde(skip)]
-    source: Option<anyhow::Error>,
+    cause: Option<anyhow::Error>,
 }
 
 impl ApiError {
@@ -165,7 +166,7 @@ impl ApiError {
         Self {
             code,
             message: message.into(),
-            source: None,
+            cause: None,
         }
     }
 
@@ -182,21 +183,33 @@ impl ApiError {
     }
 
     /// A dependency failed, and the same request may succeed later.
-    pub fn service_unavailable(service_name: &str, source: impl Into<anyhow::Error>) -> Self {
+    pub fn service_unavailable(service_name: &str, cause: impl Into<anyhow::Error>) -> Self {
         Self {
             code: ErrorCode::ServiceUnavailable,
             message: format!("{service_name} is unavailable"),
-            source: Some(source.into()),
+            cause: Some(cause.into()),
         }
     }
 }
 
+/// For logs: unlike `message`, this includes the cause.
+impl fmt::Display for ApiError {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        match &self.cause {
+            Some(cause) => write!(formatter, "{}: {cause:#}", self.message),
+            None => formatter.write_str(&self.message),
+        }
+    }
+}
+
+impl std::error::Error for ApiError {}
+
 impl From<anyhow::Error> for ApiError {
-    fn from(source: anyhow::Error) -> Self {
+    fn from(cause: anyhow::Error) -> Self {
         Self {
             code: ErrorCode::Internal,
             message: "internal server error".into(),
-            source: Some(source),
+            cause: Some(cause),
         }
     }
 }
@@ -205,12 +218,26 @@ impl From<DieselError> for ApiError {
     fn from(error: DieselError) -> Self {
         match error {
             DieselError::NotFound => Self::not_found("record"),
-            DieselError::DatabaseError(
-                DatabaseErrorKind::ClosedConnection | DatabaseErrorKind::UnableToSendCommand,
-                _,
-            ) => Self::service_unavailable("database", error),
+            _ if is_transient(&error) => Self::service_unavailable("database", error),
             _ => anyhow::Error::new(error).into(),
         }
+    }
+}
+
+fn is_transient(error: &DieselError) -> bool {
+    /// A deadlock, a server that stops or restarts, and an idle-transaction timeout.
+    const SQLSTATE_PREFIXES: [&str; 3] = ["40P01", "57P", "25P03"];
+    match error {
+        DieselError::DatabaseError(
+            DatabaseErrorKind::ClosedConnection | DatabaseErrorKind::UnableToSendCommand,
+            _,
+        ) => true,
+        DieselError::DatabaseError(_, information) => information.sqlstate().is_some_and(|code| {
+            SQLSTATE_PREFIXES
+                .iter()
+                .any(|prefix| code.as_str().starts_with(prefix))
+        }),
+        _ => false,
     }
 }
 
@@ -220,9 +247,28 @@ impl ResponseError for ApiError {
     }
 
     fn error_response(&self) -> HttpResponse {
-        if let Some(source) = &self.source {
-            tracing::error!("{}: {source:#}", self.message);
+        if self.cause.is_some() {
+            tracing::error!("{self}");
         }
         HttpResponse::build(self.status_code()).json(self)
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use anyhow::anyhow;
+    use serde_json::json;
+
+    use super::*;
+
+    #[test]
+    fn cause_is_logged_but_not_sent() {
+        let error = ApiError::service_unavailable("storage", anyhow!("disk is full"));
+
+        assert_eq!(error.to_string(), "storage is unavailable: disk is full");
+        assert_eq!(
+            json!(error),
+            json!({ "code": "service_unavailable", "message": "storage is unavailable" })
+        );
     }
 }

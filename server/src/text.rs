@@ -29,6 +29,14 @@ pub fn remove_nul(input: &str) -> String {
     input.replace('\0', "")
 }
 
+/// Replaces everything after `max_length` Unicode code points with an ellipsis.
+pub fn truncate_text(text: &str, max_length: usize) -> String {
+    match text.char_indices().nth(max_length) {
+        Some((end_index, _)) => format!("{}…", &text[..end_index]),
+        None => text.to_owned(),
+    }
+}
+
 /// Refuses `value` when it has more than `max_length` Unicode code points.
 pub fn check_length(field_name: &str, value: &str, max_length: usize) -> ApiResult<()> {
     let length = value.chars().count();

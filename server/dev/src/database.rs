@@ -48,9 +48,31 @@ pub async fn drop_database(address: &DatabaseAddress) -> anyhow::Result<()> {
         .await?)
 }
 
-pub async fn connect_to_maintenance_database(
+/// With `false`, cuts every connection to this one database and refuses new ones.
+pub async fn set_database_reachable(
     address: &DatabaseAddress,
-) -> anyhow::Result<Connection> {
+    is_reachable: bool,
+) -> anyhow::Result<()> {
+    let name = get_database_name(address)?;
+    let mut connection = connect_to_maintenance_database(address).await?;
+    let statement = format!(
+        "ALTER DATABASE {} ALLOW_CONNECTIONS {is_reachable}",
+        quote_identifier(name)
+    );
+    connection.batch_execute(&statement).await?;
+    if !is_reachable {
+        diesel::sql_query(
+            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+             WHERE datname = $1 AND usename = current_user",
+        )
+        .bind::<Text, _>(name)
+        .execute(&mut connection)
+        .await?;
+    }
+    Ok(())
+}
+
+async fn connect_to_maintenance_database(address: &DatabaseAddress) -> anyhow::Result<Connection> {
     connect(address.clone().dbname("postgres")).await
 }
 

@@ -4,8 +4,10 @@ pub mod call_load;
 pub mod database;
 pub mod event_client;
 pub mod fakes;
+pub mod flood;
 pub mod options;
 pub mod phone_client;
+pub mod polling;
 mod routes;
 pub mod seed;
 
@@ -32,9 +34,13 @@ pub async fn start_dev_server(options: DevOptions) -> anyhow::Result<DevServer> 
     let url: Url = format!("http://{}", listener.local_addr()?).parse()?;
 
     let fakes = Data::new(Fakes::new(&database));
+    let mut providers = fakes.to_providers();
+    if !options.speech_enabled {
+        providers.speech = None;
+    }
     let server_options = ServerOptions {
         config: options.build_config(&url)?,
-        providers: fakes.to_providers(),
+        providers,
         listener,
         database,
     };

@@ -5,6 +5,7 @@ use shopbell::server::{build_openapi_document, install_tls_provider};
 use shopbell_dev::{
     call_load::{CallLoadOptions, measure_call_load},
     database::{create_missing_database, drop_database},
+    flood::{FloodOptions, run_flood},
     options::DevOptions,
     start_dev_server,
 };
@@ -29,6 +30,8 @@ enum Command {
     DropDatabase,
     /// Holds many calls on a running dev server, and prints frame loss and delay as JSON.
     CallLoad(CallLoadOptions),
+    /// Loads the dev server on this machine with sign-in requests and stalled sockets.
+    Flood(FloodOptions),
 }
 
 #[tokio::main]
@@ -55,6 +58,9 @@ async fn run_command(arguments: Arguments) -> anyhow::Result<()> {
         Some(Command::DropDatabase) => drop_database(&arguments.options.database_url).await?,
         Some(Command::CallLoad(options)) => {
             println!("{}", serde_json::json!(measure_call_load(&options).await?))
+        }
+        Some(Command::Flood(options)) => {
+            println!("{}", serde_json::json!(run_flood(&options).await?))
         }
         None => {
             let dev_server = start_dev_server(arguments.options).await?;

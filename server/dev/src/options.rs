@@ -40,6 +40,13 @@ pub struct DevOptions {
     #[arg(long, env, default_value = DEFAULT_STORAGE_URL)]
     pub storage_url: String,
 
+    #[arg(long, env, default_value_t = 0)]
+    pub trusted_proxy_count: usize,
+
+    /// With false, the server runs as production does without SPEECH_URL.
+    #[arg(long, env, default_value_t = true, action = ArgAction::Set)]
+    pub speech_enabled: bool,
+
     /// Creates the demo business if the database lacks it.
     #[arg(long, env, default_value_t = true, action = ArgAction::Set)]
     pub seed_demo: bool,
@@ -54,7 +61,7 @@ impl DevOptions {
             allowed_countries: vec![Country::US, Country::CA],
             http: HttpConfig {
                 http_worker_count: self.http_worker_count,
-                trusted_proxy_count: 0,
+                trusted_proxy_count: self.trusted_proxy_count,
                 allows_any_origin: true,
             },
             identity: IdentityConfig {

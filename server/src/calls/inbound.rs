@@ -20,7 +20,6 @@ use crate::{
 
 /// Routes and stores a call, then returns while it continues in its own task.
 pub async fn receive_call(engine: &CallEngine, call: InboundCall) -> ApiResult<()> {
-    engine.check_accepting_calls()?;
     let (state, leg) = (&engine.state, call.leg);
     let mut transaction = state.begin_transaction().await?;
     let now = state.now();

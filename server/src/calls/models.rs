@@ -75,7 +75,7 @@ pub enum EndReason {
     /// The owner's audio was interrupted and did not return.
     ConnectionLost,
     DurationLimit,
-    /// The server instance crashed or stopped.
+    /// The server instance crashed or stopped, or the account was suspended or deleted.
     Interrupted,
 }
 

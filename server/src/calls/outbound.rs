@@ -4,7 +4,7 @@ use super::{
     engine::{CallCommand, CallEngine, CommandError, FirstLeg, check_offer},
     machine::{CallMachine, CallStart},
     models::{CallHeader, NewCall},
-    queries::insert_call,
+    queries::{insert_call, is_call_id_taken},
 };
 use crate::{
     auth::Owner,
@@ -30,7 +30,6 @@ pub async fn start_outbound_call(
     owner: Owner,
     request: NewCall,
 ) -> ApiResult<String> {
-    engine.check_accepting_calls()?;
     check_offer(&request.offer)?;
     let state = &engine.state;
     let (from, to) = authorize_dial(state, owner, &request.remote_number).await?;
@@ -88,12 +87,12 @@ async fn resume_repeated_call(
     owner: Owner,
     request: NewCall,
 ) -> ApiResult<String> {
-    let command = CallCommand::Reconnect(request.offer);
-    match engine.run_command(owner, request.id, command).await {
-        Err(error) if error.code == ErrorCode::NotFound => Err(ApiError::new(
+    if !is_call_id_taken(&mut *engine.state.get_connection().await?, request.id).await? {
+        return Err(ApiError::new(
             ErrorCode::CallInProgress,
             "another call holds the line",
-        )),
-        result => result,
+        ));
     }
+    let command = CallCommand::Reconnect(request.offer);
+    engine.run_command(owner, request.id, command).await
 }

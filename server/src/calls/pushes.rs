@@ -4,7 +4,7 @@ use jiff::Timestamp;
 
 use super::models::CallHeader;
 use crate::{
-    contacts::{ContactSummary, get_remote_party},
+    contacts::{ContactSummary, get_display_name, get_remote_party},
     db::ids::VoicemailId,
     error::ApiResult,
     notifications::send_push_now,
@@ -24,7 +24,7 @@ pub async fn send_ring_push(
         &header.remote_number,
     )
     .await?;
-    let caller_name = get_caller_name(header, caller.contact.as_ref());
+    let caller_name = get_display_name(caller.contact.as_ref(), &header.remote_number);
     let notification = PushNotification {
         title: caller_name.clone(),
         body: "Incoming call on your business line".into(),
@@ -56,16 +56,9 @@ pub fn build_unanswered_call_push(
         ),
     };
     PushNotification {
-        title: get_caller_name(header, contact),
+        title: get_display_name(contact, &header.remote_number),
         body: body.into(),
         badge_count: None,
         data,
-    }
-}
-
-fn get_caller_name(header: &CallHeader, contact: Option<&ContactSummary>) -> String {
-    match contact {
-        Some(contact) if !contact.name.is_empty() => contact.name.clone(),
-        _ => header.remote_number.format_for_display(),
     }
 }

@@ -11,8 +11,8 @@ use super::models::{CallHeader, CallOutcome, CallProgress};
 use crate::{
     db::{
         Connection,
-        ids::CallId,
-        schema::{calls, threads},
+        ids::{CallId, UserId},
+        schema::{calls, threads, users},
     },
     messages::Direction,
 };
@@ -49,6 +49,12 @@ pub async fn store_progress(
         Err(DatabaseError(UniqueViolation, _)) => Ok(false),
         _ => result.map(|_row_count| true),
     }
+}
+
+pub async fn is_call_id_taken(connection: &mut Connection, call_id: CallId) -> QueryResult<bool> {
+    diesel::select(diesel::dsl::exists(calls::table.find(call_id)))
+        .get_result(connection)
+        .await
 }
 
 pub async fn get_outcome(
@@ -100,6 +106,28 @@ pub async fn renew_leases(
     diesel::update(calls::table.filter(calls::id.eq_any(call_ids)))
         .set(calls::lease_expires_at.eq(now + LEASE_DURATION))
         .execute(connection)
+        .await
+}
+
+/// A call whose account is suspended or deleted.
+#[derive(Queryable)]
+pub struct DisabledAccountCall {
+    pub id: CallId,
+    pub user_id: UserId,
+    pub is_account_deleted: bool,
+}
+
+pub async fn find_disabled_account_calls(
+    connection: &mut Connection,
+    call_ids: &[CallId],
+) -> QueryResult<Vec<DisabledAccountCall>> {
+    let is_deleted = users::deleted_at.is_not_null();
+    calls::table
+        .inner_join(users::table)
+        .filter(calls::id.eq_any(call_ids))
+        .filter(is_deleted.or(users::suspended_at.is_not_null()))
+        .select((calls::id, calls::user_id, is_deleted))
+        .load(connection)
         .await
 }
 

@@ -17,7 +17,7 @@ pub use self::{
     import::{ImportRecord, ImportRequest, import_contacts},
     labels::{Label, LabelRequest, check_labels_exist, create_label},
     listing::search_contacts,
-    models::{Contact, ContactSource, ContactSummary},
+    models::{Contact, ContactSource, ContactSummary, get_display_name},
     number_flags::{
         NumberFlags, OptOutSource, RemoteParty, get_remote_party, set_customer_opt_out,
     },

@@ -13,7 +13,7 @@ use crate::{
         ids::{ContactId, LabelId},
         schema::{contact_labels, contact_phones, contacts, number_flags},
     },
-    phone::E164,
+    phone::{E164, RemoteAddress},
 };
 
 #[derive(
@@ -40,6 +40,14 @@ pub struct ContactSummary {
     #[diesel(select_expression = array(query_label_ids()))]
     #[diesel(select_expression_type = dsl::array<sql_types::Uuid, query_label_ids>)]
     pub label_ids: Vec<LabelId>,
+}
+
+/// Returns the contact's name, or else the formatted number.
+pub fn get_display_name(contact: Option<&ContactSummary>, remote_number: &RemoteAddress) -> String {
+    match contact {
+        Some(contact) if !contact.name.is_empty() => contact.name.clone(),
+        _ => remote_number.format_for_display(),
+    }
 }
 
 #[derive(Clone, Debug, Serialize, ToSchema, Queryable, Selectable)]

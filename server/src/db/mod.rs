@@ -36,6 +36,11 @@ pub type DatabaseAddress = tokio_postgres::Config;
 
 pub const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
 const CONNECTION_TIMEOUT: Duration = Duration::from_secs(10);
+/// By default, a connection whose peer vanishes without a reset hangs for up to two hours.
+const DEAD_PEER_TIMEOUT: Duration = Duration::from_secs(20);
+const KEEPALIVE_INTERVAL: Duration = Duration::from_secs(5);
+/// Frees the row locks of an instance that vanishes. A locked thread would block its calls.
+const SESSION_SETTINGS: &str = "SET idle_in_transaction_session_timeout = '30s'";
 
 #[derive(Clone)]
 pub struct Database {
@@ -90,9 +95,19 @@ impl Database {
 }
 
 pub async fn connect(address: &DatabaseAddress) -> anyhow::Result<Connection> {
+    let mut connection = open_connection(address).await?;
+    connection.batch_execute(SESSION_SETTINGS).await?;
+    Ok(connection)
+}
+
+async fn open_connection(address: &DatabaseAddress) -> anyhow::Result<Connection> {
     const FAILURE: &str = "cannot connect to PostgreSQL at DATABASE_URL";
     let mut address = address.clone();
-    address.connect_timeout(CONNECTION_TIMEOUT);
+    address
+        .connect_timeout(CONNECTION_TIMEOUT)
+        .tcp_user_timeout(DEAD_PEER_TIMEOUT)
+        .keepalives_idle(KEEPALIVE_INTERVAL)
+        .keepalives_interval(KEEPALIVE_INTERVAL);
     if requires_tls(&address) {
         let tls = MakeRustlsConnect::new(rustls::ClientConfig::with_platform_verifier()?);
         let (client, stream) = address

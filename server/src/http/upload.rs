@@ -13,7 +13,7 @@ pub struct FileUpload {
 }
 
 impl FileUpload {
-    /// Buffers at most `max_size` bytes, and fails with `size_error_code` for a larger file.
+    /// Fails with `size_error_code` as soon as the file exceeds `max_size` bytes.
     pub async fn read_from(
         mut form: Multipart,
         max_size: usize,
@@ -26,16 +26,15 @@ impl FileUpload {
             .map_err(convert_error)?
             .filter(|field| field.name() == Some("file"))
             .ok_or_else(|| ApiError::invalid_request("the form's first field is not named file"))?;
-        let file = field
-            .bytes(max_size)
-            .await
-            .map_err(|_| {
-                ApiError::new(
-                    size_error_code,
-                    format!("file has more than {max_size} bytes"),
-                )
-            })?
-            .map_err(convert_error)?;
-        Ok(Self { file })
+        // `Field::bytes` would read an oversized file to its end before it fails.
+        let mut file = Vec::new();
+        while let Some(chunk) = field.try_next().await.map_err(convert_error)? {
+            if file.len() + chunk.len() > max_size {
+                let message = format!("file has more than {max_size} bytes");
+                return Err(ApiError::new(size_error_code, message));
+            }
+            file.extend_from_slice(&chunk);
+        }
+        Ok(Self { file: file.into() })
     }
 }

@@ -3,7 +3,7 @@ use jiff::Timestamp;
 use super::keywords::apply_keyword;
 use crate::{
     availability::{RoutingInput, load_routing_input},
-    contacts::{ContactSummary, record_contact_activity},
+    contacts::{ContactSummary, get_display_name, record_contact_activity},
     db::ids::{CampaignId, MessageId, ThreadId},
     error::ApiResult,
     events::Event,
@@ -181,13 +181,8 @@ fn build_notification(
     };
     let mut body_parts = vec![attachment_label, text.body.trim()];
     body_parts.retain(|part| !part.is_empty());
-    let name = contact
-        .map(|contact| &contact.name)
-        .filter(|name| !name.is_empty());
     PushNotification {
-        title: name
-            .cloned()
-            .unwrap_or_else(|| text.sender.format_for_display()),
+        title: get_display_name(contact, &text.sender),
         body: body_parts.join(" · "),
         badge_count: None,
         data: PushData::Message {

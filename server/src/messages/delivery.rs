@@ -3,6 +3,7 @@
 use std::time::Duration;
 
 use anyhow::bail;
+use backon::{ConstantBuilder, Retryable};
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use jiff::{SignedDuration, Timestamp};
@@ -17,7 +18,7 @@ use super::{
 };
 use crate::{
     db::schema::messages,
-    error::ApiResult,
+    error::{ApiError, ApiResult, ErrorCode},
     events::Event,
     jobs::{Job, NewJob, Queue},
     phone::check_destination,
@@ -32,6 +33,10 @@ const SUBMIT_TIMEOUT: Duration = Duration::from_secs(120);
 /// A text that the carrier still defers after this long fails, so that the owner notices.
 const MAX_QUEUE_DURATION: SignedDuration = SignedDuration::from_hours(1);
 const MAX_RETRY_DELAY_SECONDS: i32 = 5;
+/// Outlasts a restart or failover of the database.
+const ACCEPTANCE_RETRY_POLICY: ConstantBuilder = ConstantBuilder::new()
+    .with_delay(Duration::from_millis(500))
+    .with_max_times(240);
 
 /// Why the carrier took nothing. The attempt is still queued and can safely run again.
 #[derive(Clone, Copy, Debug)]
@@ -150,20 +155,18 @@ async fn record_submit_result(
     attempt: SendAttempt,
     result: Result<String, SendError>,
 ) -> ApiResult<Option<Deferral>> {
-    let mut connection = state.get_connection().await?;
     let failure_reason = match result {
         Ok(carrier_ref) => {
-            mark_sent(state, &mut connection, attempt, &carrier_ref).await?;
-            apply_unmatched_receipts(state, &mut connection, &carrier_ref).await?;
+            record_acceptance(state, attempt, &carrier_ref).await?;
             return Ok(None);
         }
         Err(SendError::Throttled) => {
-            set_submitted(&mut connection, attempt, false).await?;
+            set_submitted(&mut *state.get_connection().await?, attempt, false).await?;
             return Ok(Some(Deferral::CarrierRateLimit));
         }
         Err(error @ SendError::Unavailable(_)) => {
             tracing::warn!(message_id = %attempt.message_id, "{error}");
-            set_submitted(&mut connection, attempt, false).await?;
+            set_submitted(&mut *state.get_connection().await?, attempt, false).await?;
             return Ok(Some(Deferral::CarrierUnavailable));
         }
         Err(error @ SendError::OutcomeUnknown(_)) => {
@@ -172,8 +175,26 @@ async fn record_submit_result(
         }
         Err(SendError::Rejected(reason)) => reason.into(),
     };
+    let mut connection = state.get_connection().await?;
     mark_failed(state, &mut connection, attempt, failure_reason).await?;
     Ok(None)
+}
+
+/// Retries through an outage. A sent text that shows as failed would be sent again by its owner.
+async fn record_acceptance(
+    state: &AppState,
+    attempt: SendAttempt,
+    carrier_ref: &str,
+) -> ApiResult<()> {
+    let store_status = || async {
+        let mut connection = state.get_connection().await?;
+        mark_sent(state, &mut connection, attempt, carrier_ref).await?;
+        Ok(apply_unmatched_receipts(state, &mut connection, carrier_ref).await?)
+    };
+    store_status
+        .retry(ACCEPTANCE_RETRY_POLICY)
+        .when(|error: &ApiError| error.code == ErrorCode::ServiceUnavailable)
+        .await
 }
 
 impl From<RejectionReason> for FailureReason {

@@ -14,6 +14,7 @@ use crate::{
     jobs::{Job, JobRegistry, NewJob},
     providers::push::{PushDevice, PushError, PushNotification},
     state::AppState,
+    text::truncate_text,
     transaction::Transaction,
 };
 
@@ -35,9 +36,7 @@ pub async fn enqueue_push(
     user_id: UserId,
     mut notification: PushNotification,
 ) -> ApiResult<()> {
-    if let Some((byte_index, _)) = notification.body.char_indices().nth(MAX_BODY_LENGTH) {
-        notification.body.replace_range(byte_index.., "…");
-    }
+    notification.body = truncate_text(&notification.body, MAX_BODY_LENGTH);
     let job = SendPush {
         user_id,
         notification,

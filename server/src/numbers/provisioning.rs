@@ -5,7 +5,9 @@ use diesel_async::RunQueryDsl;
 use jiff::Timestamp;
 use serde::{Deserialize, Serialize};
 
-use super::{NumberStatus, PhoneNumber, reservation::build_unavailable_error};
+use super::{
+    NumberStatus, PhoneNumber, queries::QUARANTINE_DURATION, reservation::build_unavailable_error,
+};
 use crate::{
     db::{ids::UserId, schema::phone_numbers},
     error::{ApiError, ApiResult},
@@ -75,8 +77,10 @@ pub async fn release_number(
             .optional()?;
     if let Some(e164) = released_number {
         // The job has no owner, so that it survives the erasure of the account.
+        let job = NewJob::without_owner(&ReturnNumberToCarrier { e164 });
+        // Returned earlier, numbers in quarantine would crowd the free ones out of every search.
         transaction
-            .enqueue_job(NewJob::without_owner(&ReturnNumberToCarrier { e164 }))
+            .enqueue_job(job.with_run_at(now + QUARANTINE_DURATION))
             .await?;
     }
     transaction.publish_event(user_id, Event::AccountChanged);

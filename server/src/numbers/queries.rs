@@ -9,7 +9,7 @@ use crate::{
 };
 
 /// Customers keep calling a released number, so nobody gets it for this long.
-const QUARANTINE_DURATION: SignedDuration = SignedDuration::from_hours(45 * 24);
+pub const QUARANTINE_DURATION: SignedDuration = SignedDuration::from_hours(45 * 24);
 
 /// Returns the owner's reserved or active number, or else the one released last.
 pub async fn find_number(

@@ -10,7 +10,7 @@ use crate::{
 
 const MAX_AREA_LENGTH: usize = 100;
 const MAX_RESULT_COUNT: usize = 20;
-/// More than the result count, because reserved and quarantined candidates are dropped.
+/// More than the result count, because reserved candidates are dropped.
 const MAX_CANDIDATE_COUNT: usize = 500;
 
 pub async fn search_available_numbers(

@@ -11,6 +11,9 @@ use crate::{
     text::normalize_identifier,
 };
 
+/// In bytes. Parsing a longer input would only occupy an HTTP worker.
+const MAX_TYPED_SIZE: usize = 256;
+
 /// A full number in canonical form, such as `+14155550101`. `Debug` hides all but two digits.
 #[derive(
     Clone, PartialEq, Eq, PartialOrd, Ord, Hash, Serialize, Deserialize, ToSchema, DieselNewType,
@@ -31,6 +34,9 @@ impl E164 {
     ///
     /// A possible length is enough, so an area code newer than the metadata works.
     pub fn parse_typed(input: &str, country: Country) -> Result<Self, NumberError> {
+        if input.len() > MAX_TYPED_SIZE {
+            return Err(NumberError::Invalid);
+        }
         let number = PhoneNumber::parse(normalize_identifier(input), Some(country.0))
             .map_err(|_| NumberError::Invalid)?;
         match number.is_possible_with_reason() {
@@ -169,6 +175,13 @@ mod tests {
         for input in ["", "hello", "12345", "415555010412345", "+"] {
             assert_eq!(parse_in_us(input), Err(NumberError::Invalid), "{input:?}");
         }
+    }
+
+    #[test]
+    fn oversized_input_is_invalid() {
+        let input = format!("{}415 555 0104", "a ".repeat(200));
+
+        assert_eq!(parse_in_us(&input), Err(NumberError::Invalid));
     }
 
     #[test]

@@ -17,7 +17,7 @@ use super::{
 };
 use crate::{
     auth::{Owner, lock_user},
-    error::ApiResult,
+    error::{ApiError, ApiResult},
     numbers::{PhoneNumber, activate_reserved_number},
     state::AppState,
 };
@@ -75,8 +75,9 @@ async fn get_billing_link(state: AppState, owner: Owner) -> Json<BillingLink> {
 async fn receive_billing_event(
     state: AppState,
     request: HttpRequest,
-    body: Bytes,
+    body: actix_web::Result<Bytes>,
 ) -> ApiResult<HttpResponse> {
+    let body = body.map_err(|error| ApiError::invalid_request(error.to_string()))?;
     let [timestamp, signature] = [TIMESTAMP_HEADER, SIGNATURE_HEADER].map(|name| {
         let value = request.headers().get(name);
         value

@@ -1,10 +1,12 @@
 use diesel::{
     dsl::sql,
+    prelude::*,
     sql_types::{Array, Bool, Text},
 };
 use diesel_async::RunQueryDsl;
-use jiff::SignedDuration;
+use jiff::{SignedDuration, Timestamp};
 use serde_json::json;
+use shopbell::db::schema::jobs;
 use uuid::Uuid;
 
 use crate::{
@@ -167,6 +169,23 @@ async fn number_stays_in_quarantine_after_the_erasure() {
     app.advance_clock(SignedDuration::from_hours(45 * 24));
 
     assert!(is_offered(&client, &owner.e164).await);
+}
+
+#[tokio::test]
+async fn number_returns_to_the_inventory_when_its_quarantine_ends() {
+    let app = TestApp::spawn().await;
+    let now = app.freeze_clock("2027-03-05T12:00:00Z");
+    let owner = app.create_owner().await;
+
+    owner.delete("/account").await.expect_success();
+
+    let returns_at: Timestamp = jobs::table
+        .filter(jobs::kind.eq("return_number_to_carrier"))
+        .select(jobs::run_at)
+        .get_result(&mut app.get_connection().await)
+        .await
+        .unwrap();
+    assert_eq!(returns_at, now + SignedDuration::from_hours(45 * 24));
 }
 
 #[tokio::test]

@@ -8,6 +8,7 @@ mod businesses;
 mod calls;
 mod campaigns;
 mod contacts;
+mod database;
 mod events;
 mod export;
 mod http;

@@ -94,11 +94,11 @@ async fn reserved_number_is_offered_only_to_its_holder() {
 }
 
 #[tokio::test]
-async fn concurrent_owners_never_get_one_number() {
+async fn concurrent_owners_on_two_instances_never_get_one_number() {
     let app = TestApp::spawn().await;
-    let clients =
-        join_all(["a", "b", "c", "d", "e", "f"].map(|name| create_registered_client(&app, name)))
-            .await;
+    let instances = [&app, &app.spawn_second_instance().await];
+    let owners = instances.iter().cycle().zip(["a", "b", "c", "d", "e", "f"]);
+    let clients = join_all(owners.map(|(app, name)| create_registered_client(app, name))).await;
 
     let responses = join_all(
         clients

@@ -20,6 +20,7 @@ use shopbell::{
         },
     },
 };
+use tokio::sync::Notify;
 use uuid::Uuid;
 
 use super::{clock::FakeClock, faults::SharedFaults};
@@ -66,6 +67,7 @@ pub enum SubmitBehavior {
     Deliver,
     AcceptWithoutReceipt,
     DeliverBeforeResponse,
+    /// Responds only after `release_response`.
     AcceptWithoutResponse,
     AcceptAndDisconnect,
     Throttle,
@@ -77,6 +79,7 @@ pub struct FakeMessaging {
     faults: SharedFaults,
     clock: Arc<FakeClock>,
     behavior: Mutex<SubmitBehavior>,
+    response_release: Notify,
     /// Weak, because the handler owns the providers.
     handler: OnceLock<Weak<dyn CarrierEventHandler>>,
 }
@@ -88,6 +91,7 @@ impl FakeMessaging {
             faults,
             clock,
             behavior: Mutex::default(),
+            response_release: Notify::new(),
             handler: OnceLock::new(),
         }
     }
@@ -99,6 +103,10 @@ impl FakeMessaging {
 
     pub fn set_behavior(&self, behavior: SubmitBehavior) {
         *self.behavior.lock() = behavior;
+    }
+
+    pub fn release_response(&self) {
+        self.response_release.notify_one();
     }
 
     fn check_faults(&self, message: &OutboundMessage) -> Result<(), SendError> {
@@ -165,7 +173,7 @@ impl MessagingProvider for FakeMessaging {
             SubmitBehavior::DeliverBeforeResponse => {
                 send_receipt(handler, receipt, Duration::ZERO).await
             }
-            SubmitBehavior::AcceptWithoutResponse => std::future::pending().await,
+            SubmitBehavior::AcceptWithoutResponse => self.response_release.notified().await,
             SubmitBehavior::AcceptAndDisconnect => {
                 return Err(SendError::OutcomeUnknown("connection closed".into()));
             }

@@ -4,7 +4,10 @@
 use jiff::Timestamp;
 use serde_json::{Value, json};
 
-use crate::providers::push::{PushData, PushDevice, PushNotification};
+use crate::{
+    providers::push::{PushData, PushDevice, PushNotification},
+    text::truncate_text,
+};
 
 const IOS_PLATFORM: u8 = 1;
 const ANDROID_PLATFORM: u8 = 2;
@@ -157,13 +160,6 @@ fn get_android_channel_id(data: &PushData) -> &'static str {
         PushData::Message { .. } => "messages",
         PushData::Voicemail { .. } => "voicemail",
         PushData::Campaign { .. } | PushData::Subscription => "account",
-    }
-}
-
-fn truncate_text(text: &str, max_length: usize) -> String {
-    match text.char_indices().nth(max_length) {
-        Some((end_index, _)) => format!("{}…", &text[..end_index]),
-        None => text.to_owned(),
     }
 }
 

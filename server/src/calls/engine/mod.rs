@@ -66,7 +66,7 @@ impl CallEngine {
     }
 
     /// A draining instance refuses new calls, so that the carrier or the proxy picks another.
-    pub(super) fn check_accepting_calls(&self) -> ApiResult<()> {
+    fn check_accepting_calls(&self) -> ApiResult<()> {
         if self.state.shutdown.is_cancelled() {
             let cause = anyhow!("instance is shutting down");
             return Err(ApiError::service_unavailable("calling", cause));
@@ -84,6 +84,8 @@ impl CallEngine {
     ) -> ApiResult<()> {
         // Registered before the commit, because a phone can answer as soon as the row is visible.
         let (registration, messages) = self.registry.register_call(&header);
+        // Checked after the registration, so that a drain either waits for this call or refuses it.
+        self.check_accepting_calls()?;
         transaction.commit().await?;
 
         let context = Arc::new(CallContext {

@@ -61,8 +61,7 @@ impl Writer {
         self.start_ring_push(self.initial_progress);
         while let Some(write) = self.writes.recv().await {
             if let Err(error) = self.apply_write(write).await {
-                let (call_id, error) = (self.context.header.id, anyhow::Error::new(error));
-                tracing::error!(%call_id, "call was not stored: {error:#}");
+                tracing::error!(call_id = %self.context.header.id, "call was not stored: {error}");
             }
         }
     }

@@ -106,7 +106,9 @@ pub enum CallInput {
     NameProcessed,
     /// Another call holds the line, so this one cannot ring.
     LineBusy,
-    /// The instance is stopping.
+    /// The operator has suspended the account.
+    AccountSuspended,
+    /// The instance is stopping, or the account is deleted.
     Interrupt,
 }
 

@@ -75,6 +75,9 @@ impl CallMachine {
             (_, CallInput::Tick) if self.reconnect_deadline.is_some_and(|time| now >= time) => {
                 Some(self.release_owner(EndReason::ConnectionLost))
             }
+            (_, CallInput::AccountSuspended) if self.is_holding_line() => {
+                Some(self.release_owner(EndReason::Interrupted))
+            }
             (_, CallInput::Interrupt) => Some(self.end_call(EndReason::Interrupted, Phase::Ended)),
             _ => None,
         }
@@ -134,6 +137,17 @@ impl CallMachine {
             Phase::PlayingGreeting => Phase::RecordingVoicemail,
             Phase::RecordingVoicemail | Phase::Closing | Phase::Ended => Phase::Ended,
         }
+    }
+
+    fn is_holding_line(&self) -> bool {
+        matches!(
+            self.phase,
+            Phase::Ringing
+                | Phase::Connecting
+                | Phase::Dialing
+                | Phase::RemoteRinging
+                | Phase::Connected
+        )
     }
 
     fn is_caller_waiting(&self) -> bool {

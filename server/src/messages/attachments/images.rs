@@ -79,6 +79,12 @@ fn decode_image(content: &[u8]) -> ApiResult<DynamicImage> {
 }
 
 fn check_dimensions((width, height): (u32, u32)) -> ApiResult<()> {
+    if width == 0 || height == 0 {
+        return Err(ApiError::new(
+            ErrorCode::InvalidImage,
+            format!("image has {width}x{height} pixels"),
+        ));
+    }
     if width.max(height) > MAX_INPUT_DIMENSION
         || u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT
     {

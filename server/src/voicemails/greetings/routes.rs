@@ -1,5 +1,6 @@
 use actix_multipart::Multipart;
 use actix_web::{HttpMessage, HttpRequest, HttpResponse, delete, get, post, put, web::Json};
+use jiff::SignedDuration;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
@@ -10,6 +11,7 @@ use super::{
 use crate::{
     audio::prompts::DEFAULT_GREETING,
     auth::Owner,
+    db::rate_limit::RateLimit,
     error::{ApiResult, ErrorCode},
     http::{file_response::build_file_response, upload::FileUpload},
     state::AppState,
@@ -18,6 +20,11 @@ use crate::{
 
 /// Holds a minute of uncompressed mono audio at 48 kHz.
 const MAX_UPLOAD_SIZE: usize = 6 * 1024 * 1024;
+const UPLOAD_LIMIT: RateLimit = RateLimit {
+    name: "greeting uploads",
+    max_count: 20,
+    window: SignedDuration::from_mins(10),
+};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -65,6 +72,10 @@ async fn save_recorded_greeting(
     owner: Owner,
     form: Multipart,
 ) -> ApiResult<Json<Greeting>> {
+    let subject = owner.user_id.to_string();
+    UPLOAD_LIMIT
+        .record_hit(&mut *state.get_connection().await?, &subject, state.now())
+        .await?;
     let upload = FileUpload::read_from(form, MAX_UPLOAD_SIZE, ErrorCode::PayloadTooLarge).await?;
     let clip = decode_greeting(&state, upload.file).await?;
     store_greeting(&state, owner.user_id, &clip, None).await?;

@@ -2,6 +2,10 @@
 
 use jiff::SignedDuration;
 use serde_json::json;
+use shopbell::{
+    storage::{FileType, StorageKey},
+    voicemails::write_recording,
+};
 use shopbell_dev::fakes::{speech::encode_transcript, voice::FakeCallState};
 
 use super::fixtures::{CUSTOMER_NUMBER, OTHER_NUMBER, TestCall, TestLine, generate_tone};
@@ -110,6 +114,24 @@ async fn voicemail_in_progress_survives_a_crash() {
 }
 
 #[tokio::test]
+async fn recording_of_a_call_whose_row_is_still_ringing_is_recovered() {
+    let line = TestLine::spawn().await;
+    let (peer, call) = spawn_peer(&line, &line.receive_call().await).await;
+    let call_id = serde_json::from_value(call.fetch_call().await["id"].take()).unwrap();
+    let key = StorageKey::new(line.owner.user_id, call_id, FileType::Wav);
+    write_recording(&peer.state, &key, &generate_tone(400.0, 2000))
+        .await
+        .unwrap();
+
+    crash_and_expire_leases(line, &peer);
+
+    assert_eq!(
+        call.wait_for_state("ended").await["voicemail"]["durationSec"],
+        2
+    );
+}
+
+#[tokio::test]
 async fn audio_continues_while_the_database_is_down() {
     let line = TestLine::spawn().await;
     let call = line.receive_call().await;
@@ -158,6 +180,18 @@ async fn draining_instance_refuses_new_calls() {
 
     let (response, _phone) = line.request_call(CUSTOMER_NUMBER).await;
     response.assert_error(503, "service_unavailable");
+}
+
+#[tokio::test]
+async fn draining_instance_answers_a_repeated_request_for_its_call() {
+    let line = TestLine::spawn().await;
+    let (response, phone) = line.request_call(CUSTOMER_NUMBER).await;
+    let id = &response.body["call"]["id"];
+    let request = json!({ "id": id, "remoteNumber": CUSTOMER_NUMBER, "offer": phone.offer });
+
+    line.app.state.shutdown.cancel();
+
+    assert_eq!(line.owner.post("/calls", request).await.status, 200);
 }
 
 #[tokio::test]

@@ -1,3 +1,4 @@
+mod disabled_accounts;
 pub mod fixtures;
 mod history;
 mod inbound;

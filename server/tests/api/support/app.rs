@@ -1,6 +1,5 @@
 use std::{net::Ipv4Addr, num::NonZeroUsize, ops::Deref, path::Path, sync::Arc};
 
-use diesel_async::SimpleAsyncConnection;
 use jiff::{SignedDuration, Timestamp};
 use serde_json::json;
 use shopbell::{
@@ -13,7 +12,7 @@ use shopbell::{
 };
 use shopbell_dev::{
     DevServer,
-    database::{connect_to_maintenance_database, drop_database},
+    database::{drop_database, set_database_reachable},
     fakes::Fakes,
     options::{DEFAULT_DATABASE_URL, DevOptions},
     seed::owners::create_generated_owner,
@@ -25,9 +24,9 @@ use uuid::Uuid;
 
 use super::{ApiClient, wait_until};
 
-/// The database and storage directory that a test's instances share.
+/// The settings, database and storage directory that a test's instances share.
 struct TestData {
-    database_address: DatabaseAddress,
+    options: DevOptions,
     storage_directory: TempDir,
 }
 
@@ -53,12 +52,29 @@ pub struct TestOwner {
 
 impl TestApp {
     pub async fn spawn() -> Self {
+        Self::spawn_with(|_options| {}).await
+    }
+
+    pub async fn spawn_with(configure_options: impl FnOnce(&mut DevOptions)) -> Self {
         let database_url = std::env::var("DATABASE_URL").unwrap_or(DEFAULT_DATABASE_URL.into());
         let mut database_address: DatabaseAddress = database_url.parse().unwrap();
         database_address.dbname(format!("shopbell_test_{}", Uuid::new_v4().simple()));
         let storage_directory = TempDir::new().unwrap();
+        let mut options = DevOptions {
+            database_url: database_address,
+            database_pool_size: 4,
+            host: Ipv4Addr::LOCALHOST.into(),
+            port: 0,
+            media_port: 0,
+            http_worker_count: NonZeroUsize::new(1),
+            storage_url: storage_directory.path().display().to_string(),
+            trusted_proxy_count: 0,
+            speech_enabled: true,
+            seed_demo: false,
+        };
+        configure_options(&mut options);
         Self::spawn_on(Arc::new(TestData {
-            database_address,
+            options,
             storage_directory,
         }))
         .await
@@ -80,23 +96,13 @@ impl TestApp {
             .with_env_filter("warn")
             .with_test_writer()
             .try_init();
-        let options = DevOptions {
-            database_url: data.database_address.clone(),
-            database_pool_size: 4,
-            host: Ipv4Addr::LOCALHOST.into(),
-            port: 0,
-            media_port: 0,
-            http_worker_count: NonZeroUsize::new(1),
-            storage_url: data.storage_directory.path().display().to_string(),
-            seed_demo: false,
-        };
         let runtime = Builder::new_multi_thread()
             .worker_threads(2)
             .enable_all()
             .build()
             .unwrap();
         let dev_server = runtime
-            .spawn(start_dev_server(options))
+            .spawn(start_dev_server(data.options.clone()))
             .await
             .unwrap()
             .unwrap();
@@ -179,22 +185,9 @@ impl TestApp {
 
     /// With `false`, cuts every connection to this test's database and refuses new ones.
     pub async fn set_database_reachable(&self, is_reachable: bool) {
-        let name = self.data.database_address.get_dbname().unwrap();
-        let mut connection = connect_to_maintenance_database(&self.data.database_address)
+        set_database_reachable(&self.data.options.database_url, is_reachable)
             .await
             .unwrap();
-        connection
-            .batch_execute(&format!(
-                "ALTER DATABASE {name} ALLOW_CONNECTIONS {is_reachable}"
-            ))
-            .await
-            .unwrap();
-        if !is_reachable {
-            let statement = format!(
-                "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = '{name}'"
-            );
-            connection.batch_execute(&statement).await.unwrap();
-        }
     }
 }
 
@@ -238,7 +231,7 @@ impl Drop for TestApp {
 
 impl Drop for TestData {
     fn drop(&mut self) {
-        let address = self.database_address.clone();
+        let address = self.options.database_url.clone();
         let runtime = Builder::new_current_thread().enable_all().build().unwrap();
         let result = std::thread::spawn(move || runtime.block_on(drop_database(&address)))
             .join()

@@ -5,7 +5,7 @@ use shopbell::providers::messaging::RejectionReason;
 use shopbell_dev::fakes::messaging::SubmitBehavior;
 
 use super::{CUSTOMER, TestLine, collect_field, get_id};
-use crate::support::ApiResponse;
+use crate::support::{ApiResponse, wait_until};
 
 async fn create_failed_text(line: &TestLine, body: &str) -> Value {
     line.set_carrier_behavior(SubmitBehavior::Reject(RejectionReason::Other));
@@ -131,6 +131,29 @@ async fn crash_during_a_submit_fails_that_text_and_sends_the_next() {
         collect_field(&line.fetch_accepted_texts().await, "/body"),
         ["1", "2"]
     );
+}
+
+#[tokio::test]
+async fn submit_response_during_a_database_outage_is_recorded_afterwards() {
+    let line = TestLine::spawn().await;
+    line.set_carrier_behavior(SubmitBehavior::AcceptWithoutResponse);
+    let path = format!(
+        "/messages/{}",
+        get_id(&line.send_text(CUSTOMER, "Hi").await)
+    );
+    line.wait_for_accepted_text().await;
+
+    line.app.set_database_reachable(false).await;
+    line.app.fakes.messaging.release_response();
+    line.get(&path)
+        .await
+        .assert_error(503, "service_unavailable");
+    line.app.set_database_reachable(true).await;
+
+    wait_until("the text is sent", async || {
+        line.get(&path).await.body["status"] == "sent"
+    })
+    .await;
 }
 
 #[tokio::test]

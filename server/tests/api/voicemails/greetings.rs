@@ -170,3 +170,17 @@ async fn blank_text_is_refused() {
 
     response.assert_error(400, "invalid_request");
 }
+
+#[tokio::test]
+async fn upload_beyond_twenty_in_ten_minutes_is_refused() {
+    let line = TestLine::spawn().await;
+    for _ in 0..20 {
+        upload_file(&line, b"text")
+            .await
+            .assert_error(400, "invalid_audio");
+    }
+
+    upload_file(&line, b"text")
+        .await
+        .assert_error(429, "rate_limited");
+}

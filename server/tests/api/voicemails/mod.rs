@@ -1,6 +1,7 @@
 mod greetings;
 mod mailbox;
 mod recording;
+mod without_speech;
 
 use std::time::Duration;
 

@@ -37,6 +37,7 @@ fn generate_input() -> impl Strategy<Value = CallInput> {
         20 => frequent_input,
         4 => status.clone().prop_map(CallInput::App),
         3 => status.prop_map(CallInput::Carrier),
+        1 => Just(CallInput::AccountSuspended),
         1 => Just(CallInput::Interrupt),
     ]
 }
