@@ -3,6 +3,7 @@ pub mod fixtures;
 mod history;
 mod inbound;
 mod instances;
+mod isolation;
 mod notifications;
 mod outbound;
 mod random_orders;
