@@ -74,7 +74,7 @@ test('an unanswered call leaves a playable voicemail', async ({
     .toBeGreaterThan(VOICEMAIL_CALL_SECONDS);
   await softphone.hangUp();
 
-  await openVoicemail(page);
+  await openVoicemail(page, /^\(415\) 555-0177/);
   await playVoicemail(page);
 
   const { data } = await api.GET('/voicemails');
