@@ -61,6 +61,26 @@ test('a busy number can be called again', async ({ page, simulator, owner }) => 
   await expect(getCurrentCall(page)).toContainText('Ringing…');
 });
 
+test('swiping a missed call reveals Call back, which dials it', async ({
+  page,
+  simulator,
+  owner,
+}) => {
+  const { id } = await simulator.startCall({ from: CUSTOMER_NUMBER, to: owner.e164 });
+  await simulator.endCall(id);
+  await openCallsTab(page);
+  const row = page.getByRole('button', { name: 'Missed · No answer' });
+
+  await row.dragTo(row, {
+    sourcePosition: { x: 80, y: 35 },
+    targetPosition: { x: 280, y: 35 },
+    steps: 8,
+  });
+  await page.getByRole('button', { name: 'Call back' }).click();
+
+  await expect(getCurrentCall(page)).toContainText('Ringing…');
+});
+
 test('answering on one phone stops the ring on the other', async ({
   page,
   browser,

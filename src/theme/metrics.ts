@@ -27,6 +27,9 @@ export const shadows = {
   sheet: { boxShadow: '0 -6px 24px rgba(12, 15, 27, 0.16)' },
 } as const;
 
+/** Suppresses the focus outline of a container, or of a control that draws its own. */
+export const noOutline = { outlineStyle: 'solid', outlineWidth: 0 } as const;
+
 /** Durations are in milliseconds. */
 export const motion = {
   pressScale: 0.97,

@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+import { noOutline } from './metrics';
+
 /** Each weight is a separate font family. Set `fontFamily`, never `fontWeight`. */
 export const fonts = {
   regular: 'Inter_400Regular',
@@ -36,8 +38,7 @@ export const inputTextStyle = {
   letterSpacing: typography.body.letterSpacing,
   minWidth: 0,
   padding: 0,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
+  ...noOutline,
 } as const satisfies TextStyle;
 
 /** `maxFontSizeMultiplier` for text in bars and controls whose size is fixed. */

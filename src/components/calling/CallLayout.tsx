@@ -7,6 +7,7 @@ import { useAccount } from '../../account/useAccount';
 import {
   COMPACT_FONT_SCALE,
   createThemedStyles,
+  noOutline,
   radii,
   sizes,
   spacing,
@@ -51,8 +52,12 @@ export function CallLayout({ onMinimize, controls, children }: CallLayoutProps) 
       </View>
       <ScrollView
         tabIndex={0}
+        style={noOutline}
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { gap, paddingVertical: gap }]}
+        contentContainerStyle={[
+          styles.content,
+          { gap, paddingTop: gap, paddingBottom: gap - spacing.sm },
+        ]}
       >
         {children}
       </ScrollView>
@@ -105,5 +110,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   lineText: { flexShrink: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.xl },
-  controls: { paddingHorizontal: spacing.lg },
+  controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

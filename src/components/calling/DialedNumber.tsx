@@ -9,6 +9,8 @@ import { Chip, PressableScale, showActionSheet, showErrorToast, Text } from '../
 
 /** The longest formatted number that fits a 320-point screen in the `display` style. */
 const MAX_DISPLAY_LENGTH = 14;
+/** Shorter input is not formatted, so that 911 is not shown as the area code "(911)". */
+const MIN_FORMATTED_LENGTH = 4;
 
 interface DialedNumberProps {
   input: string;
@@ -16,10 +18,11 @@ interface DialedNumberProps {
   onSearch: () => void;
 }
 
-/** The formatted number. While it is empty, the other two ways to enter one take its place. */
+/** The formatted number. While it is empty, it offers contact search and paste. */
 export function DialedNumber({ input, onChange, onSearch }: DialedNumberProps) {
   const country = useBusinessCountry();
-  const formattedNumber = formatPartialNumber(input, country);
+  const formattedNumber =
+    input.length < MIN_FORMATTED_LENGTH ? input : formatPartialNumber(input, country);
 
   async function pasteNumber() {
     // A denied clipboard read is treated as an empty clipboard.
@@ -40,9 +43,16 @@ export function DialedNumber({ input, onChange, onSearch }: DialedNumberProps) {
 
   if (!input) {
     return (
-      <View style={styles.line}>
-        <Chip variant="action" icon="search" label="Search contacts" onPress={onSearch} />
-        <Chip variant="action" icon="clipboard-outline" label="Paste" onPress={pasteNumber} />
+      <View>
+        <View style={styles.line}>
+          <Text variant="title1" weight="medium" color="textMuted" allowFontScaling={false}>
+            Enter a number
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Chip variant="action" icon="search" label="Search contacts" onPress={onSearch} />
+          <Chip variant="action" icon="clipboard-outline" label="Paste" onPress={pasteNumber} />
+        </View>
       </View>
     );
   }

@@ -23,7 +23,7 @@ export function DialerCaption({ input, error, matchCount }: DialerCaptionProps) 
     return (
       <Notice
         color="warning"
-        text={`${input} opens your phone’s own dialer and uses your personal number.`}
+        text={'This call opens your phone’s own dialer\nand uses your personal number.'}
       />
     );
   }

@@ -5,8 +5,8 @@ import { useSendText } from '../../messaging/useSendText';
 import { BottomSheet, SettingsGroup, SettingsRow, showToast } from '../ui';
 
 const QUICK_REPLIES = [
-  'I’m with a customer. I’ll call you right back.',
-  'Can’t talk right now. What can I help with?',
+  'I’m with a customer. I’ll call you back.',
+  'Can’t talk right now. How can I help?',
   'On my way. See you soon.',
 ];
 

@@ -5,7 +5,15 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, motion, radii, shadows, spacing, type Tone } from '../../theme';
+import {
+  createThemedStyles,
+  motion,
+  noOutline,
+  radii,
+  shadows,
+  spacing,
+  type Tone,
+} from '../../theme';
 import { BackgroundContext } from './BackgroundContext';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -156,7 +164,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
-  backdrop: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  backdrop: { flex: 1, ...noOutline },
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   sheet: {
     flexShrink: 1,

@@ -3,6 +3,7 @@ import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { useIsLayerCovered } from './layerStack';
 import { ToastHost } from './Toast';
 
 interface ModalLayerProps {
@@ -20,11 +21,12 @@ interface ModalLayerProps {
  * overlay also covers system sheets, so close the layer before opening one, such as the share sheet.
  */
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps) {
+  const isCovered = useIsLayerCovered();
   const content = (
     <GestureHandlerRootView onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
       <KeyboardDismissal />
       {children}
-      <ToastHost />
+      {!isCovered && <ToastHost />}
     </GestureHandlerRootView>
   );
   if (Platform.OS === 'ios') {
@@ -38,6 +40,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onRequestClose}
     >
       {content}

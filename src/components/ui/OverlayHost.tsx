@@ -12,6 +12,7 @@ import {
   type SheetAction,
 } from './dialogs';
 import { Heading } from './Heading';
+import { useHasModalLayer } from './layerStack';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 import { hideToast, ToastHost } from './Toast';
@@ -25,10 +26,11 @@ function closeOverlays() {
 /** Draws what `showToast`, `confirmAction` and `showActionSheet` request. Mount it once, after the navigator. */
 export function OverlayHost() {
   const { confirmation, actionSheet } = useDialogStore();
+  const hasModalLayer = useHasModalLayer();
   useEffect(() => closeOverlays, []);
   return (
     <>
-      <ToastHost />
+      {!hasModalLayer && <ToastHost />}
       <BottomSheet
         isVisible={actionSheet !== null}
         onClose={hideActionSheet}

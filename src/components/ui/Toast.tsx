@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -13,10 +13,7 @@ type ToastOptions = Partial<Omit<Toast, 'title'>>;
 
 const ACTION_TOAST_DURATION = 6000;
 
-const useToastStore = create<{ toast: Toast | null; hostIds: string[] }>(() => ({
-  toast: null,
-  hostIds: [],
-}));
+const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 /** Shows a brief confirmation, replacing the current toast. */
 export function showToast(title: string, options?: ToastOptions): void {
@@ -31,17 +28,9 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-/** The root and every ModalLayer mount a host. Only the last one mounted, the topmost, draws the toast. */
+/** Draws the current toast. The topmost ModalLayer mounts it, or OverlayHost when there is none. */
 export function ToastHost() {
-  const hostId = useId();
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
-
-  useEffect(() => {
-    useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-    return () =>
-      useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
-  }, [hostId]);
-
+  const toast = useToastStore((state) => state.toast);
   return toast && <ToastView toast={toast} />;
 }
 
