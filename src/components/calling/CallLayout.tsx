@@ -38,17 +38,19 @@ export function CallLayout({ onMinimize, controls, children }: CallLayoutProps) 
         { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + gap },
       ]}
     >
-      <View style={[styles.header, onMinimize && styles.headerWithButton]}>
-        {onMinimize && (
-          <IconButton
-            icon="chevron-down"
-            label="Minimize call"
-            color="onCall"
-            onPress={onMinimize}
-            style={styles.minimize}
-          />
-        )}
+      <View style={styles.header}>
+        <View style={[styles.headerSide, onMinimize && styles.buttonSide]}>
+          {onMinimize && (
+            <IconButton
+              icon="chevron-down"
+              label="Minimize call"
+              color="onCall"
+              onPress={onMinimize}
+            />
+          )}
+        </View>
         <LineLabel />
+        <View style={styles.headerSide} />
       </View>
       <ScrollView
         tabIndex={0}
@@ -91,13 +93,13 @@ function LineLabel() {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1 },
   header: {
-    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
   },
-  headerWithButton: { paddingHorizontal: sizes.touchTarget },
-  minimize: { position: 'absolute', left: spacing.sm },
+  headerSide: { flex: 1 },
+  buttonSide: { minWidth: 40 },
   lineLabel: {
     flexDirection: 'row',
     alignItems: 'center',

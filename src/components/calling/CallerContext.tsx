@@ -9,6 +9,7 @@ import { summarizeMessage } from '../../messaging/messageTexts';
 import { useThread } from '../../messaging/useThread';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Icon, Text, type IconName } from '../ui';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function CallCard({ children }: { children: ReactNode }) {
   return <View style={useStyles().card}>{children}</View>;
@@ -57,6 +58,7 @@ function ContextCard({ call, note }: { call: ActiveCall; note?: string | null })
 
 function ContextRow({ icon, title, text }: { icon: IconName; title: string; text: string }) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <View accessible style={styles.row}>
       <Icon name={icon} size={18} color="onCallMuted" />
@@ -64,7 +66,7 @@ function ContextRow({ icon, title, text }: { icon: IconName; title: string; text
         <Text variant="footnote" color="onCallMuted">
           {title}
         </Text>
-        <Text color="onCall" numberOfLines={3}>
+        <Text variant={isShortWindow ? 'subhead' : 'body'} color="onCall" numberOfLines={3}>
           {text}
         </Text>
       </View>

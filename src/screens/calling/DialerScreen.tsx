@@ -121,7 +121,7 @@ function DialerHeader() {
 const styles = StyleSheet.create({
   // The margin balances the close button, which centers the pill on the screen.
   line: { alignItems: 'center', marginRight: spacing.xxl },
-  display: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  display: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   caption: { alignItems: 'center', minHeight: 30 },
   keypad: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });
