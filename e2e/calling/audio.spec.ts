@@ -15,11 +15,13 @@ const OWNER_TONE_HZ = 700;
 const CUSTOMER_TONE_HZ = 1100;
 
 const test = base.extend<{ customerPage: Page }>({
-  customerPage: async ({ context, serverUrl }, use) => {
-    const customerPage = await context.newPage();
+  customerPage: async ({ browser, serverUrl }, use) => {
+    // A second tab in the owner's context would make Chromium throttle the app's frames.
+    const customerPage = await browser.newPage();
     await replaceMicrophone(customerPage, CUSTOMER_TONE_HZ);
     await customerPage.goto(`${serverUrl}/dev`);
     await use(customerPage);
+    await customerPage.close();
   },
 });
 

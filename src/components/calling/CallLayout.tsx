@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
+    flexShrink: 1,
     minHeight: sizes.controlSmall,
     paddingHorizontal: spacing.md,
     borderRadius: radii.full,

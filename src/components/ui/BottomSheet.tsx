@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -82,6 +83,14 @@ function Sheet({
     isVisible,
     onClose,
   );
+  const navigation = use(NavigationContext);
+
+  // A tapped notification can open another screen, which the sheet would otherwise cover.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isVisible, navigation, onClose],
+  );
+
   return (
     <ModalLayer label={accessibilityLabel ?? title} onRequestClose={onClose}>
       <View aria-hidden={!isVisible} style={[styles.fill, !isVisible && styles.inert]}>
