@@ -14,3 +14,7 @@ test('a name matches every number of its contact', () => {
 test('digits match only the numbers that contain them', () => {
   expect(listMatchedPhones('(415) 555-018')).toEqual(['+14155550183']);
 });
+
+test('digits also match a name that contains them', () => {
+  expect(listContactMatches([buildContact({ name: '24 Hour Tile' })], '24')).toHaveLength(1);
+});

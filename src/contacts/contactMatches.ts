@@ -15,6 +15,8 @@ export function getQueryDigits(query: string): string {
 export function listContactMatches(contacts: Contact[], query: string): ContactMatch[] {
   const digits = getQueryDigits(query);
   return contacts.flatMap((contact) =>
-    contact.phones.filter((phone) => phone.includes(digits)).map((phone) => ({ contact, phone })),
+    contact.phones
+      .filter((phone) => phone.includes(digits) || contact.name.includes(digits))
+      .map((phone) => ({ contact, phone })),
   );
 }

@@ -1,4 +1,9 @@
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import {
+  useIsMutating,
+  useMutation,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { getData } from '../api/client';
 import { useApi } from '../api/useApi';
@@ -45,8 +50,6 @@ export function useDeleteContact() {
   });
 }
 
-/** True while this phone's request to delete `contactId` is pending, and after it has succeeded. */
-export function useIsDeletedByThisPhone(contactId: string): boolean {
-  const deletions = useMutationState({ filters: { mutationKey: DELETE_MUTATION_KEY } });
-  return deletions.some(({ variables, status }) => variables === contactId && status !== 'error');
+export function useIsDeletingContact(): boolean {
+  return useIsMutating({ mutationKey: DELETE_MUTATION_KEY }) > 0;
 }

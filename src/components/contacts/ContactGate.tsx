@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../api/errors';
 import type { Contact } from '../../contacts/types';
 import { useContact } from '../../contacts/useContact';
-import { useIsDeletedByThisPhone } from '../../contacts/useContactMutations';
+import { useIsDeletingContact } from '../../contacts/useContactMutations';
 import { PendingScreen } from '../system/PendingScreen';
 import { EmptyState, NavBar, Screen } from '../ui';
 
@@ -15,10 +15,10 @@ interface ContactGateProps {
 /** Draws a whole screen for a contact that is loading, failed to load or no longer exists. */
 export function ContactGate({ contactId, children }: ContactGateProps) {
   const { data: contact, error, refetch } = useContact(contactId);
-  // The screen that deletes the contact stays mounted until it has navigated away.
-  const isLeaving = useIsDeletedByThisPhone(contactId);
+  // The event can overtake the response, and the deleting screen must stay mounted to navigate away.
+  const isDeleting = useIsDeletingContact();
 
-  if (hasErrorCode(error, 'not_found') && !isLeaving) {
+  if (hasErrorCode(error, 'not_found') && !isDeleting) {
     return (
       <Screen background="grouped" header={<NavBar />}>
         <EmptyState

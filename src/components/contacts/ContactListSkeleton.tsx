@@ -1,5 +1,5 @@
 import { ListSkeleton } from '../ui';
 
-export function ContactListSkeleton({ rowCount = 8 }: { rowCount?: number }) {
-  return <ListSkeleton rowCount={rowCount} rowHeight={60} avatarSize={40} />;
+export function ContactListSkeleton() {
+  return <ListSkeleton rowCount={8} rowHeight={60} avatarSize={40} />;
 }

@@ -64,6 +64,6 @@ function LabelDots({ labelIds }: { labelIds: string[] }) {
 
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.tight },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   dots: { flexDirection: 'row', gap: 3 },
 });

@@ -5,6 +5,7 @@ import { buildPage } from '../../../dev/fakes/api/InMemoryServer';
 import { buildMessage } from '../../../dev/fakes/api/messaging';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/render';
+import { stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp } from '../../../dev/testing/testApp';
 import type { Contact } from '../../contacts/types';
 
@@ -20,7 +21,7 @@ async function renderSheet(overrides?: Partial<Contact>) {
 
 test.each(['VIP', 'Mute', 'Block'])('the %s switch moves before the response', async (name) => {
   const { server } = await renderSheet();
-  server.handle('patch', '/contacts/{id}', () => new Promise<never>(() => {}));
+  server.handle('patch', '/contacts/{id}', stallResponse);
 
   await pressControl('switch', name);
 

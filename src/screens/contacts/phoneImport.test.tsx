@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildContact, buildLabel } from '../../../dev/fakes/api/contacts';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/render';
+import { stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp } from '../../../dev/testing/testApp';
 import type { AddressBookAccess } from '../../services/addressBook';
 
@@ -81,7 +82,7 @@ test('Select all applies only to the entries that match the search', async () =>
 
 test('the footer reports a running import', async () => {
   const app = await renderPhoneImport();
-  app.server.handle('post', '/contacts/import', () => new Promise<never>(() => {}));
+  app.server.handle('post', '/contacts/import', stallResponse);
   await pressControl('checkbox', 'Select all');
 
   await pressButton('Import 3 contacts');

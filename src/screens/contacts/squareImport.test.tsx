@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/fakes/api/InMemoryServer';
 import { pressButton } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/render';
+import { stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
 
 const CUSTOMER = { externalId: 'CUST1', name: 'Ana Ruiz', phones: ['+14155550100'] };
@@ -50,7 +51,7 @@ test('customers start selected', async () => {
 test('the customers found so far are counted while pages load', async () => {
   const app = createSquareApp({ isConnected: true });
   app.server.handle('get', '/square/customers', ({ query }) =>
-    query.cursor ? new Promise<never>(() => {}) : FIRST_PAGE,
+    query.cursor ? stallResponse() : FIRST_PAGE,
   );
 
   await renderSquareImport(app);

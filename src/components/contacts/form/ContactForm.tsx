@@ -120,7 +120,13 @@ export function ContactForm({ defaultValues, contact, onSaved, onDeleted }: Cont
             )}
           />
         </Field>
-        <ContactTextField name="notes" label="Notes" placeholder="Only you see these" multiline />
+        <ContactTextField
+          name="notes"
+          label="Notes"
+          placeholder="Only you see these"
+          multiline
+          style={styles.notes}
+        />
         {contact && <DeleteContactButton contact={contact} onDeleted={handleDeleted} />}
       </ScrollScreen>
     </FormProvider>
@@ -165,5 +171,6 @@ function DeleteContactButton({ contact, onDeleted }: { contact: Contact; onDelet
 const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   nameField: { flex: 1 },
+  notes: { minHeight: 72 },
   deleteButton: { marginTop: 'auto' },
 });

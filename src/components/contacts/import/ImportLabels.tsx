@@ -19,6 +19,7 @@ export function ImportLabels({ labelIds, onChange }: LabelChoicesProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
         {labels.map((label) => (
@@ -45,6 +46,7 @@ export function ImportLabels({ labelIds, onChange }: LabelChoicesProps) {
 const styles = StyleSheet.create({
   // The negative margin cancels the padding that holds the chips' touch targets.
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: -spacing.xs },
+  scroller: { flex: 1 },
   chips: {
     flexGrow: 1,
     justifyContent: 'flex-end',

@@ -81,7 +81,7 @@ export function PhoneImport({ onImported, otherSourceAction }: ImportFlowProps) 
               tone="primary"
               icon="lock-closed"
               title="Limited access"
-              message="Only the people you shared are listed."
+              message="Only people you shared."
               action={shareMoreAction}
               style={styles.banner}
             />

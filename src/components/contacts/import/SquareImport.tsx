@@ -21,13 +21,13 @@ import { ImportChecklist, type ImportFlowProps } from './ImportChecklist';
 import { ImportStatus } from './ImportStatus';
 import { SourceNotice } from './SourceNotice';
 
-const TITLE = 'Import from Square';
+const HEADER = <NavBar leading="cancel" title="Import from Square" />;
 
 export function SquareImport({ onImported, otherSourceAction }: ImportFlowProps) {
   const { entries, loadedCount, error, refetch } = useSquareCustomers();
   const disconnectAction = useDisconnectAction();
-  const header = (
-    <NavBar leading="cancel" title={TITLE} trailing={<NavBarAction {...disconnectAction} />} />
+  const connectedHeader = (
+    <NavBar leading="cancel" title="Square" trailing={<NavBarAction {...disconnectAction} />} />
   );
 
   if (hasErrorCode(error, 'square_not_connected')) {
@@ -36,7 +36,7 @@ export function SquareImport({ onImported, otherSourceAction }: ImportFlowProps)
   if (error || entries?.length === 0) {
     return (
       <SourceNotice
-        header={error ? <NavBar leading="cancel" title={TITLE} /> : header}
+        header={error ? HEADER : connectedHeader}
         primaryAction={{ label: 'Retry', icon: 'refresh', onPress: refetch }}
         otherSourceAction={otherSourceAction}
       >
@@ -54,7 +54,7 @@ export function SquareImport({ onImported, otherSourceAction }: ImportFlowProps)
   }
   if (!entries) {
     return (
-      <Screen header={<NavBar leading="cancel" title={TITLE} />}>
+      <Screen header={HEADER}>
         <ImportStatus
           text={loadedCount ? `Found ${formatCount(loadedCount, 'customer')}…` : 'Asking Square…'}
         />
@@ -63,7 +63,12 @@ export function SquareImport({ onImported, otherSourceAction }: ImportFlowProps)
     );
   }
   return (
-    <ImportChecklist source="square" entries={entries} header={header} onImported={onImported} />
+    <ImportChecklist
+      source="square"
+      entries={entries}
+      header={connectedHeader}
+      onImported={onImported}
+    />
   );
 }
 
@@ -92,7 +97,7 @@ function SquareConnection({ otherSourceAction }: Pick<ImportFlowProps, 'otherSou
 
   return (
     <SourceNotice
-      header={<NavBar leading="cancel" title={TITLE} />}
+      header={HEADER}
       primaryAction={{
         ...(error || isDenied
           ? { label: 'Retry', icon: 'refresh' }

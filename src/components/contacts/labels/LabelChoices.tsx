@@ -1,5 +1,6 @@
 import { useLabels } from '../../../contacts/useLabels';
 import { Chip, ChipGroup, Text, TextLink } from '../../ui';
+import { AddLabelButton } from './AddLabelButton';
 import { LabelEditorSheet } from './LabelEditorSheet';
 import { useLabelEditor } from './useLabelEditor';
 
@@ -39,7 +40,13 @@ export function LabelChoices({ labelIds, onChange, canCreate = true }: LabelChoi
           onPress={() => toggleLabel(label.id)}
         />
       ))}
-      {canCreate && <Chip icon="add" label="New label" onPress={createLabel} />}
+      {canCreate && (
+        <AddLabelButton
+          label="New label"
+          isCompact={Boolean(labels?.length)}
+          onPress={createLabel}
+        />
+      )}
       <LabelEditorSheet {...sheetProps} onSaved={(label) => toggleLabel(label.id)} />
     </ChipGroup>
   );

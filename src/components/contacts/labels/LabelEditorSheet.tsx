@@ -119,11 +119,13 @@ function DeleteLabelButton({ label, onDeleted }: { label: Label; onDeleted: () =
       label="Delete"
       isLoading={deletion.isPending}
       onPress={deleteLabel}
+      style={styles.deleteButton}
     />
   );
 }
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
+  deleteButton: { paddingHorizontal: spacing.lg },
   saveButton: { flex: 1 },
 });

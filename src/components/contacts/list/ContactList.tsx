@@ -27,13 +27,25 @@ interface ContactListProps {
 export function ContactList({ view, sections, selection }: ContactListProps) {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ListEntry>>(null);
+  const targetLetter = useRef<string | null>(null);
   const refreshProps = usePullToRefresh(useInvalidateContacts());
   const isSectioned = view.sort === 'name' && !view.filter.query;
   const entries = useMemo(() => buildListEntries(sections, isSectioned), [sections, isSectioned]);
   useScrollToTop(listRef);
 
-  function scrollToLetter(letter: string) {
-    listRef.current?.scrollToIndex({ index: findLetterEntryIndex(entries, letter) });
+  /** A jump takes several renders. Of the letters touched meanwhile, only the last is visited. */
+  async function scrollToLetter(letter: string) {
+    const isScrolling = targetLetter.current !== null;
+    targetLetter.current = letter;
+    if (isScrolling) {
+      return;
+    }
+    let reachedLetter;
+    while (reachedLetter !== targetLetter.current) {
+      reachedLetter = targetLetter.current;
+      await listRef.current?.scrollToIndex({ index: findLetterEntryIndex(entries, reachedLetter) });
+    }
+    targetLetter.current = null;
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMainPhone } from '../../../contacts/displayName';
@@ -8,9 +9,8 @@ import { useContactAt, type ContactListView } from '../../../contacts/useContact
 import type { ContactSelection } from '../../../contacts/useContactSelection';
 import { playHaptic } from '../../../lib/haptics';
 import { spacing } from '../../../theme';
-import { CheckIndicator, IconTile, ListRow, Tag, Text } from '../../ui';
+import { CheckIndicator, IconTile, ListRow, SkeletonBlock, Tag, Text } from '../../ui';
 import { ContactAvatar } from '../ContactAvatar';
-import { ContactListSkeleton } from '../ContactListSkeleton';
 import { ContactTitle } from '../ContactTitle';
 import { ContactSubtitle } from './ContactSubtitle';
 
@@ -31,7 +31,7 @@ export function ContactListItem({
   const cacheContact = useCacheContact();
   const { contact, error, refetch } = useContactAt(view, contactIndex);
   if (!contact) {
-    return error ? <RetryRow onPress={refetch} /> : <ContactListSkeleton rowCount={1} />;
+    return error ? <RetryRow onPress={refetch} /> : <PlaceholderRow />;
   }
   const isSelected = selectedIds?.has(contact.id) ?? false;
 
@@ -76,6 +76,15 @@ function StatusTag({ contact }: { contact: Contact }) {
   }
   return contact.optedOut && <Tag label="Opted out" tone="warning" />;
 }
+
+/** Has no animation, because a jump along the index mounts several screens of these at once. */
+const PlaceholderRow = memo(function PlaceholderRow() {
+  return (
+    <ListRow leading={<SkeletonBlock width={40} height={40} isFaint />}>
+      <SkeletonBlock width="52%" isFaint />
+    </ListRow>
+  );
+});
 
 function RetryRow({ onPress }: { onPress: () => void }) {
   return (

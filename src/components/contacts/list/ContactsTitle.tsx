@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import type { ContactSelection } from '../../../contacts/useContactSelection';
 import { Button, LargeTitle, showActionSheet } from '../../ui';
 import { useImportActions } from './useImportActions';
 
+/** On a narrower screen, the buttons fit beside the title only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 350;
+
 export function ContactsTitle({ selection }: { selection: ContactSelection }) {
   const navigation = useNavigation();
   const importActions = useImportActions();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   function chooseImportSource() {
     if (importActions.length === 1) {
@@ -34,13 +39,13 @@ export function ContactsTitle({ selection }: { selection: ContactSelection }) {
           <Button
             size="small"
             variant="soft"
-            icon="download-outline"
+            icon={hasIcons ? 'download-outline' : undefined}
             label="Import"
             onPress={chooseImportSource}
           />
           <Button
             size="small"
-            icon="add"
+            icon={hasIcons ? 'add' : undefined}
             label="New"
             accessibilityLabel="New contact"
             onPress={() => navigation.navigate('ContactForm', {})}

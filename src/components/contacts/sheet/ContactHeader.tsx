@@ -5,12 +5,14 @@ import { getMainPhone } from '../../../contacts/displayName';
 import type { Contact } from '../../../contacts/types';
 import { useLabelsById } from '../../../contacts/useLabels';
 import { spacing } from '../../../theme';
-import { Chip, ChipGroup, IconButton } from '../../ui';
+import { Chip, ChipGroup } from '../../ui';
 import { ContactAvatar } from '../ContactAvatar';
 import { ContactTitle } from '../ContactTitle';
+import { AddLabelButton } from '../labels/AddLabelButton';
 import { LabelPickerSheet } from '../labels/LabelPickerSheet';
 
-const MAX_CHIP_COUNT = 5;
+const MAX_CHIP_COUNT = 3;
+const MAX_LARGE_NAME_LENGTH = 24;
 
 interface ContactHeaderProps {
   contact: Contact;
@@ -28,8 +30,8 @@ export function ContactHeader({ contact, onLabelsChange }: ContactHeaderProps) {
       <View style={styles.identity}>
         <ContactTitle
           role="heading"
-          variant="title1"
-          numberOfLines={3}
+          variant={contact.name.length > MAX_LARGE_NAME_LENGTH ? 'title2' : 'title1'}
+          numberOfLines={4}
           iconSize={20}
           contact={contact}
           remoteNumber={getMainPhone(contact)}
@@ -37,16 +39,14 @@ export function ContactHeader({ contact, onLabelsChange }: ContactHeaderProps) {
         />
         <ChipGroup>
           {labels.slice(0, MAX_CHIP_COUNT).map((label) => (
-            <Chip key={label.id} label={label.name} dotColor={label.color} />
+            <View key={label.id} style={styles.chip}>
+              <Chip label={label.name} dotColor={label.color} />
+            </View>
           ))}
           {labels.length > MAX_CHIP_COUNT && (
             <Chip label={`${labels.length - MAX_CHIP_COUNT} more`} onPress={openPicker} />
           )}
-          {labels.length > 0 ? (
-            <IconButton variant="outline" icon="add" label="Add label" onPress={openPicker} />
-          ) : (
-            <Chip icon="add" label="Add label" onPress={openPicker} />
-          )}
+          <AddLabelButton label="Add label" isCompact={labels.length > 0} onPress={openPicker} />
         </ChipGroup>
       </View>
       <LabelPickerSheet
@@ -60,6 +60,7 @@ export function ContactHeader({ contact, onLabelsChange }: ContactHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: spacing.lg },
+  header: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.xs },
+  chip: { maxWidth: '100%' },
   identity: { flex: 1, gap: spacing.xs },
 });

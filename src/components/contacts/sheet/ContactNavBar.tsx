@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { getContactName } from '../../../contacts/displayName';
 import type { Contact } from '../../../contacts/types';
+import { sizes } from '../../../theme';
 import { IconButton, NavBar, NavBarAction, showActionSheet, type SheetAction } from '../../ui';
 import { useConfirmContactDeletion } from '../useConfirmContactDeletion';
 
@@ -33,7 +34,12 @@ export function ContactNavBar({ contact, onOptOut }: { contact: Contact; onOptOu
     <NavBar
       trailing={
         <>
-          <IconButton icon="ellipsis-horizontal" label="More" onPress={showMoreActions} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More"
+            size={sizes.touchTarget}
+            onPress={showMoreActions}
+          />
           <NavBarAction
             label="Edit"
             onPress={() => navigation.navigate('ContactForm', { contactId: contact.id })}

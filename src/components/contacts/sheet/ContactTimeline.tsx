@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorText } from '../../../api/errorTexts';
 import type { PagedQuery } from '../../../api/usePagedQuery';
-import { getTimelineRecord } from '../../../contacts/timelineEntry';
+import { getTimelineRecord } from '../../../contacts/timelineItems';
 import type { Contact } from '../../../contacts/types';
 import { useContactTimeline } from '../../../contacts/useContactTimeline';
 import { spacing } from '../../../theme';

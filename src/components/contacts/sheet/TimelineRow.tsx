@@ -5,21 +5,23 @@ import {
   describeTimelineItem,
   getTimelineRecord,
   type TimelineItem,
-} from '../../../contacts/timelineEntry';
+} from '../../../contacts/timelineItems';
 import { formatListTime } from '../../../lib/time';
 import { spacing } from '../../../theme';
 import { IconTile, Row, Text } from '../../ui';
+import { TranscriptPreview } from '../../voicemail/TranscriptPreview';
 
 export function TimelineRow({ item, contactName }: { item: TimelineItem; contactName: string }) {
   const navigation = useNavigation();
   const { icon, tone, title, detail } = describeTimelineItem(item, contactName);
   const { at, remoteNumber } = getTimelineRecord(item);
+  const voicemail = item.type === 'call' ? item.call.voicemail : null;
 
   function openItem() {
     if (item.type === 'message') {
       navigation.navigate('Conversation', { remoteNumber, messageId: item.message.id });
-    } else if (item.call.voicemail) {
-      navigation.navigate('VoicemailDetail', { voicemailId: item.call.voicemail.id });
+    } else if (voicemail) {
+      navigation.navigate('VoicemailDetail', { voicemailId: voicemail.id });
     } else {
       navigation.navigate('Conversation', { remoteNumber });
     }
@@ -41,7 +43,9 @@ export function TimelineRow({ item, contactName }: { item: TimelineItem; contact
           <Text variant="footnote" color="textMuted" numberOfLines={1}>
             {detail}
           </Text>
-        ) : null}
+        ) : (
+          voicemail && <TranscriptPreview voicemail={voicemail} variant="footnote" />
+        )}
       </View>
     </Row>
   );

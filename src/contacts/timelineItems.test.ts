@@ -1,7 +1,7 @@
 import { buildCall } from '../../dev/fakes/api/calls';
 import { buildAttachment, buildMessage } from '../../dev/fakes/api/messaging';
 import { buildVoicemail } from '../../dev/fakes/api/voicemails';
-import { describeTimelineItem } from './timelineEntry';
+import { describeTimelineItem } from './timelineItems';
 
 test.each([
   ['Maria texted', buildMessage()],

@@ -42,12 +42,10 @@ export function describeTimelineItem(item: TimelineItem, contactName: string) {
   if (!voicemail) {
     return describeCall(item.call);
   }
-  const fallback =
-    voicemail.transcriptStatus === 'pending' ? 'Transcribing…' : 'Transcript unavailable';
   return {
     icon: 'recording',
     tone: 'accent',
     title: `Voicemail · ${formatDuration(voicemail.durationSec)}`,
-    detail: voicemail.transcript || fallback,
+    detail: voicemail.transcript,
   } as const;
 }
