@@ -2,6 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppStage } from '../account/appStage';
+import { hideActionSheet, resolveConfirmation } from '../components/ui';
 import type { PushData } from '../services/push';
 import { useServices } from '../services/useServices';
 
@@ -29,8 +30,14 @@ export function usePushNavigation(navigation: RootNavigation, isReady: boolean):
   const hasMainRoutes = useAppStage() === 'main' && isReady;
 
   useEffect(() => {
-    if (hasMainRoutes) {
-      return push.onOpen(({ data }) => openPushScreen(navigation, data));
+    if (!hasMainRoutes) {
+      return;
     }
+    return push.onOpen(({ data }) => {
+      // A dialog that was left open would seem to be about the new screen.
+      hideActionSheet();
+      resolveConfirmation(false);
+      openPushScreen(navigation, data);
+    });
   }, [push, navigation, hasMainRoutes]);
 }

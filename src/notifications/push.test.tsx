@@ -134,6 +134,17 @@ describe('a tap', () => {
     expect(await screen.findByRole('heading', { name: 'Messages' })).toBeOnTheScreen();
   });
 
+  test('declines a confirmation that was left open', async () => {
+    await renderApp(app, 'CampaignForm', { campaign: buildCampaign() });
+    await pressButton('Delete draft');
+    const question = await screen.findByText('Delete “Spring tune-up”?');
+
+    await tapNotification(buildTextPush());
+
+    await waitFor(() => expect(question).not.toBeOnTheScreen());
+    expect(app.server.getRequests('delete', '/campaigns/{id}')).toEqual([]);
+  });
+
   test.each<[PushData, string]>([
     [{ type: 'missed_call', callId: 'call-1', remoteNumber: CUSTOMER_NUMBER }, 'No calls yet'],
     [{ type: 'voicemail', voicemailId: 'voicemail-1' }, 'The water heater is knocking.'],

@@ -5,7 +5,7 @@ import { useServerEvent } from '../api/events';
 import { useApi } from '../api/useApi';
 import { useDebouncedValue } from '../lib/useDebouncedValue';
 
-export const SEARCH_PLACEHOLDER = 'Search people, texts, voicemail';
+export const SEARCH_LABEL = 'Search people, texts, voicemail';
 
 const SEARCH_QUERY_KEY = ['search'];
 const MAX_QUERY_LENGTH = 200;

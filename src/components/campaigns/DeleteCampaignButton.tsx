@@ -2,14 +2,14 @@ import { getCampaignName } from '../../campaigns/campaignTexts';
 import type { Campaign } from '../../campaigns/models';
 import { useDeleteCampaign } from '../../campaigns/useCampaignMutations';
 import { showRequestError } from '../system/showRequestError';
-import { Button, confirmAction } from '../ui';
+import { Button, confirmAction, type ButtonProps } from '../ui';
 
-interface DeleteCampaignButtonProps {
+interface DeleteCampaignButtonProps extends Pick<ButtonProps, 'style'> {
   campaign: Campaign;
   onDeleted: () => void;
 }
 
-export function DeleteCampaignButton({ campaign, onDeleted }: DeleteCampaignButtonProps) {
+export function DeleteCampaignButton({ campaign, onDeleted, style }: DeleteCampaignButtonProps) {
   const deleting = useDeleteCampaign();
 
   async function confirmDeletion() {
@@ -32,6 +32,7 @@ export function DeleteCampaignButton({ campaign, onDeleted }: DeleteCampaignButt
       label={campaign.state === 'draft' ? 'Delete draft' : 'Delete campaign'}
       isLoading={deleting.isPending}
       onPress={confirmDeletion}
+      style={style}
     />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useInboxFilterOptions } from '../../messaging/inboxFilter';
 import { usePushPermission } from '../../notifications/usePushPermission';
-import { SEARCH_PLACEHOLDER } from '../../search/useSearch';
+import { SEARCH_LABEL } from '../../search/useSearch';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme';
 import { LineStatusPill } from '../availability/LineStatusPill';
@@ -23,7 +23,7 @@ export function InboxHeader({ title, offlineMessage, hasFilterChips = true }: In
     <>
       <LargeTitle title={title} trailing={<LineStatusPill />} />
       <SearchButton
-        placeholder={SEARCH_PLACEHOLDER}
+        placeholder={SEARCH_LABEL}
         onPress={() => navigation.navigate('Search')}
         containerStyle={styles.search}
       />

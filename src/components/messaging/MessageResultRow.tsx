@@ -17,10 +17,18 @@ interface MessageResultRowProps {
   /** Replaces the time. */
   tag?: ReactNode;
   hasDivider?: boolean;
+  hasLabelDots?: boolean;
 }
 
 /** One message outside its conversation. It opens the conversation at that message. */
-export function MessageResultRow({ message, text, query, tag, hasDivider }: MessageResultRowProps) {
+export function MessageResultRow({
+  message,
+  text,
+  query,
+  tag,
+  hasDivider,
+  hasLabelDots,
+}: MessageResultRowProps) {
   const navigation = useNavigation();
   const { id: messageId, contact, remoteNumber } = message;
   return (
@@ -32,7 +40,12 @@ export function MessageResultRow({ message, text, query, tag, hasDivider }: Mess
     >
       <View style={styles.content}>
         <View style={styles.heading}>
-          <ContactTitle contact={contact} remoteNumber={remoteNumber} style={styles.title} />
+          <ContactTitle
+            contact={contact}
+            remoteNumber={remoteNumber}
+            hasLabelDots={hasLabelDots}
+            style={styles.title}
+          />
           {tag || (
             <Text variant="footnote" color="textMuted">
               {formatListTime(message.at)}

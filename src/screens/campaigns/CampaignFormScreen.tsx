@@ -1,6 +1,7 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { Moment } from 'moment';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { findLengthError } from '../../campaigns/campaignTexts';
 import type { Campaign, SendRequest } from '../../campaigns/models';
@@ -150,8 +151,16 @@ export function CampaignFormScreen({ route }: CampaignFormScreenProps) {
         <SamplePreview sample={preview.sample} attachment={fields.attachment.value} />
       )}
       {campaign?.state === 'draft' && (
-        <DeleteCampaignButton campaign={campaign} onDeleted={returnToList} />
+        <DeleteCampaignButton
+          campaign={campaign}
+          onDeleted={returnToList}
+          style={styles.deleteButton}
+        />
       )}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  deleteButton: { marginTop: spacing.md },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { SearchContent } from '../../components/search/SearchContent';
 import { EmptyState, NavBar, NavBarAction, Screen, SearchField } from '../../components/ui';
-import { normalizeQuery, SEARCH_PLACEHOLDER } from '../../search/useSearch';
+import { normalizeQuery, SEARCH_LABEL } from '../../search/useSearch';
 import { spacing } from '../../theme';
 
 export function SearchScreen() {
@@ -28,7 +28,8 @@ export function SearchScreen() {
           <SearchField
             ref={inputRef}
             autoFocus
-            placeholder={SEARCH_PLACEHOLDER}
+            aria-label={SEARCH_LABEL}
+            placeholder="Search"
             value={input}
             onChangeText={setInput}
             containerStyle={styles.field}

@@ -5,18 +5,18 @@ import { buildVoicemail } from '../../../dev/fakes/api/voicemails';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp, setOnline } from '../../../dev/testing/render';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
-import { SEARCH_PLACEHOLDER } from '../../search/useSearch';
+import { SEARCH_LABEL } from '../../search/useSearch';
 
 let app: TestApp;
 
 beforeEach(async () => {
   app = createTestApp();
   await renderApp(app);
-  await pressButton(SEARCH_PLACEHOLDER);
+  await pressButton(SEARCH_LABEL);
 });
 
 async function typeQuery(query: string) {
-  fireEvent.changeText(await screen.findByPlaceholderText(SEARCH_PLACEHOLDER), query);
+  fireEvent.changeText(await screen.findByPlaceholderText('Search'), query);
 }
 
 function addMessageResult(body: string) {
@@ -108,7 +108,7 @@ test('a query without results is named and can be cleared', async () => {
 
   await pressButton('Clear');
 
-  expect(screen.getByPlaceholderText(SEARCH_PLACEHOLDER)).toHaveDisplayValue('');
+  expect(screen.getByPlaceholderText('Search')).toHaveDisplayValue('');
 });
 
 test('a deleted voicemail leaves the results', async () => {

@@ -6,19 +6,18 @@ import { Tag } from '../../ui';
 
 /** A customer's reply, or a campaign text that failed. */
 export function CampaignMessageRow({ message }: { message: Schemas['MessageWithContact'] }) {
+  const rowProps = { message, hasDivider: false, hasLabelDots: false };
   return message.status === 'failed' ? (
     <MessageResultRow
-      message={message}
+      {...rowProps}
       text={getFailureReason(message)}
       tag={<Tag label="Failed" tone="danger" />}
-      hasDivider={false}
     />
   ) : (
     <MessageResultRow
-      message={message}
+      {...rowProps}
       text={summarizeMessage(message)}
       tag={message.keyword === 'opt_out' && <Tag label="Opted out" tone="warning" />}
-      hasDivider={false}
     />
   );
 }

@@ -56,7 +56,7 @@ export function SendSheet({
           tone="accent"
           icon="moon"
           title={`Quiet hours until ${formatStartTime(preview.quietHoursEndAt, clock)}`}
-          message="Send at night only if it’s an urgent notice."
+          message="Send sooner only if it’s urgent."
         />
       )}
       {preview && <SendSummary preview={preview} />}
