@@ -1,6 +1,6 @@
 //! Assembles the features into a running instance.
 
-use std::{net::TcpListener, sync::Arc};
+use std::{net::TcpListener, sync::Arc, time::Duration};
 
 use actix_cors::Cors;
 use actix_web::{
@@ -26,6 +26,8 @@ use crate::{
 };
 
 const REQUEST_DRAIN_TIMEOUT_SECONDS: u64 = 5;
+/// Longer than proxies keep an idle connection. A request that crosses the server's close is lost.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(150);
 
 fn configure_routes(config: &mut ServiceConfig) {
     crate::http::health::configure_routes(config);
@@ -150,6 +152,7 @@ fn start_http_server(
         http_server = http_server.workers(worker_count.get());
     }
     let http_server = http_server
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
         .tcp_nodelay(true)
         .disable_signals()
         .shutdown_timeout(REQUEST_DRAIN_TIMEOUT_SECONDS)
