@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoStateType } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
@@ -24,6 +24,17 @@ focusManager.setEventListener((setFocused) => {
   );
   return () => subscription.remove();
 });
+
+/** Calls `handler` when the network's type changes, as from Wi-Fi to cellular. Returns the unsubscriber. */
+export function subscribeToNetworkChanges(handler: () => void): () => void {
+  let networkType: NetInfoStateType | undefined;
+  return NetInfo.addEventListener(({ type }) => {
+    if (networkType && networkType !== type) {
+      handler();
+    }
+    networkType = type;
+  });
+}
 
 function addSlowRequests(count: number) {
   useServerHealth.setState((health) => ({ slowRequestCount: health.slowRequestCount + count }));

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../services/useServices';
-import { useIsOnline } from './connection';
+import { subscribeToNetworkChanges, useIsOnline } from './connection';
 import type { ServerEvent } from './types';
 
 const eventListeners = new Set<(event: ServerEvent) => void>();
@@ -49,9 +49,20 @@ export function useEventConnection(token: string, onDisconnect: () => void): voi
     if (!isOnline) {
       return;
     }
-    return transport.connectEvents(token, {
-      onEvent: (event) => eventListeners.forEach((listener) => listener(event)),
-      onDisconnect: () => handleDisconnect(),
+    const connectEvents = () =>
+      transport.connectEvents(token, {
+        onEvent: (event) => eventListeners.forEach((listener) => listener(event)),
+        onDisconnect: () => handleDisconnect(),
+      });
+    let disconnectEvents = connectEvents();
+    // A socket on the previous network goes silent without closing.
+    const unsubscribe = subscribeToNetworkChanges(() => {
+      disconnectEvents();
+      disconnectEvents = connectEvents();
     });
+    return () => {
+      unsubscribe();
+      disconnectEvents();
+    };
   }, [transport, token, isOnline]);
 }

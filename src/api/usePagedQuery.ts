@@ -40,9 +40,15 @@ export function usePagedQuery<Item>({
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
 
   function loadMore() {
-    if (hasNextPage) {
-      fetchNextPage({ cancelRefetch: false });
+    if (!hasNextPage) {
+      return;
     }
+    fetchNextPage({ cancelRefetch: false }).then((result) => {
+      // During a refetch, that call only awaits the refetch, and a list reports its end only once.
+      if (result.isSuccess && result.data.pages.length === data?.pages.length) {
+        fetchNextPage({ cancelRefetch: false });
+      }
+    });
   }
 
   return { items, error, isPending, hasMore: hasNextPage, loadMore, refetch };
