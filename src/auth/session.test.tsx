@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount, buildBusiness, TEST_SESSION } from '../../dev/fakes/api/account';
+import { pressButton } from '../../dev/testing/press';
 import { renderApp, renderTab } from '../../dev/testing/render';
 import { createTestApp, type TestApp } from '../../dev/testing/testApp';
 import { App } from '../App';
@@ -29,6 +30,22 @@ test('a 401 returns to Sign in', async () => {
 
   expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
   expect(app.services.tokenStorage.session).toBeNull();
+});
+
+test('a 401 returns to Sign in after the app was mounted again', async () => {
+  const app = createTestApp();
+  // The keychain returns a new object on each read.
+  jest
+    .spyOn(app.services.tokenStorage, 'readSession')
+    .mockImplementation(async () => ({ ...TEST_SESSION }));
+  await renderApp(app);
+  screen.unmount();
+  render(<App services={app.services} />);
+  await screen.findByRole('tab', { name: 'Business' });
+
+  await revokeSession(app);
+
+  expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
 });
 
 test('account stores survive a 401', async () => {
@@ -98,4 +115,16 @@ test('ending a session leaves nothing of the account in storage', async () => {
   const keys = await AsyncStorage.getAllKeys();
   expect(keys.filter((key) => key.includes(TEST_SESSION.userId))).toEqual([]);
   expect(app.services.files.deleteAllFiles).toHaveBeenCalled();
+});
+
+test('signing out of an already revoked session erases the account', async () => {
+  const app = createTestApp();
+  app.server.rejectRoute('post', '/auth/sign-out', 401, 'unauthorized');
+  await renderApp(app, 'Settings');
+
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(app.services.files.deleteAllFiles).toHaveBeenCalled());
 });

@@ -30,6 +30,10 @@ async function activateSession(session: Session) {
 }
 
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
+  // Android mounts the app again in the same JavaScript runtime when it recreates the activity.
+  if (useSessionStore.getState().status === 'signedIn') {
+    return;
+  }
   try {
     const session = await tokenStorage.readSession();
     if (session) {

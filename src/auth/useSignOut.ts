@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useAccount } from '../account/useAccount';
+import { hasErrorCode } from '../api/errors';
 import { useApi } from '../api/useApi';
 import { useServices } from '../services/useServices';
 import { endSession } from './sessionStore';
@@ -14,7 +15,16 @@ export function useSignOut() {
   const services = useServices();
   const { user } = useAccount();
   return useMutation({
-    mutationFn: () => api.POST('/auth/sign-out'),
+    async mutationFn() {
+      try {
+        await api.POST('/auth/sign-out');
+      } catch (error) {
+        // A 401 means that the session is already revoked, as after a lost response.
+        if (!hasErrorCode(error, 'unauthorized')) {
+          throw error;
+        }
+      }
+    },
     onSuccess: () => endSession(services, user.id),
   });
 }

@@ -13,7 +13,7 @@ export interface FileService {
   getFileUri(name: string): string;
   /** Deletes a persisted file. A missing file is not an error. */
   deleteFile(name: string): Promise<void>;
-  /** Deletes every file that `persistFile` and `shareFile` wrote. */
+  /** Deletes every file that `persistFile` and `shareFile` wrote, and every cached picture. */
   deleteAllFiles(): Promise<void>;
   /** Opens the share sheet, from which the owner saves or sends the file. */
   shareFile(file: SharedFile): Promise<void>;

@@ -1,9 +1,12 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 import { nativeFiles } from './files';
 
 jest.mock('expo-sharing');
+
+const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
 
 async function persistPicture() {
   const temporaryFile = new File(Paths.cache, 'picture.jpg');
@@ -34,6 +37,12 @@ test('deleteAllFiles removes persisted files', async () => {
   await nativeFiles.deleteAllFiles();
 
   expect(new File(nativeFiles.getFileUri(name)).exists).toBe(false);
+});
+
+test('deleteAllFiles removes downloaded pictures', async () => {
+  await nativeFiles.deleteAllFiles();
+
+  expect(clearDiskCache).toHaveBeenCalled();
 });
 
 test('a shared file keeps its name and type', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileService } from '../files';
@@ -31,7 +32,10 @@ export const nativeFiles: FileService = {
     }
   },
 
-  deleteAllFiles: async () => openAccountDirectory().delete(),
+  async deleteAllFiles() {
+    openAccountDirectory().delete();
+    await Image.clearDiskCache();
+  },
 
   async shareFile({ name, mimeType, content }) {
     const file = new File(openAccountDirectory(), name);
