@@ -1,6 +1,7 @@
 import { createNetworkTransport } from './api/transport';
 import { SystemDateTimePicker } from './components/system/SystemDateTimePicker';
 import { nativeAddressBook } from './services/native/addressBook';
+import { configureAudioEngine } from './services/native/audioEngine';
 import { nativeAudioPlayback } from './services/native/audioPlayback';
 import { nativeAudioRecorder } from './services/native/audioRecorder';
 import { nativeCallMedia } from './services/native/callMedia';
@@ -16,6 +17,7 @@ import { createServerSubscriptionService } from './services/serverSubscription';
 import type { Services } from './services/services';
 
 export function createNativeServices(apiUrl: string): Services {
+  configureAudioEngine();
   return {
     transport: createNetworkTransport(apiUrl),
     tokenStorage: nativeTokenStorage,

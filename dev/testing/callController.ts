@@ -1,6 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
-
 import { createApiClient } from '../../src/api/client';
+import { createQueryClient } from '../../src/api/queryCache';
 import type { Call } from '../../src/calling/activeCall';
 import { CallController } from '../../src/calling/CallController';
 import { createCallRequests } from '../../src/calling/callRequests';
@@ -23,7 +22,7 @@ export class CallControllerFixture {
   readonly controller = new CallController({
     callMedia: this.callMedia,
     systemCalls: this.systemCalls,
-    requests: createCallRequests(createApiClient(this.server), new QueryClient()),
+    requests: createCallRequests(createApiClient(this.server), createQueryClient()),
   });
   readonly stopController = this.controller.start();
 

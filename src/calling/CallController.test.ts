@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+
 import { buildRingingCall } from '../../dev/fakes/api/calls';
 import { advanceTime, CallControllerFixture } from '../../dev/testing/callController';
 import { getCallPresentation } from './activeCall';
@@ -16,7 +18,14 @@ beforeEach(async () => {
   await advanceTime();
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  focusManager.setFocused(undefined);
+  jest.useRealTimers();
+});
+
+function failNextRequest() {
+  jest.spyOn(phone.server, 'fetch').mockRejectedValueOnce(new TypeError('Network request failed'));
+}
 
 describe('a ringing call', () => {
   test.each([
@@ -102,6 +111,47 @@ describe('the system call UI', () => {
     await advanceTime();
 
     expect(phone.server.getRequests('post', '/calls/{id}/decline')).toHaveLength(1);
+  });
+
+  test('answers although the first read of the call fails', async () => {
+    phone.records.push(buildRingingCall());
+    failNextRequest();
+
+    phone.systemCalls.listeners?.onAnswer(CALL_ID);
+    await advanceTime();
+
+    expect(phone.systemCalls.statuses.get(CALL_ID)).toBe('connected');
+  });
+
+  test('answers in the background although the first read of the ICE servers fails', async () => {
+    focusManager.setFocused(false);
+    await phone.receiveCall();
+    failNextRequest();
+
+    phone.systemCalls.listeners?.onAnswer(CALL_ID);
+    await advanceTime(CONNECT_TIMEOUT_MS);
+
+    expect(phone.systemCalls.statuses.get(CALL_ID)).toBe('connected');
+  });
+
+  test('repeats a decline that fails', async () => {
+    await phone.receiveCall();
+    failNextRequest();
+
+    phone.systemCalls.listeners?.onEnd(CALL_ID);
+    await advanceTime();
+
+    expect(phone.server.getRequests('post', '/calls/{id}/decline')).toHaveLength(1);
+  });
+
+  test('repeats a hang-up that fails', async () => {
+    await phone.connectInboundCall();
+    failNextRequest();
+
+    phone.systemCalls.listeners?.onEnd(CALL_ID);
+    await advanceTime();
+
+    expect(phone.server.getRequests('post', '/calls/{id}/hang-up')).toHaveLength(1);
   });
 
   test('stops the ring of a late push', async () => {

@@ -47,9 +47,9 @@ export class CallController {
     if (!this.isInCall()) this.closeSession();
   }
 
-  /** Reads a call that an event named. Events are not repeated, so a failed read is retried once. */
+  /** Reads a call that an event named. */
   syncCall(callId: string): void {
-    ignoreFailure(this.loadCall(callId).catch(() => this.loadCall(callId)));
+    ignoreFailure(this.loadCall(callId));
   }
 
   /** Catches up on events that were missed while the socket was down. */

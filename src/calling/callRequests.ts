@@ -12,9 +12,16 @@ export function getIceServersQueryOptions(api: ApiClient) {
     queryFn: async () => (await getData(api.GET('/calls/ice-servers'))).iceServers,
     staleTime: ICE_SERVERS_STALE_TIME_MS,
     networkMode: 'always',
+    // TanStack Query pauses a retry in the background, which would stall a lock-screen answer.
+    retry: false,
     refetchOnWindowFocus: true,
     meta: { persist: false },
   });
+}
+
+/** The first request after the phone wakes can fail on a connection that closed during the sleep. */
+function retryOnce<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+  return sendRequest().catch(() => sendRequest());
 }
 
 export type CallRequests = ReturnType<typeof createCallRequests>;
@@ -23,8 +30,8 @@ export type CallRequests = ReturnType<typeof createCallRequests>;
 export function createCallRequests(api: ApiClient, queryClient: QueryClient) {
   const buildParams = (id: string) => ({ params: { path: { id } } });
   return {
-    getIceServers: () => queryClient.fetchQuery(getIceServersQueryOptions(api)),
-    getCall: (id: string) => getData(api.GET('/calls/{id}', buildParams(id))),
+    getIceServers: () => retryOnce(() => queryClient.fetchQuery(getIceServersQueryOptions(api))),
+    getCall: (id: string) => retryOnce(() => getData(api.GET('/calls/{id}', buildParams(id)))),
     listLiveCalls: async () => (await getData(api.GET('/calls/live'))).items,
     /** Answers an inbound call or places an outbound one. */
     connectCall: ({ id, direction, remoteNumber }: CallIdentity, offer: string) =>
@@ -33,8 +40,8 @@ export function createCallRequests(api: ApiClient, queryClient: QueryClient) {
         : getData(api.POST('/calls', { body: { id, remoteNumber, offer } })),
     reconnectCall: (id: string, offer: string, signal: AbortSignal) =>
       getData(api.POST('/calls/{id}/reconnect', { ...buildParams(id), body: { offer }, signal })),
-    declineCall: (id: string) => api.POST('/calls/{id}/decline', buildParams(id)),
-    hangUpCall: (id: string) => api.POST('/calls/{id}/hang-up', buildParams(id)),
+    declineCall: (id: string) => retryOnce(() => api.POST('/calls/{id}/decline', buildParams(id))),
+    hangUpCall: (id: string) => retryOnce(() => api.POST('/calls/{id}/hang-up', buildParams(id))),
     sendDigits: (id: string, digits: string) =>
       api.POST('/calls/{id}/digits', { ...buildParams(id), body: { digits } }),
   };

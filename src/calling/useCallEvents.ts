@@ -1,8 +1,7 @@
-import NetInfo, { type NetInfoStateType } from '@react-native-community/netinfo';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useIsOnline } from '../api/connection';
+import { subscribeToNetworkChanges, useIsOnline } from '../api/connection';
 import { useServerEvent } from '../api/events';
 import { useApi } from '../api/useApi';
 import { getIceServersQueryOptions } from './callRequests';
@@ -31,11 +30,8 @@ export function useCallEvents(): void {
 
   useEffect(() => controller.session?.handleNetworkChange(), [controller, isOnline]);
 
-  useEffect(() => {
-    let networkType: NetInfoStateType | undefined;
-    return NetInfo.addEventListener(({ type }) => {
-      if (networkType && networkType !== type) controller.session?.handleNetworkChange();
-      networkType = type;
-    });
-  }, [controller]);
+  useEffect(
+    () => subscribeToNetworkChanges(() => controller.session?.handleNetworkChange()),
+    [controller],
+  );
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
 import { getData } from '../api/client';
@@ -53,7 +53,7 @@ export function useCallHistory() {
   return { ...query, items };
 }
 
-/** Marks missed calls as read when the owner leaves the screen, so that they stand out until then. */
+/** Marks missed calls as read when the owner leaves the screen or the app. They stand out until then. */
 export function useMarkCallsReadOnBlur(): void {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -66,12 +66,19 @@ export function useMarkCallsReadOnBlur(): void {
   });
 
   useFocusEffect(
-    useCallback(
-      () => () => {
+    useCallback(() => {
+      function handleBlur() {
         if (queryClient.getQueryData<Schemas['UnreadCounts']>(UNREAD_COUNTS_QUERY_KEY)?.calls)
           markCallsRead();
-      },
-      [markCallsRead, queryClient],
-    ),
+      }
+
+      const unsubscribe = focusManager.subscribe((isAppActive) => {
+        if (!isAppActive) handleBlur();
+      });
+      return () => {
+        unsubscribe();
+        handleBlur();
+      };
+    }, [markCallsRead, queryClient]),
   );
 }

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useAppStage } from '../account/appStage';
 import { useOpenNumberReady } from '../account/useOpenNumberReady';
 import { useAvailabilitySync } from '../availability/useAvailability';
+import { useMicrophonePermissionRequest } from '../calling/useMicrophonePermissionRequest';
 import { useCampaignEvents } from '../campaigns/campaignCache';
 import { CallOverlay } from '../components/calling/CallOverlay';
 import { MinimizedCallInset } from '../components/calling/MinimizedCallBar';
@@ -38,6 +39,7 @@ function MainOverlay() {
   usePlaybackInterruptions();
   useCampaignEvents();
   usePushPermissionRequest();
+  useMicrophonePermissionRequest();
   useDeviceRegistration();
   useNotificationDisplay();
   return <CallOverlay />;

@@ -6,6 +6,7 @@ import { useCallController } from '../../calling/useCall';
 import { parseEmergencyNumber, parsePhoneInput } from '../../lib/phone';
 import { useServices } from '../../services/useServices';
 import { showErrorToast, showToast } from '../ui';
+import { showCallInProgressToast } from './showCallInProgressToast';
 import { useMicrophoneAccess } from './useMicrophoneAccess';
 
 interface PlaceCallOptions {
@@ -49,7 +50,7 @@ export function usePlaceCall({
     if (!isOnline) {
       showOfflineCallToast();
     } else if (controller.isInCall()) {
-      showToast('Finish your current call first', { icon: 'call' });
+      showCallInProgressToast();
     } else if (await requestMicrophoneAccess('place your call')) {
       controller.placeCall(remoteNumber, contact);
       onStart?.();

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 
 import { buildCall } from '../../../dev/fakes/api/calls';
@@ -14,6 +15,8 @@ async function renderCalls(...calls: Call[]) {
   await renderTab(app, 'Calls');
   return app;
 }
+
+afterEach(() => focusManager.setFocused(undefined));
 
 test('the empty tab opens the dialer', async () => {
   await renderCalls();
@@ -75,6 +78,16 @@ test('a missed call is marked as read on leaving the tab', async () => {
   expect(call.read).toBe(false);
 
   await pressControl('tab', 'Messages');
+
+  await waitFor(() => expect(call.read).toBe(true));
+});
+
+test('a missed call is marked as read on leaving the app', async () => {
+  const call = buildCall({ outcome: 'missed', read: false });
+  await renderCalls(call);
+  await screen.findByRole('tab', { name: 'Calls, 1 unread' });
+
+  await act(async () => focusManager.setFocused(false));
 
   await waitFor(() => expect(call.read).toBe(true));
 });

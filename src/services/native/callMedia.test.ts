@@ -3,6 +3,8 @@ import type {
   MediaStreamTrack,
   RTCPeerConnection,
 } from '@livekit/react-native-webrtc';
+import { PermissionStatus, type PermissionResponse } from 'expo';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 
 import { nativeCallMedia } from './callMedia';
 
@@ -10,7 +12,10 @@ const mockTrack = { enabled: true, stop: jest.fn() } satisfies Partial<MediaStre
 const mockStream = { getAudioTracks: jest.fn(), release: jest.fn() } satisfies Partial<MediaStream>;
 let mockConnection: Partial<RTCPeerConnection>;
 
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => ({
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
+}));
 jest.mock('@livekit/react-native-webrtc', () => ({
   mediaDevices: { getUserMedia: async () => mockStream },
   RTCPeerConnection: jest.fn(() => mockConnection),
@@ -28,6 +33,35 @@ async function openSession() {
   };
   return nativeCallMedia.openSession({ iceServers: [], onConnectionChange: jest.fn() });
 }
+
+function buildPermission(status: PermissionStatus): PermissionResponse {
+  return {
+    status,
+    granted: status === PermissionStatus.GRANTED,
+    canAskAgain: true,
+    expires: 'never',
+  };
+}
+
+test('a granted microphone is not requested again', async () => {
+  jest
+    .mocked(getRecordingPermissionsAsync)
+    .mockResolvedValue(buildPermission(PermissionStatus.GRANTED));
+
+  expect(await nativeCallMedia.requestMicrophone()).toBe(true);
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('an undetermined microphone is requested', async () => {
+  jest
+    .mocked(getRecordingPermissionsAsync)
+    .mockResolvedValue(buildPermission(PermissionStatus.UNDETERMINED));
+  jest
+    .mocked(requestRecordingPermissionsAsync)
+    .mockResolvedValue(buildPermission(PermissionStatus.GRANTED));
+
+  expect(await nativeCallMedia.requestMicrophone()).toBe(true);
+});
 
 test('only an offer after the first answer restarts ICE', async () => {
   const session = await openSession();

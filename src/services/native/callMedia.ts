@@ -1,5 +1,5 @@
 import { mediaDevices, RTCPeerConnection } from '@livekit/react-native-webrtc';
-import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 
 import type { CallMediaService } from '../callMedia';
 import { createPeerSession } from '../peerSession';
@@ -7,6 +7,8 @@ import { createPeerSession } from '../peerSession';
 /** Remote audio plays without a view, through the audio session that the system call UI activates. */
 export const nativeCallMedia: CallMediaService = {
   async requestMicrophone() {
+    // Android answers a request only once the app is in the foreground, even when it is granted.
+    if ((await getRecordingPermissionsAsync()).granted) return true;
     return (await requestRecordingPermissionsAsync()).granted;
   },
 
