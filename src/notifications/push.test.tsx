@@ -60,6 +60,20 @@ describe('registration', () => {
     await expectRegistration({ token: FAKE_PUSH_TOKEN, voipToken: 'voip-token' });
   });
 
+  test('the first registration includes a VoIP token that is known at launch', async () => {
+    const systemCalls: SystemCallService = app.services.systemCalls;
+    jest.spyOn(systemCalls, 'onVoipToken').mockImplementation((handler) => {
+      handler('voip-token');
+      return () => {};
+    });
+
+    await renderApp(app);
+    await expectRegistration({ token: FAKE_PUSH_TOKEN });
+
+    const [firstRequest] = app.server.getRequests('post', '/devices');
+    expect(firstRequest?.body).toMatchObject({ voipToken: 'voip-token' });
+  });
+
   test('a replaced token is sent', async () => {
     await renderApp(app);
     await expectRegistration({ token: FAKE_PUSH_TOKEN });

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { isTransientError } from '../api/errors';
 import { useServerEvent } from '../api/events';
@@ -16,18 +16,27 @@ export function useDeviceRegistration(): void {
   const api = useApi();
   const { push, systemCalls } = useServices();
   const [issuedToken, setIssuedToken] = useState<string>();
-  const [voipToken, setVoipToken] = useState<string>();
+  const voipTokenRef = useRef<string>(undefined);
   const { mutate: registerDevice } = useMutation({
-    // Requests run in order, because a late one without `voipToken` would erase it.
+    // A request without `voipToken` erases it, so requests run in order and read the latest one.
     scope: { id: 'deviceRegistration' },
     networkMode: 'online',
     retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientError(error),
-    mutationFn: async (tokens: { voipToken?: string }) =>
-      api.POST('/devices', { body: { ...(await push.register()), ...tokens } }),
+    mutationFn: async () =>
+      api.POST('/devices', {
+        body: { ...(await push.register()), voipToken: voipTokenRef.current },
+      }),
   });
 
   useEffect(() => push.onToken(setIssuedToken), [push]);
-  useEffect(() => systemCalls.onVoipToken(setVoipToken), [systemCalls]);
-  useEffect(() => registerDevice({ voipToken }), [registerDevice, issuedToken, voipToken]);
-  useServerEvent('ready', () => registerDevice({ voipToken }));
+  useEffect(
+    () =>
+      systemCalls.onVoipToken((voipToken) => {
+        voipTokenRef.current = voipToken;
+        registerDevice();
+      }),
+    [systemCalls, registerDevice],
+  );
+  useEffect(() => registerDevice(), [registerDevice, issuedToken]);
+  useServerEvent('ready', () => registerDevice());
 }

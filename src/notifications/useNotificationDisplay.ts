@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getData } from '../api/client';
 import type { Schemas } from '../api/types';
 import { useApi } from '../api/useApi';
 import { isThreadOpen } from '../messaging/openThread';
-import { UNREAD_COUNTS_QUERY_KEY } from '../messaging/useUnreadCounts';
+import { getUnreadCountsQueryOptions } from '../messaging/useUnreadCounts';
 import type { PushData } from '../services/push';
 import { useServices } from '../services/useServices';
 
@@ -30,10 +29,9 @@ function isRead(data: PushData, unreadCounts: Schemas['UnreadCounts']): boolean 
 export function useNotificationDisplay(): void {
   const api = useApi();
   const { push } = useServices();
-  const { data, dataUpdatedAt, isFetchedAfterMount, isSuccess } = useQuery({
-    queryKey: UNREAD_COUNTS_QUERY_KEY,
-    queryFn: () => getData(api.GET('/unread-counts')),
-  });
+  const { data, dataUpdatedAt, isFetchedAfterMount, isSuccess } = useQuery(
+    getUnreadCountsQueryOptions(api),
+  );
   // Counts from the offline cache are older than the pushes that arrived since.
   const unreadCounts = isFetchedAfterMount && isSuccess ? data : undefined;
 

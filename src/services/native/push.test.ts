@@ -8,6 +8,7 @@ jest.mock('expo-notifications');
 
 const notifications = jest.mocked(Notifications);
 const foregroundHandler = notifications.setNotificationHandler.mock.lastCall?.[0];
+const receivedListener = notifications.addNotificationReceivedListener.mock.lastCall?.[0];
 
 const notification: Notifications.Notification = {
   date: 0,
@@ -69,6 +70,31 @@ test.each([
   expect(handler).toHaveBeenCalledWith(expectedMessage);
   expect(behavior).toMatchObject({ shouldShowBanner: isOn, shouldPlaySound: isOn });
   unsubscribe();
+});
+
+test('a foreground push on Android is shown as a local notification on its channel', () => {
+  const data: Record<string, string> = { channelId: 'messages' };
+  const remoteMessage = { data } as Notifications.FirebaseRemoteMessage;
+
+  receivedListener?.({
+    date: 0,
+    request: { ...notification.request, trigger: { type: 'push', remoteMessage } },
+  });
+
+  expect(notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'notification-1',
+    content: { ...expectedMessage, sound: true },
+    trigger: { channelId: 'messages' },
+  });
+});
+
+test.each<[string, Notifications.NotificationTrigger]>([
+  ['an iOS push', { type: 'push', payload: {} }],
+  ['a local notification', { channelId: 'messages' }],
+])('%s is not shown a second time', (_name, trigger) => {
+  receivedListener?.({ date: 0, request: { ...notification.request, trigger } });
+
+  expect(notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
 test('the notification that launched the app is opened once', () => {

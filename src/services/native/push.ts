@@ -44,6 +44,20 @@ Notifications.setNotificationHandler({
   },
 });
 
+// In the foreground, Android neither shows a data-only push nor passes it to the handler above.
+// A local copy of it does reach the handler.
+Notifications.addNotificationReceivedListener((notification) => {
+  const { identifier, trigger } = notification.request;
+  const channelId = trigger && 'remoteMessage' in trigger && trigger.remoteMessage?.data.channelId;
+  if (channelId && getIncomingCallId(notification) === null) {
+    Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { ...toPushMessage(notification), sound: true },
+      trigger: { channelId },
+    });
+  }
+});
+
 export const nativePush: PushService = {
   async getPermission() {
     return (await Notifications.getPermissionsAsync()).status;
