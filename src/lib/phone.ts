@@ -24,7 +24,7 @@ function cleanPhoneInput(input: string): string {
     .trim();
 }
 
-function toCountryCode(country: string): CountryCode | undefined {
+export function toCountryCode(country: string): CountryCode | undefined {
   return isSupportedCountry(country) ? country : undefined;
 }
 

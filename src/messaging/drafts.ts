@@ -9,7 +9,7 @@ export interface Draft {
 /** The key of the New text screen's draft. Every other key is a remote number. */
 export const NEW_TEXT_DRAFT_KEY = '';
 
-export const EMPTY_DRAFT: Draft = { body: '', images: [] };
+const EMPTY_DRAFT: Draft = { body: '', images: [] };
 
 export const useDraftStore = createAccountStore<{ drafts: (Draft & { key: string })[] }>('drafts', {
   drafts: [],

@@ -1,5 +1,7 @@
-import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
+import { findPhoneNumbersInText } from 'libphonenumber-js';
 import { find as findUrls } from 'linkifyjs';
+
+import { toCountryCode } from '../lib/phone';
 
 export type LinkTarget = { url: string } | { phoneNumber: string };
 
@@ -21,7 +23,7 @@ function findWebLinks(text: string): Link[] {
 }
 
 function findPhoneLinks(text: string, country: string): Link[] {
-  const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  const defaultCountry = toCountryCode(country);
   return findPhoneNumbersInText(text, { defaultCountry }).map(({ startsAt, endsAt, number }) => ({
     start: startsAt,
     end: endsAt,

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../account/useAccount';
 import { useOutboundGuard } from '../../account/useOutboundGuard';
 import { appendToDraft, hasContent, updateDraft, useDraft } from '../../messaging/drafts';
-import { countCodePoints, MAX_BODY_LENGTH } from '../../messaging/models';
+import { countCodePoints, MAX_BODY_LENGTH, MAX_IMAGE_COUNT } from '../../messaging/models';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatCounter, IconButton, Input, Text } from '../ui';
 import { DraftImages } from './DraftImages';
 import { ImageErrorBanner } from './ImageErrorBanner';
 import { SavedRepliesSheet } from './SavedRepliesSheet';
-import { useDraftImages } from './useDraftImages';
+import { IMAGE_LIMIT_TEXT, useDraftImages } from './useDraftImages';
 
 const COUNTER_MIN_LENGTH = 1400;
 
@@ -35,6 +35,8 @@ export function Composer({ draftKey, onSend, autoFocus }: ComposerProps) {
   const body = draft.body.trim();
   const bodyLength = countCodePoints(body);
   const isTooLong = bodyLength > MAX_BODY_LENGTH;
+  // New text adds its photos to the recipient's earlier draft.
+  const hasTooManyImages = draft.images.length > MAX_IMAGE_COUNT;
 
   return (
     // Growing to the sheet's height keeps the latest texts visible above it.
@@ -43,6 +45,11 @@ export function Composer({ draftKey, onSend, autoFocus }: ComposerProps) {
         <ImageErrorBanner error={picking.error} onDismiss={picking.reset} style={styles.notice} />
       )}
       <DraftImages images={draft.images} isImporting={picking.isPending} onRemove={removeImage} />
+      {hasTooManyImages && (
+        <Text variant="caption" color="danger" style={styles.notice}>
+          {IMAGE_LIMIT_TEXT}
+        </Text>
+      )}
       {bodyLength >= COUNTER_MIN_LENGTH && (
         <Text
           variant="caption"
@@ -94,7 +101,7 @@ export function Composer({ draftKey, onSend, autoFocus }: ComposerProps) {
             icon="arrow-up"
             label="Send"
             haptic="light"
-            isDisabled={!hasContent(draft) || isTooLong || picking.isPending}
+            isDisabled={!hasContent(draft) || isTooLong || hasTooManyImages || picking.isPending}
             onPress={() => guardOutbound(onSend)}
             style={styles.send}
           />

@@ -5,6 +5,8 @@ import { useServices } from '../../services/useServices';
 import { showErrorToast } from '../ui';
 import { showImageSourceSheet } from './showImageSourceSheet';
 
+export const IMAGE_LIMIT_TEXT = `A text holds up to ${MAX_IMAGE_COUNT} photos`;
+
 /** Adds images to a draft and removes them. `picking` is the state of the latest addition. */
 export function useDraftImages(draftKey: string) {
   const { files } = useServices();
@@ -15,7 +17,7 @@ export function useDraftImages(draftKey: string) {
     if (maxCount > 0) {
       showImageSourceSheet((source) => picking.mutate({ source, maxCount }));
     } else {
-      showErrorToast(`A text holds up to ${MAX_IMAGE_COUNT} photos`);
+      showErrorToast(IMAGE_LIMIT_TEXT);
     }
   }
 

@@ -9,6 +9,7 @@ import { buildVoicemail } from '../../../dev/fakes/api/voicemails';
 import { renderConversation, sendMessage, typeMessage } from '../../../dev/testing/conversation';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp, setOnline } from '../../../dev/testing/render';
+import { stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
 import type { Message } from '../../messaging/models';
 import { isThreadOpen } from '../../messaging/openThread';
@@ -125,7 +126,7 @@ describe('sending', () => {
   });
 
   test('the bubble appears before the server answers', async () => {
-    app.server.handle('post', '/messages', () => new Promise(() => {}));
+    app.server.handle('post', '/messages', stallResponse);
     await renderConversation(app);
 
     await sendMessage('On my way');

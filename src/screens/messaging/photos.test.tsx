@@ -1,11 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildAttachment } from '../../../dev/fakes/api/messaging';
+import { buildAttachment, CUSTOMER_NUMBER } from '../../../dev/fakes/api/messaging';
 import { renderConversation, typeMessage } from '../../../dev/testing/conversation';
 import { PICKED_IMAGE, UPLOADED_ATTACHMENT } from '../../../dev/testing/imageServices';
 import { pressButton } from '../../../dev/testing/press';
+import { stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
 import { getErrorCodeText } from '../../api/errorTexts';
+import { appendToDraft } from '../../messaging/drafts';
 
 let app: TestApp;
 
@@ -34,10 +36,24 @@ test('a photo is sent without a body', async () => {
   expect(app.records.messages).toMatchObject([{ body: '', attachments: [UPLOADED_ATTACHMENT] }]);
 });
 
+test('a merged draft with six photos cannot be sent', async () => {
+  const images = Array.from({ length: 6 }, (_, index) => ({
+    fileName: `${index}.jpg`,
+    width: 1600,
+    height: 1200,
+  }));
+  await renderConversation(app);
+
+  act(() => appendToDraft(CUSTOMER_NUMBER, { images }));
+
+  expect(await screen.findByText('A text holds up to 5 photos')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
 test('a photo shows its upload progress', async () => {
   app.services.uploads.uploadFile.mockImplementation(({ onProgress }) => {
     onProgress(0.4);
-    return new Promise(() => {});
+    return stallResponse();
   });
   await renderConversation(app);
   await addPhoto();
