@@ -76,7 +76,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['e2e/**'],
+    files: ['bench/**', 'e2e/**'],
     // Playwright fixtures destructure their first argument and call a function named `use`.
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
