@@ -2,7 +2,7 @@
 
 use std::{pin::pin, sync::Arc, time::Duration};
 
-use diesel::sql_types::Text;
+use diesel::sql_types::{Array, Text};
 use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
 use futures_util::TryStreamExt;
 use serde::{Deserialize, Serialize};
@@ -17,17 +17,17 @@ use super::{
     Event,
     bus::{BusMessage, Subscribers},
 };
-use crate::db::{Connection, Database, ids::UserId};
+use crate::db::{Connection, Database, ids::UserId, prepare_query};
 
 const CHANNEL: &str = "shopbell_events";
 /// Keeps a batch of ID-only messages under PostgreSQL's payload limit of 8,000 bytes.
 const MAX_BATCH_SIZE: usize = 20;
 const OUTGOING_BUFFER_SIZE: usize = 10_000;
+/// Under load, the messages of this interval share one statement.
+const MIN_SEND_INTERVAL: Duration = Duration::from_millis(5);
 const RETRY_DELAY: Duration = Duration::from_millis(500);
 /// A silently dropped connection yields no error until something is sent on it.
 const PROBE_INTERVAL: Duration = Duration::from_secs(15);
-
-diesel::define_sql_function!(fn pg_notify(channel: Text, payload: Text) -> Text);
 
 #[derive(Serialize, Deserialize)]
 struct Batch {
@@ -79,26 +79,38 @@ async fn send_batches(
     instance_id: Uuid,
     mut receiver: mpsc::Receiver<BusMessage>,
 ) {
-    let mut batch = Batch {
-        instance_id,
-        messages: Vec::new(),
-    };
+    let mut messages = Vec::new();
     while receiver
-        .recv_many(&mut batch.messages, MAX_BATCH_SIZE)
+        .recv_many(&mut messages, OUTGOING_BUFFER_SIZE)
         .await
         > 0
     {
-        let notification =
-            async { send_batch(&mut *database.get_connection().await?, &batch).await };
+        let notification = async {
+            let mut connection = database.get_connection().await?;
+            send_messages(&mut connection, instance_id, &messages).await
+        };
         if let Err(error) = notification.await {
             tracing::warn!("NOTIFY failed: {error:#}");
         }
-        batch.messages.clear();
+        messages.clear();
+        sleep(MIN_SEND_INTERVAL).await;
     }
 }
 
-async fn send_batch(connection: &mut Connection, batch: &Batch) -> anyhow::Result<()> {
-    diesel::select(pg_notify(CHANNEL, serde_json::to_string(batch)?))
+async fn send_messages(
+    connection: &mut Connection,
+    instance_id: Uuid,
+    messages: &[BusMessage],
+) -> anyhow::Result<()> {
+    let payloads = messages.chunks(MAX_BATCH_SIZE).map(|chunk| {
+        serde_json::to_string(&Batch {
+            instance_id,
+            messages: chunk.to_vec(),
+        })
+    });
+    prepare_query("SELECT pg_notify($channel, payload) FROM unnest($payloads) AS payload")
+        .bind::<Text>("channel", CHANNEL)
+        .bind::<Array<Text>>("payloads", payloads.collect::<Result<Vec<_>, _>>()?)
         .execute(connection)
         .await?;
     Ok(())
@@ -110,11 +122,8 @@ pub async fn notify_instances(
     user_id: UserId,
     event: Event,
 ) -> anyhow::Result<()> {
-    let batch = Batch {
-        instance_id: Uuid::new_v4(),
-        messages: vec![BusMessage::Event(user_id, event)],
-    };
-    send_batch(connection, &batch).await
+    let messages = [BusMessage::Event(user_id, event)];
+    send_messages(connection, Uuid::new_v4(), &messages).await
 }
 
 struct Listener {

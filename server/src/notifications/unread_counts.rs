@@ -29,9 +29,8 @@ pub async fn count_unread_items(
     prepare_query(
         "SELECT
              (SELECT count(*) FROM threads
-              WHERE user_id = $user_id AND is_unread AND NOT EXISTS (
-                  SELECT FROM number_flags
-                  WHERE user_id = $user_id AND remote_number = threads.remote_number AND blocked
+              WHERE user_id = $user_id AND is_unread AND remote_number NOT IN (
+                  SELECT remote_number FROM number_flags WHERE user_id = $user_id AND blocked
               )),
              (SELECT count(*) FROM calls WHERE user_id = $user_id AND NOT is_read),
              (SELECT count(*) FROM voicemails WHERE user_id = $user_id AND NOT is_read)",
