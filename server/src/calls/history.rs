@@ -1,15 +1,19 @@
 //! Calls as the app reads them.
 
-use diesel::{dsl::not, pg::Pg, prelude::*};
+use diesel::{
+    dsl::{IntoBoxed, auto_type, not},
+    pg::Pg,
+    prelude::*,
+};
 use diesel_async::RunQueryDsl;
 
 use super::models::{Call, CallHeader, CallOutcome, CallProgress, CallScreening};
 use crate::{
-    contacts::{ContactSummary, find_contact_summaries},
+    contacts::ContactSummary,
     db::{
-        Connection,
+        Connection, check_per_row,
         ids::{CallId, ThreadId, UserId},
-        schema::{call_screenings, calls, threads, voicemails},
+        schema::{call_screenings, calls, contact_phones, contacts, threads, voicemails},
     },
     error::{ApiError, ApiResult},
     events::Event,
@@ -21,19 +25,25 @@ use crate::{
     voicemails::VoicemailSummaryRow,
 };
 
-type CallQuery<'a> = diesel::dsl::IntoBoxed<
-    'a,
-    diesel::dsl::LeftJoin<
-        diesel::dsl::LeftJoin<calls::table, call_screenings::table>,
-        voicemails::table,
-    >,
-    Pg,
->;
+pub type CallQuery<'a> = IntoBoxed<'a, CallTables, Pg>;
 
-fn query_calls<'a>() -> CallQuery<'a> {
+#[auto_type(type_name = CallTables)]
+pub fn join_call_tables() -> _ {
+    let is_its_phone = contact_phones::user_id
+        .eq(calls::user_id)
+        .and(contact_phones::e164.eq(calls::remote_number));
     calls::table
         .left_join(call_screenings::table)
         .left_join(voicemails::table)
+        .left_join(contact_phones::table.on(is_its_phone))
+        .left_join(contacts::table.on(contacts::id.eq(contact_phones::contact_id)))
+}
+
+/// Newest first.
+fn query_calls<'a>(user_id: UserId) -> CallQuery<'a> {
+    join_call_tables()
+        .filter(calls::user_id.eq(user_id))
+        .order((calls::at.desc(), calls::id.desc()))
         .into_boxed()
 }
 
@@ -43,7 +53,7 @@ pub async fn list_call_page(
     filter: InboxFilter,
     page_query: &PageQuery,
 ) -> ApiResult<Page<Call>> {
-    let mut query = query_calls().limit(page_query.get_row_limit());
+    let mut query = query_calls(user_id).limit(page_query.get_row_limit());
     if let Some((at, id)) = page_query.decode_time_cursor::<CallId>()? {
         query = query
             .filter(calls::at.le(at))
@@ -57,65 +67,40 @@ pub async fn list_call_page(
             .filter(threads::user_id.eq(user_id).and(threads::needs_reply))
             .select(threads::id);
         query = query
-            .filter(calls::thread_id.eq_any(thread_ids))
+            .filter(check_per_row(calls::thread_id.eq_any(thread_ids)))
             .filter(calls::direction.eq(Direction::In))
             .filter(calls::outcome.eq_any(CallOutcome::UNANSWERED));
     }
     if let Some(numbers) = filter.select_contact_numbers(user_id) {
-        query = query.filter(calls::remote_number.eq_any(numbers));
+        query = query.filter(check_per_row(calls::remote_number.eq_any(numbers)));
     }
-    let calls = run_query(state, &mut *state.get_connection().await?, user_id, query).await?;
+    let calls = load_calls(state, &mut *state.get_connection().await?, query).await?;
     Ok(Page::from_rows(calls, page_query, |call| {
         (call.at, call.id)
     }))
 }
 
 pub async fn load_live_calls(state: &AppState, user_id: UserId) -> ApiResult<Vec<Call>> {
-    let query = query_calls().filter(calls::outcome.is_null());
-    Ok(run_query(state, &mut *state.get_connection().await?, user_id, query).await?)
+    let query = query_calls(user_id).filter(calls::outcome.is_null());
+    Ok(load_calls(state, &mut *state.get_connection().await?, query).await?)
 }
 
 pub async fn load_call(state: &AppState, user_id: UserId, call_id: CallId) -> ApiResult<Call> {
-    let query = query_calls().filter(calls::id.eq(call_id));
-    run_query(state, &mut *state.get_connection().await?, user_id, query)
+    let query = query_calls(user_id).filter(calls::id.eq(call_id));
+    load_calls(state, &mut *state.get_connection().await?, query)
         .await?
         .pop()
         .ok_or_else(|| ApiError::not_found("call"))
 }
 
-/// Returns those of `call_ids` that belong to the owner, newest first.
+/// `query` must be limited to one owner.
 pub async fn load_calls(
     state: &AppState,
     connection: &mut Connection,
-    user_id: UserId,
-    call_ids: &[CallId],
-) -> QueryResult<Vec<Call>> {
-    if call_ids.is_empty() {
-        return Ok(Vec::new());
-    }
-    let query = query_calls().filter(calls::id.eq_any(call_ids));
-    run_query(state, connection, user_id, query).await
-}
-
-async fn run_query(
-    state: &AppState,
-    connection: &mut Connection,
-    user_id: UserId,
     query: CallQuery<'_>,
 ) -> QueryResult<Vec<Call>> {
-    let rows: Vec<CallRow> = query
-        .filter(calls::user_id.eq(user_id))
-        .order((calls::at.desc(), calls::id.desc()))
-        .select(CallRow::as_select())
-        .load(connection)
-        .await?;
-    let numbers: Vec<_> = rows.iter().map(|row| &row.header.remote_number).collect();
-    let contacts = find_contact_summaries(connection, user_id, &numbers).await?;
-    let calls = rows.into_iter().map(|row| {
-        let contact = contacts.get(&row.header.remote_number).cloned();
-        row.into_call(state, contact)
-    });
-    Ok(calls.collect())
+    let rows = query.select(CallRow::as_select()).load(connection).await?;
+    Ok(rows.into_iter().map(|row| row.into_call(state)).collect())
 }
 
 pub async fn set_calls_read(
@@ -163,16 +148,18 @@ struct CallRow {
     screening: Option<ScreeningRow>,
     #[diesel(embed)]
     voicemail: Option<VoicemailSummaryRow>,
+    #[diesel(embed)]
+    contact: Option<ContactSummary>,
 }
 
 impl CallRow {
-    fn into_call(self, state: &AppState, contact: Option<ContactSummary>) -> Call {
+    fn into_call(self, state: &AppState) -> Call {
         let (header, progress) = (self.header, self.progress);
         Call {
             id: header.id,
             thread_id: header.thread_id,
             remote_number: header.remote_number,
-            contact,
+            contact: self.contact,
             direction: header.direction,
             state: progress.state,
             outcome: self.outcome,

@@ -15,7 +15,7 @@ mod screening;
 
 pub use self::{
     engine::CallEngine,
-    history::load_calls,
+    history::{join_call_tables, load_calls},
     inbound::receive_call,
     models::{Call, CallHeader, CallOutcome, CallProgress, CallState, EndReason},
     queries::{insert_call, store_outcome},

@@ -67,18 +67,19 @@ pub async fn load_audience(
              SELECT contact_id, count(*) AS label_count FROM contact_labels
              WHERE label_id = ANY($label_ids) GROUP BY contact_id
          ), flags AS (
-             SELECT contact_id,
-                 bool_or(blocked) AS is_blocked,
-                 bool_or(opt_out_source IS NOT NULL) AS is_opted_out
-             FROM number_flags JOIN contact_phones USING (user_id)
-             WHERE user_id = $user_id AND e164 = remote_number GROUP BY contact_id
+             SELECT blocked, opt_out_source IS NOT NULL AS opted_out,
+                 (SELECT contact_id FROM contact_phones
+                  WHERE user_id = $user_id AND e164 = remote_number)
+             FROM number_flags WHERE user_id = $user_id
          )
          SELECT contact_id, name, e164, label_count,
-             CASE WHEN is_blocked THEN 'blocked' WHEN is_opted_out THEN 'opted_out' END
+             CASE
+                 WHEN contact_id IN (SELECT contact_id FROM flags WHERE blocked) THEN 'blocked'
+                 WHEN contact_id IN (SELECT contact_id FROM flags WHERE opted_out) THEN 'opted_out'
+             END
          FROM members
          JOIN contact_phones USING (contact_id)
          JOIN contacts ON contacts.id = contact_id
-         LEFT JOIN flags USING (contact_id)
          WHERE contacts.user_id = $user_id AND position = 0
          ORDER BY sort_name, contact_id",
     )

@@ -109,6 +109,8 @@ fn query_number_flags() -> _ {
     contact_phones::table
         .inner_join(number_flags::table.on(is_same_number))
         .filter(contact_phones::contact_id.eq(contacts::id))
+        // Without an OFFSET, PostgreSQL can answer EXISTS by hashing the flags of every owner.
+        .offset(0_i64)
 }
 
 #[auto_type]

@@ -1,6 +1,7 @@
 //! PostgreSQL connections, migrations and the generated schema.
 
 pub mod ids;
+mod planner;
 mod prepared_query;
 pub mod rate_limit;
 pub mod schema;
@@ -26,7 +27,10 @@ use tokio_postgres::{
 };
 use tokio_postgres_rustls::MakeRustlsConnect;
 
-pub use self::prepared_query::{PreparedQuery, prepare_query};
+pub use self::{
+    planner::check_per_row,
+    prepared_query::{PreparedQuery, prepare_query},
+};
 use crate::error::{ApiError, ApiResult};
 
 pub type Connection = AsyncPgConnection;
@@ -57,7 +61,7 @@ impl Database {
         manager_config.custom_setup = Box::new(move |_url| {
             // A connection opened on an HTTP worker's runtime would stall and stop with that worker.
             let address = pool_address.clone();
-            let task = runtime.spawn(async move { connect(&address).await });
+            let task = runtime.spawn(async move { open_pooled_connection(&address).await });
             async { task.await? }
                 .map(|result| {
                     result.map_err(|error| ConnectionError::BadConnection(format!("{error:#}")))
@@ -92,6 +96,12 @@ impl Database {
             .map_err(|error| anyhow!("migration failed: {error}"))?;
         Ok(())
     }
+}
+
+async fn open_pooled_connection(address: &DatabaseAddress) -> anyhow::Result<Connection> {
+    let mut connection = connect(address).await?;
+    connection.batch_execute(planner::PLANNER_SETTINGS).await?;
+    Ok(connection)
 }
 
 pub async fn connect(address: &DatabaseAddress) -> anyhow::Result<Connection> {

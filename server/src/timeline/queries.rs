@@ -8,10 +8,10 @@ use uuid::Uuid;
 
 use super::models::TimelineItem;
 use crate::{
-    calls::load_calls,
+    calls::{join_call_tables, load_calls},
     db::{
         Connection,
-        ids::{CallId, ThreadId, UserId},
+        ids::{ThreadId, UserId},
         schema::{calls, messages, threads},
     },
     error::ApiResult,
@@ -40,6 +40,36 @@ impl TimelineItem {
     }
 }
 
+#[auto_type(no_type_alias)]
+fn query_owned_thread(user_id: UserId, thread_id: ThreadId) -> _ {
+    threads::table
+        .filter(threads::id.eq(thread_id))
+        .filter(threads::user_id.eq(user_id))
+        .select(threads::id)
+}
+
+/// Selects from `$source`. Its `$table` is `messages` or `calls`, whose columns have the same names.
+macro_rules! query_range {
+    ($source:expr, $table:ident, $user_id:expr, $thread_id:expr, $range:expr) => {{
+        // A condition on the table's own user_id can make PostgreSQL read the owner's whole index.
+        let owned_thread_id = query_owned_thread($user_id, $thread_id).single_value();
+        let query = $source
+            .filter($table::thread_id.nullable().eq(owned_thread_id))
+            .order(($table::at.desc(), $table::id.desc()))
+            .into_boxed();
+        match $range {
+            ItemRange::Newest => query,
+            ItemRange::Before((time, id)) => query
+                .filter($table::at.le(time))
+                .filter($table::at.lt(time).or($table::id.lt(id))),
+            ItemRange::After((time, id)) => query
+                .filter($table::at.ge(time))
+                .filter($table::at.gt(time).or($table::id.gt(id)))
+                .order(($table::at, $table::id)),
+        }
+    }};
+}
+
 /// Returns the first `limit` items of `range`, nearest to its start first.
 pub async fn load_items(
     state: &AppState,
@@ -49,14 +79,15 @@ pub async fn load_items(
     limit: i64,
 ) -> ApiResult<Vec<TimelineItem>> {
     let mut connection = state.get_connection().await?;
-    let (mut message_rows, mut call_ids) = (Vec::new(), Vec::new());
+    let (mut message_rows, mut calls) = (Vec::new(), Vec::new());
     // One query per thread reads its index in order. `= ANY` would sort the whole history.
     for &thread_id in thread_ids {
-        message_rows
-            .extend(load_message_rows(&mut connection, user_id, thread_id, range, limit).await?);
-        call_ids.extend(load_call_ids(&mut connection, user_id, thread_id, range, limit).await?);
+        let message_query = query_range!(messages::table, messages, user_id, thread_id, range)
+            .select(MessageRow::as_select());
+        message_rows.extend(message_query.limit(limit).load(&mut connection).await?);
+        let call_query = query_range!(join_call_tables(), calls, user_id, thread_id, range);
+        calls.extend(load_calls(state, &mut connection, call_query.limit(limit)).await?);
     }
-    let calls = load_calls(state, &mut connection, user_id, &call_ids).await?;
     drop(connection);
 
     let messages = build_messages(state, message_rows).await?.into_iter();
@@ -76,64 +107,6 @@ pub async fn load_items(
     }
     items.truncate(limit as usize);
     Ok(items)
-}
-
-#[auto_type(no_type_alias)]
-fn query_owned_thread(user_id: UserId, thread_id: ThreadId) -> _ {
-    threads::table
-        .filter(threads::id.eq(thread_id))
-        .filter(threads::user_id.eq(user_id))
-        .select(threads::id)
-}
-
-/// Selects from `messages` or `calls`, whose columns have the same names.
-macro_rules! query_range {
-    ($table:ident, $user_id:expr, $thread_id:expr, $range:expr) => {{
-        // A condition on the table's own user_id can make PostgreSQL read the owner's whole index.
-        let owned_thread_id = query_owned_thread($user_id, $thread_id).single_value();
-        let query = $table::table
-            .filter($table::thread_id.nullable().eq(owned_thread_id))
-            .order(($table::at.desc(), $table::id.desc()))
-            .into_boxed();
-        match $range {
-            ItemRange::Newest => query,
-            ItemRange::Before((time, id)) => query
-                .filter($table::at.le(time))
-                .filter($table::at.lt(time).or($table::id.lt(id))),
-            ItemRange::After((time, id)) => query
-                .filter($table::at.ge(time))
-                .filter($table::at.gt(time).or($table::id.gt(id)))
-                .order(($table::at, $table::id)),
-        }
-    }};
-}
-
-async fn load_message_rows(
-    connection: &mut Connection,
-    user_id: UserId,
-    thread_id: ThreadId,
-    range: ItemRange,
-    limit: i64,
-) -> QueryResult<Vec<MessageRow>> {
-    query_range!(messages, user_id, thread_id, range)
-        .limit(limit)
-        .select(MessageRow::as_select())
-        .load(connection)
-        .await
-}
-
-async fn load_call_ids(
-    connection: &mut Connection,
-    user_id: UserId,
-    thread_id: ThreadId,
-    range: ItemRange,
-    limit: i64,
-) -> QueryResult<Vec<CallId>> {
-    query_range!(calls, user_id, thread_id, range)
-        .limit(limit)
-        .select(calls::id)
-        .load(connection)
-        .await
 }
 
 pub async fn check_thread_owner(

@@ -5,7 +5,7 @@ use super::models::{Voicemail, VoicemailRow};
 use crate::{
     contacts::find_contact_summaries,
     db::{
-        Connection,
+        Connection, check_per_row,
         ids::{UserId, VoicemailId},
         schema::{threads, voicemails},
     },
@@ -39,10 +39,10 @@ pub async fn list_voicemail_page(
         let thread_ids = threads::table
             .filter(threads::user_id.eq(user_id).and(threads::needs_reply))
             .select(threads::id);
-        query = query.filter(voicemails::thread_id.eq_any(thread_ids));
+        query = query.filter(check_per_row(voicemails::thread_id.eq_any(thread_ids)));
     }
     if let Some(numbers) = filter.select_contact_numbers(user_id) {
-        query = query.filter(voicemails::remote_number.eq_any(numbers));
+        query = query.filter(check_per_row(voicemails::remote_number.eq_any(numbers)));
     }
     let items = load_voicemails(state, &mut *state.get_connection().await?, user_id, query).await?;
     Ok(Page::from_rows(items, page_query, |voicemail| {

@@ -7,6 +7,7 @@ use super::models::Thread;
 use crate::{
     contacts::{ContactSummary, NumberFlags},
     db::{
+        check_per_row,
         ids::{ThreadId, UserId},
         schema::{contact_phones, contacts, messages, number_flags, threads},
     },
@@ -91,12 +92,7 @@ async fn load_threads(
                 InboxView::All | InboxView::Vip => query,
             };
             if let Some(numbers) = filter.select_contact_numbers(user_id) {
-                // As a plain IN this becomes a join, which builds every matching row before the sort.
-                query = query.filter(
-                    threads::remote_number
-                        .eq_any(numbers)
-                        .is_distinct_from(false),
-                );
+                query = query.filter(check_per_row(threads::remote_number.eq_any(numbers)));
             }
             if let Some((time, id)) = page.decode_time_cursor::<ThreadId>()? {
                 query = query
