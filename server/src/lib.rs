@@ -4,6 +4,7 @@
 
 pub mod accounts;
 pub mod adapters;
+mod allocator;
 pub mod audio;
 pub mod auth;
 pub mod availability;

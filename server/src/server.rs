@@ -11,14 +11,17 @@ use actix_web::{
 };
 use tokio_cron_scheduler::JobScheduler;
 use tracing_actix_web::TracingLogger;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::{
+    allocator::limit_retained_memory,
     calls::CallEngine,
     config::Config,
     db::Database,
     error::ApiError,
-    http::{extractor_errors::configure_extractors, openapi, request_span::RequestSpan},
+    http::{
+        extractor_errors::configure_extractors, openapi, request_span::RequestSpan,
+        service_config::ServiceConfig,
+    },
     inbound::InboundHandler,
     jobs::{self, JobRegistry},
     providers::{Providers, carrier_events::CarrierEventHandler},
@@ -94,6 +97,7 @@ pub async fn run_server(
     options: ServerOptions,
     extra_routes: impl Fn(&mut web::ServiceConfig) + Clone + Send + 'static,
 ) -> anyhow::Result<RunningServer> {
+    limit_retained_memory();
     let state = AppState::new(options.config, options.database, options.providers)?;
     state.events.wait_until_listening().await;
     let call_engine = CallEngine::start_engine(&state).await?;
@@ -115,7 +119,7 @@ pub async fn run_server(
         config.app_data(handler_data.clone());
         config.app_data(id_token_verifier.clone());
         config.app_data(engine_data.clone());
-        configure_routes(&mut ServiceConfig::new(config));
+        configure_routes(&mut ServiceConfig::Server(config));
         extra_routes(config);
     })?;
     Ok(RunningServer {

@@ -1,5 +1,4 @@
 use actix_web::{HttpResponse, delete, get, web::Json};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     deletion::close_account,
@@ -10,6 +9,7 @@ use crate::{
     auth::{Owner, get_user},
     businesses::find_business,
     error::ApiResult,
+    http::service_config::ServiceConfig,
     numbers::{NumberStatus, find_number},
     state::AppState,
     subscriptions::{find_line, get_terms},

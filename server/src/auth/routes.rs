@@ -1,5 +1,4 @@
 use actix_web::{HttpResponse, post, web::Json};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     EmailAddress, Owner,
@@ -11,14 +10,14 @@ use super::{
     sign_in_codes::{consume_code, send_code},
     sign_up::sign_up,
 };
-use crate::{error::ApiResult, state::AppState};
+use crate::{error::ApiResult, http::service_config::ServiceConfig, state::AppState};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(request_sign_in_code)
         .service(verify_sign_in_code)
-        .service(sign_out)
-        .configure(platform::configure_routes);
+        .service(sign_out);
+    platform::configure_routes(config);
 }
 
 /// Sends a 6-digit code to the address.

@@ -1,5 +1,4 @@
 use actix_web::{get, post, put, web::Json};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     evaluation::evaluate_request,
@@ -7,7 +6,10 @@ use super::{
     settings::get_settings,
     update::update_availability,
 };
-use crate::{auth::Owner, error::ApiResult, state::AppState, subscriptions::get_line};
+use crate::{
+    auth::Owner, error::ApiResult, http::service_config::ServiceConfig, state::AppState,
+    subscriptions::get_line,
+};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

@@ -1,5 +1,4 @@
 use actix_web::{patch, put, web::Json};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     models::{Business, BusinessRequest, DisplayNameRequest},
@@ -7,7 +6,8 @@ use super::{
     registration::{MAX_NAME_LENGTH, submit_registration},
 };
 use crate::{
-    auth::Owner, error::ApiResult, events::Event, state::AppState, text::parse_required_line,
+    auth::Owner, error::ApiResult, events::Event, http::service_config::ServiceConfig,
+    state::AppState, text::parse_required_line,
 };
 
 pub fn configure_routes(config: &mut ServiceConfig) {

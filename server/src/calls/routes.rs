@@ -2,7 +2,6 @@ use actix_web::{
     HttpResponse, get, post,
     web::{Data, Json, Path, Query},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     engine::{CallCommand, CallEngine},
@@ -15,7 +14,10 @@ use crate::{
     auth::Owner,
     db::ids::CallId,
     error::{ApiError, ApiResult},
-    http::pagination::{Page, PageQuery},
+    http::{
+        pagination::{Page, PageQuery},
+        service_config::ServiceConfig,
+    },
     state::AppState,
     threads::InboxFilter,
 };

@@ -2,7 +2,6 @@ use actix_web::{
     HttpResponse, delete, get, post, put,
     web::{Json, Path, Query},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     cancellation,
@@ -17,7 +16,10 @@ use crate::{
     auth::Owner,
     db::ids::CampaignId,
     error::ApiResult,
-    http::pagination::{Page, PageQuery},
+    http::{
+        pagination::{Page, PageQuery},
+        service_config::ServiceConfig,
+    },
     messages::MessageWithContact,
     state::AppState,
 };

@@ -2,7 +2,6 @@ use actix_web::{
     HttpResponse, delete, get, patch, post,
     web::{Json, Path, Query},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     Contact, ContactChanges, ContactRequest, editing, import, labels,
@@ -16,7 +15,10 @@ use crate::{
     auth::Owner,
     db::ids::ContactId,
     error::ApiResult,
-    http::pagination::{Page, PageQuery},
+    http::{
+        pagination::{Page, PageQuery},
+        service_config::ServiceConfig,
+    },
     phone::E164,
     state::AppState,
 };

@@ -1,9 +1,9 @@
 use actix_web::{HttpResponse, get};
 use diesel_async::SimpleAsyncConnection;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::{
     error::{ApiError, ApiResult, ErrorCode},
+    http::service_config::ServiceConfig,
     state::AppState,
 };
 

@@ -7,4 +7,5 @@ pub mod health;
 pub mod openapi;
 pub mod pagination;
 pub mod request_span;
+pub mod service_config;
 pub mod upload;

@@ -7,8 +7,9 @@ use utoipa::{
         security::{Http, HttpAuthScheme, SecurityScheme},
     },
 };
-use utoipa_actix_web::{AppExt, service_config::ServiceConfig};
+use utoipa_actix_web::AppExt;
 
+use super::service_config::ServiceConfig;
 use crate::{error::ApiError, events::Event, providers::push::PushData};
 
 /// Every route needs a session token, unless it declares `security(())`.
@@ -24,7 +25,7 @@ pub fn build_document(configure_routes: fn(&mut ServiceConfig)) -> utoipa::opena
     let (_app, mut document) = actix_web::App::new()
         .into_utoipa_app()
         .openapi(BaseDocument::openapi())
-        .configure(configure_routes)
+        .configure(|config| configure_routes(&mut ServiceConfig::Document(config)))
         .split_for_parts();
     document.info.license = None;
     document

@@ -17,8 +17,6 @@ mod sending;
 mod status;
 mod with_contact;
 
-use utoipa_actix_web::service_config::ServiceConfig;
-
 pub use self::{
     auto_reply::{enqueue_auto_reply, enqueue_keyword_reply},
     daily_cap::{get_next_midnight, try_count_text},
@@ -37,7 +35,7 @@ pub use self::{
     status::SendAttempt,
     with_contact::{MessageWithContact, add_contacts},
 };
-use crate::jobs::JobRegistry;
+use crate::{http::service_config::ServiceConfig, jobs::JobRegistry};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     attachments::configure_routes(config);

@@ -2,7 +2,6 @@ use actix_web::{
     HttpResponse, delete, get, post,
     web::{Json, Path},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     Message,
@@ -13,7 +12,10 @@ use super::{
     retry::retry_message,
     sending::enqueue_message,
 };
-use crate::{auth::Owner, db::ids::MessageId, error::ApiResult, state::AppState};
+use crate::{
+    auth::Owner, db::ids::MessageId, error::ApiResult, http::service_config::ServiceConfig,
+    state::AppState,
+};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

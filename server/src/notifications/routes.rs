@@ -1,11 +1,10 @@
 use actix_web::{HttpResponse, get, post, web::Json};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     devices::{DeviceRequest, store_device},
     unread_counts::{UnreadCounts, count_unread_items},
 };
-use crate::{auth::Owner, error::ApiResult, state::AppState};
+use crate::{auth::Owner, error::ApiResult, http::service_config::ServiceConfig, state::AppState};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(register_device).service(get_unread_counts);

@@ -2,15 +2,19 @@ use actix_web::{
     get, post,
     web::{Json, Query},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     models::{NumberSearchQuery, PhoneNumber, ReservationRequest},
     reserve_number, search_available_numbers,
 };
 use crate::{
-    auth::Owner, businesses::get_country, error::ApiResult, http::pagination::Page, phone::E164,
-    providers::numbers::AvailableNumber, state::AppState,
+    auth::Owner,
+    businesses::get_country,
+    error::ApiResult,
+    http::{pagination::Page, service_config::ServiceConfig},
+    phone::E164,
+    providers::numbers::AvailableNumber,
+    state::AppState,
 };
 
 pub fn configure_routes(config: &mut ServiceConfig) {

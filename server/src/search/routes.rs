@@ -4,10 +4,12 @@ use actix_web::{
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::queries::{SearchResults, search_records};
-use crate::{auth::Owner, error::ApiResult, state::AppState, text::check_length};
+use crate::{
+    auth::Owner, error::ApiResult, http::service_config::ServiceConfig, state::AppState,
+    text::check_length,
+};
 
 const MAX_QUERY_LENGTH: usize = 200;
 

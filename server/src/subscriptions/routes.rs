@@ -2,7 +2,6 @@ use actix_web::{
     HttpRequest, HttpResponse, get, post,
     web::{Bytes, Json},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     Subscription,
@@ -18,6 +17,7 @@ use super::{
 use crate::{
     auth::{Owner, lock_user},
     error::{ApiError, ApiResult},
+    http::service_config::ServiceConfig,
     numbers::{PhoneNumber, activate_reserved_number},
     state::AppState,
 };

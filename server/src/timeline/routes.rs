@@ -2,7 +2,6 @@ use actix_web::{
     get,
     web::{Json, Path, Query},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     models::{AnchorQuery, TimelinePage},
@@ -14,7 +13,7 @@ use crate::{
     contacts::get_contact,
     db::ids::{ContactId, ThreadId},
     error::ApiResult,
-    http::pagination::PageQuery,
+    http::{pagination::PageQuery, service_config::ServiceConfig},
     state::AppState,
 };
 

@@ -2,7 +2,6 @@ use actix_web::{
     HttpResponse, delete, get, patch,
     web::{Json, Path, Query},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     deletion::erase_voicemail,
@@ -14,7 +13,10 @@ use crate::{
     auth::Owner,
     db::ids::VoicemailId,
     error::ApiResult,
-    http::pagination::{Page, PageQuery},
+    http::{
+        pagination::{Page, PageQuery},
+        service_config::ServiceConfig,
+    },
     state::AppState,
     threads::InboxFilter,
 };

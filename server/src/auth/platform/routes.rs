@@ -4,7 +4,6 @@ use actix_web::{
 };
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -12,7 +11,10 @@ use super::{
     nonces::issue_nonce,
     sign_in::{PlatformSignIn, sign_in_with_token},
 };
-use crate::{auth::client_limit::SignInClient, error::ApiResult, state::AppState};
+use crate::{
+    auth::client_limit::SignInClient, error::ApiResult, http::service_config::ServiceConfig,
+    state::AppState,
+};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

@@ -1,12 +1,15 @@
 use actix_web::{post, web::Json};
-use utoipa_actix_web::{scope, service_config::ServiceConfig};
+use utoipa_actix_web::scope;
 
 use super::{
     models::{ImportRequest, ImportResult},
     workflow,
 };
 use crate::{
-    auth::Owner, error::ApiResult, http::extractor_errors::build_json_config, state::AppState,
+    auth::Owner,
+    error::ApiResult,
+    http::{extractor_errors::build_json_config, service_config::ServiceConfig},
+    state::AppState,
 };
 
 const MAX_IMPORT_SIZE: usize = 5 * 1024 * 1024;

@@ -2,7 +2,7 @@ use actix_web::{
     HttpResponse, delete, get, patch, post,
     web::{Json, Path},
 };
-use utoipa_actix_web::{scope, service_config::ServiceConfig};
+use utoipa_actix_web::scope;
 
 use super::{
     assignment::apply_assignment,
@@ -13,7 +13,7 @@ use crate::{
     auth::Owner,
     db::ids::LabelId,
     error::ApiResult,
-    http::{extractor_errors::build_json_config, pagination::Page},
+    http::{extractor_errors::build_json_config, pagination::Page, service_config::ServiceConfig},
     state::AppState,
 };
 

@@ -2,7 +2,6 @@ use actix_web::{
     get, patch,
     web::{Json, Query},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     editing::{self, parse_remote_number},
@@ -12,7 +11,10 @@ use super::{
 use crate::{
     auth::Owner,
     error::ApiResult,
-    http::pagination::{Page, PageQuery},
+    http::{
+        pagination::{Page, PageQuery},
+        service_config::ServiceConfig,
+    },
     state::AppState,
 };
 

@@ -4,7 +4,6 @@ use actix_web::{
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     authorization::{
@@ -14,7 +13,11 @@ use super::{
     customers::fetch_customer_page,
 };
 use crate::{
-    auth::Owner, contacts::ImportRecord, error::ApiResult, http::pagination::Page, state::AppState,
+    auth::Owner,
+    contacts::ImportRecord,
+    error::ApiResult,
+    http::{pagination::Page, service_config::ServiceConfig},
+    state::AppState,
 };
 
 pub fn configure_routes(config: &mut ServiceConfig) {

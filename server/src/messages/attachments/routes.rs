@@ -1,14 +1,13 @@
 use actix_multipart::Multipart;
 use actix_web::{post, web::Json};
 use jiff::SignedDuration;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{Attachment, images::MAX_IMAGE_SIZE, store_uploaded_image};
 use crate::{
     auth::Owner,
     db::rate_limit::RateLimit,
     error::{ApiResult, ErrorCode},
-    http::upload::FileUpload,
+    http::{service_config::ServiceConfig, upload::FileUpload},
     state::AppState,
 };
 

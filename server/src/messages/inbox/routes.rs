@@ -2,7 +2,6 @@ use actix_web::{
     get, patch, post,
     web::{Json, Path, Query},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     models::{Thread, ThreadChanges, ThreadRequest},
@@ -13,7 +12,10 @@ use crate::{
     auth::Owner,
     db::ids::ThreadId,
     error::ApiResult,
-    http::pagination::{Page, PageQuery},
+    http::{
+        pagination::{Page, PageQuery},
+        service_config::ServiceConfig,
+    },
     state::AppState,
     threads::InboxFilter,
 };

@@ -2,13 +2,17 @@ use actix_web::{
     HttpResponse, delete, get, post, put,
     web::{Json, Path},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     models::{SavedReply, SavedReplyId, SavedReplyRequest},
     queries::{insert_saved_reply, load_saved_replies, remove_saved_reply, replace_saved_reply},
 };
-use crate::{auth::Owner, error::ApiResult, http::pagination::Page, state::AppState};
+use crate::{
+    auth::Owner,
+    error::ApiResult,
+    http::{pagination::Page, service_config::ServiceConfig},
+    state::AppState,
+};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

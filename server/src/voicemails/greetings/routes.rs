@@ -1,7 +1,6 @@
 use actix_multipart::Multipart;
 use actix_web::{HttpMessage, HttpRequest, HttpResponse, delete, get, post, put, web::Json};
 use jiff::SignedDuration;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     audio::{create_preview, decode_greeting, synthesize_greeting},
@@ -13,7 +12,7 @@ use crate::{
     auth::Owner,
     db::rate_limit::RateLimit,
     error::{ApiResult, ErrorCode},
-    http::{file_response::build_file_response, upload::FileUpload},
+    http::{file_response::build_file_response, service_config::ServiceConfig, upload::FileUpload},
     state::AppState,
     storage::FileType,
 };
