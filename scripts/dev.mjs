@@ -1,6 +1,7 @@
 // Starts the dev server, then Metro for the browser preview or, with --phone, for a phone.
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
@@ -32,13 +33,27 @@ function stopProcesses(exitCode) {
   process.exit(exitCode);
 }
 
-function startProcess(command, args, defaultEnvironment) {
+function startProcess(command, args, defaultEnvironment, stdout = 'inherit') {
   const child = spawn(command, args, {
-    stdio: 'inherit',
+    stdio: ['inherit', stdout, 'inherit'],
     env: { ...defaultEnvironment, ...process.env },
   });
   child.on('exit', (exitCode) => stopProcesses(exitCode ?? 0));
   children.push(child);
+  return child;
+}
+
+/** The server answers requests while it seeds the demo, and prints "Listening on" afterwards. */
+function startDevServer() {
+  const { stdout } = startProcess(DEV_SERVER_PATH, [], { HOST: serverHost }, 'pipe');
+  return new Promise((resolve) => {
+    createInterface({ input: stdout }).on('line', (line) => {
+      console.log(line);
+      if (line.startsWith('Listening on')) {
+        resolve();
+      }
+    });
+  });
 }
 
 async function waitUntilReachable(url) {
@@ -51,8 +66,7 @@ buildServerBinaries();
 process.on('SIGINT', () => stopProcesses(0));
 process.on('SIGTERM', () => stopProcesses(0));
 
-startProcess(DEV_SERVER_PATH, [], { HOST: serverHost });
-await waitUntilReachable(`${serverUrl}/health`);
+await startDevServer();
 
 const metroPort = await getPort({ port: portNumbers(8081, 8089) });
 const metroUrl = `http://localhost:${metroPort}`;
