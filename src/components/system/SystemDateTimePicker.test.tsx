@@ -30,6 +30,17 @@ test('Android confirms the value of its dialog', () => {
   expect(onConfirm).toHaveBeenCalledWith(PICKED_TIME);
 });
 
+test('a render of the screen passes the same props to Android’s open dialog', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const props = { mode: 'time', title: 'Closes', value: PICKED_TIME } as const;
+  render(<SystemDateTimePicker {...props} onConfirm={jest.fn()} onDismiss={jest.fn()} />);
+  const initialProps = screen.UNSAFE_getByType(NativePicker).props;
+
+  screen.rerender(<SystemDateTimePicker {...props} onConfirm={jest.fn()} onDismiss={jest.fn()} />);
+
+  expect(screen.UNSAFE_getByType(NativePicker).props).toEqual(initialProps);
+});
+
 test('iOS confirms the value only on Done', async () => {
   pickTime('ios');
   expect(onConfirm).not.toHaveBeenCalled();

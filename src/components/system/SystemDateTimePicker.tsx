@@ -1,4 +1,5 @@
 import NativePicker from '@react-native-community/datetimepicker';
+import { useCallback, useEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from '../../services/dateTimePicker';
@@ -7,19 +8,11 @@ import { DateTimeSheet } from './DateTimeSheet';
 
 /** Android's picker is a dialog. The iOS one is inline, so it gets a sheet. */
 export function SystemDateTimePicker(props: DateTimePickerProps) {
-  const { mode, value, minimumDate, onConfirm, onDismiss } = props;
+  const { mode, minimumDate } = props;
   const { colors, isDark } = useTheme();
 
   if (Platform.OS === 'android') {
-    return (
-      <NativePicker
-        mode={mode}
-        value={value}
-        minimumDate={minimumDate}
-        onValueChange={(_event, date) => onConfirm(date)}
-        onDismiss={onDismiss}
-      />
-    );
+    return <AndroidPickerDialog {...props} />;
   }
   return (
     <DateTimeSheet
@@ -36,6 +29,29 @@ export function SystemDateTimePicker(props: DateTimePickerProps) {
           style={styles.picker}
         />
       )}
+    />
+  );
+}
+
+/** The callbacks keep their identity, because a new one resets the open dialog to `value`. */
+function AndroidPickerDialog(props: DateTimePickerProps) {
+  const latestProps = useRef(props);
+  useEffect(() => {
+    latestProps.current = props;
+  });
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => latestProps.current.onConfirm(date),
+    [],
+  );
+  const handleDismiss = useCallback(() => latestProps.current.onDismiss(), []);
+
+  return (
+    <NativePicker
+      mode={props.mode}
+      value={props.value}
+      minimumDate={props.minimumDate}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }
