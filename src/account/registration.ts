@@ -2,14 +2,15 @@ import { allCountries } from 'country-region-data';
 import { z } from 'zod';
 
 import type { Schemas } from '../api/types';
+import { createTextSchema } from '../lib/textLength';
 import type { Tone } from '../theme';
 
 export type Business = Schemas['Business'];
 
 const MAX_NAME_LENGTH = 100;
-const NAME_LENGTH_ERROR = `Use ${MAX_NAME_LENGTH} characters or fewer`;
 const MIN_TAX_ID_LENGTH = 5;
 const MAX_TAX_ID_LENGTH = 20;
+const REVIEWED_FIELDS = ['legalName', 'type', 'country', 'region', 'taxId'] as const;
 
 export const BUSINESS_TYPES: { value: Business['type']; label: string }[] = [
   { value: 'sole_prop', label: 'Sole proprietor' },
@@ -33,7 +34,7 @@ function isValidTaxId(taxId: string): boolean {
   return taxId === '' || (length >= MIN_TAX_ID_LENGTH && length <= MAX_TAX_ID_LENGTH);
 }
 
-export const businessNameSchema = z.string().trim().max(MAX_NAME_LENGTH, NAME_LENGTH_ERROR);
+export const businessNameSchema = createTextSchema(MAX_NAME_LENGTH);
 
 export const registrationSchema = z.object({
   legalName: businessNameSchema.min(1, 'Enter your business’s legal name'),
@@ -57,10 +58,23 @@ export function getRegistrationValues(
   countries: string[],
   phoneCountry: string | null,
 ): RegistrationValues {
-  if (!business) {
-    const country = countries.find((code) => code === phoneCountry) ?? countries[0] ?? '';
-    return { legalName: '', type: 'sole_prop', country, region: '', taxId: '', displayName: '' };
+  if (business) {
+    return getStoredValues(business);
   }
+  const country = countries.find((code) => code === phoneCountry) ?? countries[0] ?? '';
+  return { legalName: '', type: 'sole_prop', country, region: '', taxId: '', displayName: '' };
+}
+
+/** False when carriers have approved `business` and `values` changes nothing that they review. */
+export function needsReview(values: RegistrationValues, business: Business | null): boolean {
+  if (business?.registrationStatus !== 'approved') {
+    return true;
+  }
+  const storedValues = getStoredValues(business);
+  return REVIEWED_FIELDS.some((field) => values[field] !== storedValues[field]);
+}
+
+function getStoredValues(business: Business): RegistrationValues {
   const { legalName, type, country, region, displayName, taxIdSuffix } = business;
   return {
     legalName,

@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getData, type ApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
 import { useApi } from '../api/useApi';
-import { countCodePoints } from '../messaging/models';
+import { countCodePoints } from '../lib/textLength';
 import type { FileService } from '../services/files';
 import { useServices } from '../services/useServices';
 import { pausePlayback } from './playback';

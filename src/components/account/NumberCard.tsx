@@ -1,16 +1,11 @@
-import * as Clipboard from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount, useBusinessNumber } from '../../account/useAccount';
 import { useShareNumber } from '../../account/useShareNumber';
 import { formatPhoneNumber } from '../../lib/phone';
 import { spacing } from '../../theme';
-import { Button, HeroCard, showToast, Text } from '../ui';
-
-async function copyNumber(e164: string) {
-  await Clipboard.setStringAsync(formatPhoneNumber(e164));
-  showToast('Number copied');
-}
+import { copyPhoneNumber } from '../system/copyPhoneNumber';
+import { Button, HeroCard, Text } from '../ui';
 
 /** The business's name and number, with Share and Copy. */
 export function NumberCard() {
@@ -40,7 +35,7 @@ export function NumberCard() {
             variant="onHeroSoft"
             icon="copy-outline"
             label="Copy"
-            onPress={() => copyNumber(number.e164)}
+            onPress={() => copyPhoneNumber(number.e164)}
           />
         </View>
       )}

@@ -8,6 +8,7 @@ import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import {
   getRegistrationValues,
   registrationSchema,
+  type Business,
   type RegistrationValues,
 } from '../../account/registration';
 import { useAccount } from '../../account/useAccount';
@@ -24,7 +25,7 @@ interface RegistrationFormProps {
   /** Shown above the fields. */
   introduction: ReactNode;
   submitLabel: string;
-  onSubmitted: () => void;
+  onSubmitted: (business: Business) => void;
 }
 
 /** A whole screen that submits the business registration, for the first time or again. */
@@ -55,10 +56,10 @@ function LoadedForm({
 
   function submitValues(values: RegistrationValues) {
     submission.mutate(values, {
-      onSuccess() {
+      onSuccess(savedBusiness) {
         form.reset(values);
         allowLeaving();
-        onSubmitted();
+        onSubmitted(savedBusiness);
       },
     });
   }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { Business } from '../../account/registration';
 import { useAccount } from '../../account/useAccount';
 import { RegistrationForm } from '../../components/account/RegistrationForm';
 import { NavBar, NoticeCard, showToast } from '../../components/ui';
@@ -8,8 +9,8 @@ export function EditRegistrationScreen() {
   const navigation = useNavigation();
   const rejectionReason = useAccount().business?.rejectionReason;
 
-  function handleSubmitted() {
-    showToast('Sent for review');
+  function handleSubmitted({ registrationStatus }: Business) {
+    showToast(registrationStatus === 'approved' ? 'Saved' : 'Sent for review');
     navigation.goBack();
   }
 
@@ -28,8 +29,8 @@ export function EditRegistrationScreen() {
           <NoticeCard
             tone="warning"
             icon="hourglass"
-            title="Carriers review every change"
-            message="Campaigns are locked until it’s approved."
+            title="Carriers review changes"
+            message="Campaigns are locked until they’re approved. A new display name needs no review."
           />
         )
       }

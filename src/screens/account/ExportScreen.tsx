@@ -46,7 +46,7 @@ export function ExportScreen() {
 }
 
 function ExportRow({ kind }: { kind: ExportKind }) {
-  const { mutate, isPending } = useExportRecords(kind);
+  const { mutateAsync, isPending } = useExportRecords(kind);
   return (
     <SettingsRow
       {...ROWS[kind]}
@@ -57,7 +57,7 @@ function ExportRow({ kind }: { kind: ExportKind }) {
           label="Export"
           accessibilityLabel={`Export ${kind}`}
           isLoading={isPending}
-          onPress={() => mutate(undefined, { onError: showRequestError })}
+          onPress={() => mutateAsync().catch(showRequestError)}
         />
       }
     />

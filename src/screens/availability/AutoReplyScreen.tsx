@@ -21,7 +21,7 @@ import {
   TextCard,
   useDiscardGuard,
 } from '../../components/ui';
-import { countCodePoints } from '../../messaging/models';
+import { countCodePoints } from '../../lib/textLength';
 
 export function AutoReplyScreen({ route }: StaticScreenProps<{ field: AutoReplyField }>) {
   const { field } = route.params;
