@@ -3,28 +3,23 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Schemas } from '../api/types';
-import { useLabels } from '../contacts/useLabels';
-import { countCodePoints, MAX_BODY_LENGTH, type Attachment } from '../messaging/models';
+import { useExistingLabelIds } from '../contacts/useLabels';
+import { createTextSchema } from '../lib/textLength';
+import { MAX_BODY_LENGTH, type Attachment } from '../messaging/models';
 import type { Campaign } from './models';
 
 const MAX_NAME_LENGTH = 60;
 
-function buildLimitedText(maxLength: number) {
-  const error = `Use ${maxLength.toLocaleString('en-US')} characters or fewer`;
-  return z.string().refine((text) => countCodePoints(text) <= maxLength, error);
-}
-
 /** The limits of a draft. The server's preview decides whether a campaign can be sent. */
 const draftSchema = z.object({
-  name: buildLimitedText(MAX_NAME_LENGTH),
+  name: createTextSchema(MAX_NAME_LENGTH),
   labelIds: z.array(z.string()),
-  body: buildLimitedText(MAX_BODY_LENGTH),
+  body: createTextSchema(MAX_BODY_LENGTH),
   attachment: z.custom<Attachment | null>(),
 });
 
 /** Holds the fields of the campaign form, which start with the values of `campaign`. */
 export function useCampaignForm(campaign: Campaign | undefined) {
-  const labels = useLabels().data;
   const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
     resolver: zodResolver(draftSchema),
@@ -42,8 +37,7 @@ export function useCampaignForm(campaign: Campaign | undefined) {
 
   const content = {
     name: name.value,
-    // The server refuses a label that another phone deleted while the form was open.
-    labelIds: labelIds.value.filter((id) => labels?.some((label) => label.id === id) ?? true),
+    labelIds: useExistingLabelIds(labelIds.value),
     body: body.value,
     attachmentId: attachment.value?.id,
   } satisfies Schemas['CampaignRequest'];

@@ -1,9 +1,9 @@
 import { buildFormValues, createContactFormSchema } from './contactForm';
 import type { Contact } from './types';
 
-function parseForm(fields: Partial<Contact>) {
-  const values = buildFormValues({ phones: ['4155550118'], ...fields });
-  return createContactFormSchema('US').safeParse(values);
+function parseForm(fields: Partial<Contact>, country = 'US') {
+  const values = buildFormValues({ phones: ['4155550118'], ...fields }, country);
+  return createContactFormSchema(country).safeParse(values);
 }
 
 function listErrorPaths(fields: Partial<Contact>): string[] {
@@ -20,6 +20,10 @@ test('a form without any number marks its first number field', () => {
 
 test('an incomplete number marks its own field', () => {
   expect(listErrorPaths({ phones: ['4155550118', '(415) 555-018'] })).toEqual(['phones.1.value']);
+});
+
+test('a business outside North America keeps a contact’s +1 number', () => {
+  expect(parseForm({ phones: ['+14155550118'] }, 'GB').data?.phones).toEqual(['+14155550118']);
 });
 
 test('a blank e-mail address is no address', () => {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { emailFormSchema } from '../auth/useEmailSignIn';
 import { formatPhoneNumber, parsePhoneInput } from '../lib/phone';
+import { createTextSchema } from '../lib/textLength';
 import type { Contact } from './types';
 
 export const MAX_PHONE_COUNT = 10;
@@ -11,17 +12,6 @@ const MAX_NAME_LENGTH = 200;
 type ContactFormSchema = ReturnType<typeof createContactFormSchema>;
 export type ContactFormValues = z.input<ContactFormSchema>;
 export type ContactFields = z.output<ContactFormSchema>;
-
-/** Trims a text and limits it to `maxLength` code points, which is how the server counts. */
-export function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .refine(
-      (text) => Array.from(text).length <= maxLength,
-      `Use ${maxLength.toLocaleString('en-US')} characters or fewer`,
-    );
-}
 
 /** An empty number field is ignored, unless every one is empty. */
 function createPhonesSchema(country: string) {
@@ -53,10 +43,17 @@ export function createContactFormSchema(country: string) {
   });
 }
 
-export function buildFormValues(contact: Partial<Contact>): ContactFormValues {
+/** Formats `phone`, unless the result would be parsed as another number in `country`. */
+export function formatPhoneField(phone: string, country: string): string {
+  const formattedPhone = formatPhoneNumber(phone);
+  const parsed = parsePhoneInput(formattedPhone, country);
+  return parsed.isValid && parsed.e164 === phone ? formattedPhone : phone;
+}
+
+export function buildFormValues(contact: Partial<Contact>, country: string): ContactFormValues {
   return {
     name: contact.name ?? '',
-    phones: (contact.phones ?? ['']).map((phone) => ({ value: formatPhoneNumber(phone) })),
+    phones: (contact.phones ?? ['']).map((phone) => ({ value: formatPhoneField(phone, country) })),
     email: contact.email ?? '',
     notes: contact.notes ?? '',
     labelIds: contact.labelIds ?? [],

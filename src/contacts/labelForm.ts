@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '../lib/textLength';
 import { labelColors } from '../theme';
-import { createTextSchema } from './contactForm';
 import type { Label } from './types';
 
 export const MAX_LABEL_COUNT = 50;

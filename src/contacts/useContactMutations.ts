@@ -40,13 +40,14 @@ export function useRecentlySavedContacts(): Contact[] {
   });
 }
 
-export function useDeleteContact() {
+export function useDeleteContact({ onError }: { onError: (error: Error) => void }) {
   const api = useApi();
   const invalidateContacts = useInvalidateContacts();
   return useMutation({
     mutationKey: DELETE_MUTATION_KEY,
     mutationFn: (id: string) => api.DELETE('/contacts/{id}', { params: { path: { id } } }),
     onSuccess: () => void invalidateContacts(),
+    onError,
   });
 }
 

@@ -19,20 +19,22 @@ export function useSaveLabel(labelId: string | undefined) {
   });
 }
 
-export function useDeleteLabel() {
+export function useDeleteLabel({ onError }: { onError: (error: Error) => void }) {
   const api = useApi();
   const invalidateContacts = useInvalidateContacts();
   return useMutation({
     mutationFn: (id: string) => api.DELETE('/labels/{id}', { params: { path: { id } } }),
     onSuccess: invalidateContacts,
+    onError,
   });
 }
 
-export function useAssignLabels() {
+export function useAssignLabels({ onError }: { onError: (error: Error) => void }) {
   const api = useApi();
   const invalidateContacts = useInvalidateContacts();
   return useMutation({
     mutationFn: (body: Schemas['LabelAssignment']) => api.POST('/contacts/labels', { body }),
     onSuccess: invalidateContacts,
+    onError,
   });
 }

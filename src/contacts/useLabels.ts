@@ -20,3 +20,9 @@ export function useLabelsById(labelIds: readonly string[] = []): Label[] {
   const { data: labels = [] } = useLabels();
   return labels.filter((label) => labelIds.includes(label.id));
 }
+
+/** Drops the IDs of labels that were deleted after they were chosen, which the server refuses. */
+export function useExistingLabelIds(labelIds: string[]): string[] {
+  const labels = useLabels().data;
+  return labels ? labelIds.filter((id) => labels.some((label) => label.id === id)) : labelIds;
+}

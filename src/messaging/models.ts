@@ -8,7 +8,3 @@ export type TimelineItem = Schemas['TimelineItem'];
 /** In Unicode code points, as the server counts. */
 export const MAX_BODY_LENGTH = 1600;
 export const MAX_IMAGE_COUNT = 5;
-
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { getData } from '../api/client';
 import type { Schemas } from '../api/types';
 import { useApi } from '../api/useApi';
-import { countCodePoints, MAX_BODY_LENGTH } from './models';
+import { createTextSchema } from '../lib/textLength';
+import { MAX_BODY_LENGTH } from './models';
 
 export type SavedReply = Schemas['SavedReply'];
 
@@ -12,20 +13,9 @@ export const MAX_TITLE_LENGTH = 40;
 
 const SAVED_REPLIES_QUERY_KEY = ['savedReplies'];
 
-function buildTextSchema(emptyError: string, maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .min(1, emptyError)
-    .refine(
-      (text) => countCodePoints(text) <= maxLength,
-      `Use ${maxLength.toLocaleString('en-US')} characters or fewer`,
-    );
-}
-
 export const savedReplySchema = z.object({
-  title: buildTextSchema('Enter a name', MAX_TITLE_LENGTH),
-  body: buildTextSchema('Enter the text to send', MAX_BODY_LENGTH),
+  title: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Enter a name'),
+  body: createTextSchema(MAX_BODY_LENGTH).min(1, 'Enter the text to send'),
 });
 
 export function useSavedReplies() {

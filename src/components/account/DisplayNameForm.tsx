@@ -6,18 +6,19 @@ import { businessNameSchema } from '../../account/registration';
 import { useAccount } from '../../account/useAccount';
 import { useRenameBusiness } from '../../account/useBusinessMutations';
 import { RequestError } from '../system/RequestError';
-import { Button, TextField } from '../ui';
+import { Button, TextField, useSheetDiscardGuard } from '../ui';
 
 const formSchema = z.object({ displayName: businessNameSchema.min(1, 'Enter a name') });
 
 export function DisplayNameForm({ onSaved }: { onSaved: () => void }) {
   const { business } = useAccount();
   const renaming = useRenameBusiness();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: business?.displayName ?? '' },
   });
   const { field, fieldState } = useController({ control, name: 'displayName' });
+  useSheetDiscardGuard(formState.isDirty);
   const saveName = handleSubmit(({ displayName }) =>
     renaming.mutate(displayName, { onSuccess: onSaved }),
   );

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { getCampaignName } from '../../campaigns/campaignTexts';
 import type { Campaign } from '../../campaigns/models';
 import { useDeleteCampaign } from '../../campaigns/useCampaignMutations';
@@ -6,10 +8,12 @@ import { Button, confirmAction, type ButtonProps } from '../ui';
 
 interface DeleteCampaignButtonProps extends Pick<ButtonProps, 'style'> {
   campaign: Campaign;
+  /** Not called when the owner has left the screen before the response. */
   onDeleted: () => void;
 }
 
 export function DeleteCampaignButton({ campaign, onDeleted, style }: DeleteCampaignButtonProps) {
+  const navigation = useNavigation();
   const deleting = useDeleteCampaign();
 
   async function confirmDeletion() {
@@ -22,7 +26,9 @@ export function DeleteCampaignButton({ campaign, onDeleted, style }: DeleteCampa
     });
     if (isConfirmed) {
       // A live update can unmount this button first, which would drop the callbacks of `mutate`.
-      deleting.mutateAsync(campaign.id).then(onDeleted, showRequestError);
+      deleting
+        .mutateAsync(campaign.id)
+        .then(() => navigation.isFocused() && onDeleted(), showRequestError);
     }
   }
 

@@ -5,7 +5,7 @@ import { showRequestError } from '../system/showRequestError';
 import { confirmAction, showToast } from '../ui';
 
 export function useConfirmContactDeletion(contact: Contact, onDeleted: () => void) {
-  const deletion = useDeleteContact();
+  const deletion = useDeleteContact({ onError: showRequestError });
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
@@ -21,7 +21,6 @@ export function useConfirmContactDeletion(contact: Contact, onDeleted: () => voi
           showToast('Contact deleted');
           onDeleted();
         },
-        onError: showRequestError,
       });
     }
   }

@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '../../account/useAccount';
 import { useOutboundGuard } from '../../account/useOutboundGuard';
+import { countCodePoints } from '../../lib/textLength';
 import { appendToDraft, hasContent, updateDraft, useDraft } from '../../messaging/drafts';
-import { countCodePoints, MAX_BODY_LENGTH, MAX_IMAGE_COUNT } from '../../messaging/models';
+import { MAX_BODY_LENGTH, MAX_IMAGE_COUNT } from '../../messaging/models';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatCounter, IconButton, Input, Text } from '../ui';
 import { DraftImages } from './DraftImages';

@@ -21,6 +21,7 @@ import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
+import { confirmDiscard, SheetGuardContext } from './useDiscardGuard';
 import { useSheetMotion } from './useSheetMotion';
 
 interface SheetHeaderProps {
@@ -79,9 +80,15 @@ function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { title, onClose } = headerProps;
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+
+  async function dismissSheet() {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
   const { dragGesture, scrimStyle, sheetStyle, handleSheetLayout } = useSheetMotion(
     isVisible,
-    onClose,
+    dismissSheet,
   );
   const navigation = use(NavigationContext);
 
@@ -92,13 +99,13 @@ function Sheet({
   );
 
   return (
-    <ModalLayer label={accessibilityLabel ?? title} onRequestClose={onClose}>
+    <ModalLayer label={accessibilityLabel ?? title} onRequestClose={dismissSheet}>
       <View aria-hidden={!isVisible} style={[styles.fill, !isVisible && styles.inert]}>
         <Animated.View style={[StyleSheet.absoluteFill, hasScrim && styles.scrim, scrimStyle]}>
           <Pressable
             role="button"
             aria-label="Dismiss"
-            onPress={() => onClose()}
+            onPress={dismissSheet}
             style={styles.backdrop}
           />
         </Animated.View>
@@ -124,20 +131,22 @@ function Sheet({
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false}>
                   <View style={styles.handle} />
-                  {title ? <SheetHeader {...headerProps} /> : null}
+                  {title ? <SheetHeader {...headerProps} onClose={dismissSheet} /> : null}
                 </View>
               </GestureDetector>
-              {isScrollable ? (
-                <ScrollView
-                  alwaysBounceVertical={false}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                children
-              )}
+              <SheetGuardContext value={setHasUnsavedChanges}>
+                {isScrollable ? (
+                  <ScrollView
+                    alwaysBounceVertical={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                  >
+                    {children}
+                  </ScrollView>
+                ) : (
+                  children
+                )}
+              </SheetGuardContext>
               {footer ? <View style={styles.footer}>{footer}</View> : null}
             </BackgroundContext>
           </Animated.View>

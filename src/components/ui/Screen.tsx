@@ -67,7 +67,7 @@ export function Screen({
 
 /** A scrolling screen for forms and cards. It keeps the focused field above the keyboard. */
 export function ScrollScreen({
-  background,
+  background = 'plain',
   header,
   footer,
   footerVariant,
@@ -95,6 +95,8 @@ export function ScrollScreen({
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView
+          // The keyboard lifts the footer over the content, which must not show through.
+          style={styles[background]}
           offset={{ opened: bottomInset }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >

@@ -78,23 +78,17 @@ interface ListSkeletonProps {
   rowCount?: number;
   rowHeight?: number;
   avatarSize?: number;
-  avatarRadius?: number;
 }
 
 /** The placeholder of a list of ListRows. */
-export function ListSkeleton({
-  rowCount = 7,
-  rowHeight = 70,
-  avatarSize = 44,
-  avatarRadius,
-}: ListSkeletonProps) {
+export function ListSkeleton({ rowCount = 7, rowHeight = 70, avatarSize = 44 }: ListSkeletonProps) {
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <ListRow
           key={index}
           minHeight={rowHeight}
-          leading={<SkeletonBlock width={avatarSize} height={avatarSize} radius={avatarRadius} />}
+          leading={<SkeletonBlock width={avatarSize} height={avatarSize} />}
           trailing={<SkeletonBlock width={40} height={10} isFaint />}
           style={{ opacity: 1 - (0.7 * index) / rowCount }}
         >

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { countCodePoints } from '../../lib/textLength';
 import { sizes, spacing } from '../../theme';
 import { Field, useFieldBoxStyle, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
@@ -14,7 +15,7 @@ export interface TextFieldProps extends InputProps, FieldProps {
 
 /** Formats a character counter, such as "92/1,600". `text` is counted in Unicode code points. */
 export function formatCounter(text: string, limit: number): string {
-  return `${Array.from(text).length.toLocaleString('en-US')}/${limit.toLocaleString('en-US')}`;
+  return `${countCodePoints(text).toLocaleString('en-US')}/${limit.toLocaleString('en-US')}`;
 }
 
 export function TextField({

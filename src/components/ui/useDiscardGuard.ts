@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { createContext, useEffect, useRef } from 'react';
 
+import { useRequiredContext } from '../../lib/useRequiredContext';
 import { confirmAction } from './dialogs';
 
 /** Asks whether to discard unsaved input. Resolves to true for "Discard". */
@@ -32,4 +33,16 @@ export function useDiscardGuard(hasUnsavedChanges: boolean) {
   }
 
   return { allowLeaving };
+}
+
+export const SheetGuardContext = createContext<((hasUnsavedChanges: boolean) => void) | null>(null);
+
+/** Makes the enclosing BottomSheet ask before it is dismissed while `hasUnsavedChanges` is true. */
+export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
+  const setHasUnsavedChanges = useRequiredContext(SheetGuardContext, 'SheetGuardContext');
+
+  useEffect(
+    () => setHasUnsavedChanges(hasUnsavedChanges),
+    [hasUnsavedChanges, setHasUnsavedChanges],
+  );
 }

@@ -4,6 +4,7 @@ import * as Clipboard from 'expo-clipboard';
 import { buildPhoneNumber } from '../../../dev/fakes/api/account';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp, renderTab, setOnline } from '../../../dev/testing/render';
+import { rejectStalledResponses, stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
 import { enqueueText } from '../../messaging/outbox/store';
 
@@ -38,6 +39,15 @@ describe('number details', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: /Harbor Heating/ })).toBeOnTheScreen();
+  });
+
+  test('closing the sheet asks before discarding a typed display name', async () => {
+    await pressButton(/^Display name/);
+    fireEvent.changeText(screen.getByDisplayValue('Harbor Plumbing'), 'Harbor Heating');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 
@@ -80,6 +90,17 @@ test('an export is shared as a CSV file', async () => {
       }),
     ),
   );
+});
+
+test('an export that fails after the owner went back is reported', async () => {
+  app.server.handle('get', '/export/{kind}', stallResponse);
+  await renderApp(app, 'Export');
+  await pressButton('Export calls');
+  await pressButton('Back');
+
+  rejectStalledResponses();
+
+  expect(await screen.findByText(/^No connection\./)).toBeOnTheScreen();
 });
 
 describe('sign out', () => {

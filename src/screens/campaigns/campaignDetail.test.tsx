@@ -112,3 +112,19 @@ test('a deleted campaign says so', async () => {
 
   expect(await screen.findByText('This campaign was deleted')).toBeOnTheScreen();
 });
+
+test('a deletion that ends after the owner went back leaves the list open', async () => {
+  app.records.campaigns.push(buildCampaign({ state: 'cancelled' }));
+  let sendResponse = () => {};
+  const response = new Promise<void>((resolve) => (sendResponse = resolve));
+  app.server.handle('delete', '/campaigns/{id}', () => response);
+  await renderApp(app, 'Campaigns');
+  await pressButton(/Spring tune-up/);
+  await pressButton('Delete campaign');
+  await pressButton('Delete');
+  await pressButton('Back');
+
+  await act(async () => sendResponse());
+
+  expect(await screen.findByText('No campaigns yet')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildContact } from '../../../dev/fakes/api/contacts';
-import { pressButton } from '../../../dev/testing/press';
+import { buildContact, buildLabel } from '../../../dev/fakes/api/contacts';
+import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/render';
 import { createTestApp } from '../../../dev/testing/testApp';
 
@@ -69,6 +69,21 @@ test('a label created in the form is chosen', async () => {
   await pressButton('Save label');
 
   expect(await screen.findByRole('checkbox', { name: 'Leads', checked: true })).toBeOnTheScreen();
+});
+
+test('a chosen label that another phone deletes is left out of the contact', async () => {
+  const app = createTestApp();
+  app.records.labels.push(buildLabel());
+  await renderNewContactForm(app);
+  await fillField('Main number', '4155550118');
+  await pressControl('checkbox', 'Clients');
+  app.records.labels.pop();
+  await act(async () => app.server.emitEvent({ type: 'labels_changed' }));
+  await waitFor(() => expect(screen.queryByRole('checkbox')).toBeNull());
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(app.records.contacts).toMatchObject([{ labelIds: [] }]));
 });
 
 test('a failed save keeps what was typed', async () => {

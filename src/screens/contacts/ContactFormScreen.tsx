@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
+import { useBusinessCountry } from '../../account/useAccount';
 import { ContactGate } from '../../components/contacts/ContactGate';
 import { ContactForm } from '../../components/contacts/form/ContactForm';
 import { showToast } from '../../components/ui';
@@ -16,6 +17,7 @@ type ContactFormScreenProps = StaticScreenProps<{
 
 export function ContactFormScreen({ route }: ContactFormScreenProps) {
   const navigation = useNavigation();
+  const country = useBusinessCountry();
   const { contactId, name, phone, email } = route.params;
 
   /** A form that another screen filled in returns to that screen. */
@@ -31,7 +33,7 @@ export function ContactFormScreen({ route }: ContactFormScreenProps) {
   if (!contactId) {
     return (
       <ContactForm
-        defaultValues={buildFormValues({ name, email, phones: [phone ?? ''] })}
+        defaultValues={buildFormValues({ name, email, phones: [phone ?? ''] }, country)}
         onSaved={handleCreated}
       />
     );
@@ -41,7 +43,7 @@ export function ContactFormScreen({ route }: ContactFormScreenProps) {
       {(contact) => (
         <ContactForm
           contact={contact}
-          defaultValues={buildFormValues(contact)}
+          defaultValues={buildFormValues(contact, country)}
           onSaved={() => navigation.goBack()}
           onDeleted={() => navigation.dispatch(StackActions.pop(2))}
         />

@@ -5,7 +5,7 @@ import { buildPage } from '../../../dev/fakes/api/InMemoryServer';
 import { buildMessage } from '../../../dev/fakes/api/messaging';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/render';
-import { stallResponse } from '../../../dev/testing/stallResponse';
+import { rejectStalledResponses, stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp } from '../../../dev/testing/testApp';
 import type { Contact } from '../../contacts/types';
 
@@ -100,4 +100,17 @@ test('a contact that another phone deletes says so', async () => {
   await act(async () => server.emitEvent({ type: 'contacts_changed' }));
 
   expect(await screen.findByText('This contact was deleted')).toBeOnTheScreen();
+});
+
+test('a deletion that fails after the owner went back is reported', async () => {
+  const { server } = await renderSheet();
+  server.handle('delete', '/contacts/{id}', stallResponse);
+  await pressButton('More');
+  await pressButton('Delete contact');
+  await pressButton('Delete');
+  await pressButton('Back');
+
+  rejectStalledResponses();
+
+  expect(await screen.findByText(/^No connection\./)).toBeOnTheScreen();
 });

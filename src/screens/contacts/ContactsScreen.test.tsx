@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildContact, buildLabel } from '../../../dev/fakes/api/contacts';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderTab, setOnline } from '../../../dev/testing/render';
+import { rejectStalledResponses, stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp } from '../../../dev/testing/testApp';
 
 async function renderContacts() {
@@ -101,6 +102,37 @@ test.each([
       [fieldName]: ['label-1'],
     }),
   );
+});
+
+describe('a label chosen for a selection', () => {
+  async function chooseLabel() {
+    const app = await renderContacts();
+    fireEvent(screen.getByRole('button', { name: /Ana Ruiz/ }), 'longPress');
+    await pressButton('Add labels');
+    await pressControl('checkbox', 'Clients');
+    return app;
+  }
+
+  test('it is no longer chosen once it is deleted', async () => {
+    const app = await chooseLabel();
+
+    app.records.labels.pop();
+    await act(async () => app.server.emitEvent({ type: 'labels_changed' }));
+
+    await waitFor(() => expect(screen.getByLabelText('Add to 1 contact')).toBeDisabled());
+  });
+
+  test('a failure after the selection has ended is reported', async () => {
+    const app = await chooseLabel();
+    app.server.handle('post', '/contacts/labels', stallResponse);
+    await pressButton('Add to 1 contact');
+    await pressButton('Close');
+    await pressButton('Done');
+
+    rejectStalledResponses();
+
+    expect(await screen.findByText(/^No connection\./)).toBeOnTheScreen();
+  });
 });
 
 test('Select all selects every contact of the filter', async () => {

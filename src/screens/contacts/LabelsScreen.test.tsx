@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildLabel } from '../../../dev/fakes/api/contacts';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/render';
+import { rejectStalledResponses, stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp } from '../../../dev/testing/testApp';
 
 async function renderLabels(labels = [buildLabel({ contactCount: 128 })]) {
@@ -75,6 +76,31 @@ test('a label is deleted after a confirmation', async () => {
   await pressButton('Delete label');
 
   expect(await screen.findByText('No labels yet')).toBeOnTheScreen();
+});
+
+test('a deletion that fails after the editor was closed is reported', async () => {
+  const app = await renderLabels();
+  app.server.handle('delete', '/labels/{id}', stallResponse);
+  await pressButton(/Clients/);
+  await pressButton('Delete');
+  await pressButton('Delete label');
+  await pressButton('Close');
+  await waitFor(() => expect(screen.queryByText('Edit label', { hidden: true })).toBeNull());
+
+  rejectStalledResponses();
+
+  expect(await screen.findByText(/^No connection\./)).toBeOnTheScreen();
+});
+
+test('a tap outside the editor asks before discarding a typed name', async () => {
+  await renderLabels();
+  await pressButton('New label');
+  await enterLabelName('Leads');
+
+  await pressButton('Dismiss');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByLabelText('Label name')).toHaveDisplayValue('Leads');
 });
 
 test('at 50 labels, New label explains the limit', async () => {

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLabelsById } from '../../../contacts/useLabels';
 import { spacing } from '../../../theme';
+import { AddLabelButton } from '../../contacts/labels/AddLabelButton';
 import { LabelPickerSheet } from '../../contacts/labels/LabelPickerSheet';
-import { Chip, ChipGroup, DetailRow, IconButton } from '../../ui';
+import { Chip, ChipGroup, DetailRow } from '../../ui';
 import { ROW_LABEL_WIDTH } from './NameRow';
 
 interface LabelsRowProps {
@@ -31,11 +32,7 @@ export function LabelsRow({ labelIds, onChange }: LabelsRowProps) {
               />
             </View>
           ))}
-          {labels.length > 0 ? (
-            <IconButton variant="outline" icon="add" label="Add labels" onPress={openPicker} />
-          ) : (
-            <Chip icon="add" label="Add labels" onPress={openPicker} />
-          )}
+          <AddLabelButton label="Add labels" isCompact={labels.length > 0} onPress={openPicker} />
         </ChipGroup>
       </DetailRow>
       <LabelPickerSheet

@@ -12,6 +12,7 @@ import {
 } from '../../../contacts/contactForm';
 import type { Contact } from '../../../contacts/types';
 import { useSaveContact } from '../../../contacts/useContactMutations';
+import { useExistingLabelIds } from '../../../contacts/useLabels';
 import { playHaptic } from '../../../lib/haptics';
 import { spacing } from '../../../theme';
 import { ConnectionBanner } from '../../system/ConnectionBanner';
@@ -42,6 +43,7 @@ export function ContactForm({ defaultValues, contact, onSaved, onDeleted }: Cont
   const schema = createContactFormSchema(useBusinessCountry());
   const form = useForm({ resolver: zodResolver(schema), mode: 'onTouched', defaultValues });
   const name = useWatch({ control: form.control, name: 'name' });
+  const labelIds = useExistingLabelIds(useWatch({ control: form.control, name: 'labelIds' }));
   const saving = useSaveContact(contact?.id);
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
@@ -55,13 +57,16 @@ export function ContactForm({ defaultValues, contact, onSaved, onDeleted }: Cont
   }
 
   function saveContact(fields: ContactFields) {
-    saving.mutate(fields, {
-      onSuccess(savedContact) {
-        allowLeaving();
-        onSaved(savedContact);
+    saving.mutate(
+      { ...fields, labelIds },
+      {
+        onSuccess(savedContact) {
+          allowLeaving();
+          onSaved(savedContact);
+        },
+        onError: showSaveError,
       },
-      onError: showSaveError,
-    });
+    );
   }
 
   function handleDeleted() {

@@ -3,10 +3,14 @@ import { useController, useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useBusinessCountry } from '../../../account/useAccount';
-import { MAX_PHONE_COUNT, type ContactFormValues } from '../../../contacts/contactForm';
+import {
+  formatPhoneField,
+  MAX_PHONE_COUNT,
+  type ContactFormValues,
+} from '../../../contacts/contactForm';
 import { getPhoneLabel } from '../../../contacts/displayName';
 import { useContactWithNumber } from '../../../contacts/useContact';
-import { formatPhoneNumber, parsePhoneInput } from '../../../lib/phone';
+import { parsePhoneInput } from '../../../lib/phone';
 import { spacing } from '../../../theme';
 import { Field, IconButton, Text, TextField, TextLink } from '../../ui';
 
@@ -48,14 +52,15 @@ function PhoneField({ index, contactId, onRemove }: PhoneFieldProps) {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController<ContactFormValues, `phones.${number}.value`>({ name: `phones.${index}.value` });
-  const parsed = parsePhoneInput(value, useBusinessCountry());
+  const country = useBusinessCountry();
+  const parsed = parsePhoneInput(value, country);
   const matchingContact = useContactWithNumber(parsed.isValid ? parsed.e164 : undefined);
   const otherContact = matchingContact?.id === contactId ? null : matchingContact;
   const label = index === 0 ? 'Main number' : `Other number ${index}`;
 
   function formatAndValidate() {
     if (parsed.isValid) {
-      onChange(formatPhoneNumber(parsed.e164));
+      onChange(formatPhoneField(parsed.e164, country));
     }
     onBlur();
   }

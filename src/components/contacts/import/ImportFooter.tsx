@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { MAX_IMPORT_COUNT } from '../../../contacts/import/checklist';
 import type { ImportEntry, ImportSource } from '../../../contacts/import/importEntries';
 import { useImportContacts, type ImportSummary } from '../../../contacts/import/useImportContacts';
+import { useExistingLabelIds } from '../../../contacts/useLabels';
 import { formatCount } from '../../../lib/formatCount';
 import { RequestError } from '../../system/RequestError';
 import { Button, Text } from '../../ui';
@@ -18,7 +19,8 @@ interface ImportFooterProps {
 }
 
 export function ImportFooter({ source, entries, importCount, onImported }: ImportFooterProps) {
-  const [labelIds, setLabelIds] = useState<string[]>([]);
+  const [chosenLabelIds, setChosenLabelIds] = useState<string[]>([]);
+  const labelIds = useExistingLabelIds(chosenLabelIds);
   const { mutate, isPending, error } = useImportContacts();
   const countText = formatCount(importCount, 'contact');
   const importLabel = importCount > 0 ? `Import ${countText}` : 'Select contacts to import';
@@ -28,7 +30,7 @@ export function ImportFooter({ source, entries, importCount, onImported }: Impor
       {isPending ? (
         <ImportStatus text={`Importing ${countText}…`} />
       ) : (
-        <ImportLabels labelIds={labelIds} onChange={setLabelIds} />
+        <ImportLabels labelIds={labelIds} onChange={setChosenLabelIds} />
       )}
       {importCount >= MAX_IMPORT_COUNT && (
         <Text variant="footnote" color="textMuted">

@@ -16,7 +16,14 @@ import { formatCount } from '../../../lib/formatCount';
 import { playHaptic } from '../../../lib/haptics';
 import { spacing } from '../../../theme';
 import { showRequestError } from '../../system/showRequestError';
-import { BottomSheet, Button, confirmAction, LabelDot, TextField } from '../../ui';
+import {
+  BottomSheet,
+  Button,
+  confirmAction,
+  LabelDot,
+  TextField,
+  useSheetDiscardGuard,
+} from '../../ui';
 import { ColorGrid } from './ColorGrid';
 
 interface LabelFormProps {
@@ -41,13 +48,14 @@ export function LabelEditorSheet({ isVisible, ...props }: LabelFormProps & { isV
 function LabelForm({ label, onSaved, onClose }: LabelFormProps) {
   const { data: labels = [] } = useLabels();
   const saving = useSaveLabel(label?.id);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(labelFormSchema),
     mode: 'onChange',
     defaultValues: { name: label?.name ?? '', color: label?.color ?? suggestLabelColor(labels) },
   });
   const name = useController({ control, name: 'name' });
   const color = useController({ control, name: 'color' }).field;
+  useSheetDiscardGuard(formState.isDirty);
 
   function showSaveError(error: Error) {
     if (hasErrorCode(error, 'label_name_taken')) {
@@ -97,7 +105,7 @@ function LabelForm({ label, onSaved, onClose }: LabelFormProps) {
 }
 
 function DeleteLabelButton({ label, onDeleted }: { label: Label; onDeleted: () => void }) {
-  const deletion = useDeleteLabel();
+  const deletion = useDeleteLabel({ onError: showRequestError });
 
   async function deleteLabel() {
     const isConfirmed = await confirmAction({
@@ -108,7 +116,7 @@ function DeleteLabelButton({ label, onDeleted }: { label: Label; onDeleted: () =
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate(label.id, { onSuccess: onDeleted, onError: showRequestError });
+      deletion.mutate(label.id, { onSuccess: onDeleted });
     }
   }
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useAssignLabels } from '../../../contacts/useLabelMutations';
+import { useExistingLabelIds } from '../../../contacts/useLabels';
 import { formatCount } from '../../../lib/formatCount';
 import { showRequestError } from '../../system/showRequestError';
 import { BottomSheet, Button, ButtonRow, showToast } from '../../ui';
@@ -33,8 +34,9 @@ function OperationButton({
   onApplied,
 }: SelectionActionsProps & { operation: Operation }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [labelIds, setLabelIds] = useState<string[]>([]);
-  const assignment = useAssignLabels();
+  const [chosenLabelIds, setChosenLabelIds] = useState<string[]>([]);
+  const labelIds = useExistingLabelIds(chosenLabelIds);
+  const assignment = useAssignLabels({ onError: showRequestError });
   const { title, confirmation, result } = OPERATIONS[operation];
   const isAdding = operation === 'addLabelIds';
   const contactCountText = formatCount(selectedIds.size, 'contact');
@@ -47,7 +49,6 @@ function OperationButton({
           showToast(`${formatCount(labelIds.length, 'label')} ${result} ${contactCountText}`);
           onApplied();
         },
-        onError: showRequestError,
       },
     );
   }
@@ -73,7 +74,7 @@ function OperationButton({
           />
         }
       >
-        <LabelChoices labelIds={labelIds} onChange={setLabelIds} canCreate={isAdding} />
+        <LabelChoices labelIds={labelIds} onChange={setChosenLabelIds} canCreate={isAdding} />
       </BottomSheet>
     </>
   );

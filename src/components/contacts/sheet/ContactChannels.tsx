@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import * as Clipboard from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
 
 import { getMainPhone, getPhoneLabel } from '../../../contacts/displayName';
@@ -8,6 +7,7 @@ import { formatPhoneNumber } from '../../../lib/phone';
 import { useServices } from '../../../services/useServices';
 import { spacing } from '../../../theme';
 import { usePlaceCall } from '../../calling/usePlaceCall';
+import { copyPhoneNumber } from '../../system/copyPhoneNumber';
 import {
   Button,
   ButtonRow,
@@ -15,7 +15,6 @@ import {
   SettingsGroup,
   showActionSheet,
   showErrorToast,
-  showToast,
 } from '../../ui';
 
 /** The Call, Text and E-mail buttons, and the card with the contact's fields. */
@@ -34,18 +33,13 @@ export function ContactChannels({ contact }: { contact: Contact }) {
     system.composeEmail(address).catch(() => showErrorToast('This phone has no mail app.'));
   }
 
-  async function copyNumber(phone: string) {
-    await Clipboard.setStringAsync(formatPhoneNumber(phone));
-    showToast('Number copied');
-  }
-
   function showNumberActions(phone: string) {
     showActionSheet({
       title: formatPhoneNumber(phone),
       actions: [
         { label: 'Call', icon: 'call', onPress: () => placeCall(phone, contact) },
         { label: 'Text', icon: 'chatbubble', onPress: () => openConversation(phone) },
-        { label: 'Copy number', icon: 'copy', onPress: () => copyNumber(phone) },
+        { label: 'Copy number', icon: 'copy', onPress: () => copyPhoneNumber(phone) },
       ],
     });
   }
