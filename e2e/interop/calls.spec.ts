@@ -53,6 +53,7 @@ test('the app calls baresip, and each hears the other', async ({ page, softphone
 
   await openDialer(page);
   await pressKeys(page, [...CUSTOMER_NUMBER.replace('+1', ''), 'Call']);
+  await expect(page.getByRole('timer')).toBeVisible();
 
   await expectFrequency(page).toBe(CUSTOMER_TONE_HZ);
   await expectReceivedFrequency(softphone).toBe(OWNER_TONE_HZ);

@@ -1,5 +1,5 @@
 import { execFile, execFileSync, spawn, type ChildProcess } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type Server } from 'node:http';
@@ -16,7 +16,9 @@ import { buildDatabaseUrl, waitForServer } from '../../support/servers';
 const SERVER_PATH = path.join(path.dirname(DEV_SERVER_PATH), 'shopbell');
 
 async function buildSettings(pushGateway: Server) {
-  const [port, sipPort, trunkPort] = [await getPort(), await getPort(), await getPort()];
+  const [port, sipPort] = [await getPort(), await getPort()];
+  // baresip also binds the next port, so its port is even and below the ephemeral range.
+  const trunkPort = await getPort({ port: 2 * randomInt(6000, 9000) });
   const url = `http://127.0.0.1:${port}`;
   return {
     DATABASE_URL: buildDatabaseUrl(),
