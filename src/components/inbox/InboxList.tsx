@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +7,7 @@ import { getErrorText } from '../../api/errorTexts';
 import type { PagedQuery } from '../../api/usePagedQuery';
 import { useInboxFilterOptions } from '../../messaging/inboxFilter';
 import { sizes } from '../../theme';
+import { FreezeOnBlur } from '../system/FreezeOnBlur';
 import { usePullToRefresh } from '../system/usePullToRefresh';
 import { Button, EmptyState, ErrorState, ListSkeleton, Screen } from '../ui';
 import { InboxHeader, type InboxHeaderProps } from './InboxHeader';
@@ -79,13 +80,14 @@ export function InboxList<Item>({
         <InboxHeader title={title} offlineMessage={offlineMessage} hasFilterChips={!isTabEmpty} />
       }
     >
-      {renderContent()}
+      <FreezeOnBlur>{renderContent()}</FreezeOnBlur>
       {!isTabEmpty && fab}
     </Screen>
   );
 }
 
 function ItemList<Item>({ query, rowHeight, ...listProps }: ItemListProps<Item>) {
+  const navigation = useNavigation();
   const listRef = useRef<FlashListRef<Item>>(null);
   const pullToRefresh = usePullToRefresh(query.refetch);
   useScrollToTop(listRef);
@@ -103,7 +105,8 @@ function ItemList<Item>({ query, rowHeight, ...listProps }: ItemListProps<Item>)
       data={query.items}
       // Otherwise a new first row would be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={query.loadMore}
+      // A covered list can measure as empty, and then reports its end.
+      onEndReached={() => navigation.isFocused() && query.loadMore()}
       onEndReachedThreshold={1}
       {...pullToRefresh}
       ListFooterComponent={query.hasMore ? nextPagePlaceholder : null}
