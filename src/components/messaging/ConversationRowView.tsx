@@ -9,6 +9,9 @@ import { Banner, FadeInView, Text } from '../ui';
 import { CallEntry } from './CallEntry';
 import { GROUP_GAP, MessageBubble } from './MessageBubble';
 
+/** A new row is readable in its first frame, even when other renders delay the fade. */
+const NEW_ROW_OPACITY = 0.5;
+
 const KEYWORD_NOTICES = {
   opt_out: {
     tone: 'warning',
@@ -67,7 +70,7 @@ export const ConversationRowView = memo(function ConversationRowView({
       </View>
     </View>
   );
-  return isNew ? <FadeInView>{content}</FadeInView> : content;
+  return isNew ? <FadeInView initialOpacity={NEW_ROW_OPACITY}>{content}</FadeInView> : content;
 }, isDeepEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -16,12 +16,14 @@ interface FadeInViewProps extends ViewProps {
   delay?: number;
   /** Points by which the view rises. Reduce Motion sets it to 0. */
   offset?: number;
+  initialOpacity?: number;
 }
 
 /** Fades in and rises on mount. */
 export function FadeInView({
   delay = 0,
   offset = motion.enterOffset,
+  initialOpacity = 0,
   style,
   ...viewProps
 }: FadeInViewProps) {
@@ -37,7 +39,7 @@ export function FadeInView({
   }, [delay, progress]);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
+    opacity: initialOpacity + progress.get() * (1 - initialOpacity),
     transform: [{ translateY: (1 - progress.get()) * initialOffset }],
   }));
 
