@@ -46,7 +46,7 @@ pub async fn close_account(state: &AppState, user_id: UserId) -> ApiResult<()> {
 }
 
 pub fn register_jobs(registry: &mut JobRegistry) {
-    registry.register::<EraseAccount>();
+    registry.register_job::<EraseAccount>();
 }
 
 #[derive(Serialize, Deserialize)]

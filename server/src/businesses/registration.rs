@@ -166,7 +166,7 @@ pub async fn record_review(state: &AppState, user_id: UserId, review: Review) ->
 }
 
 pub fn register_jobs(registry: &mut JobRegistry) {
-    registry.register::<SendRegistration>();
+    registry.register_job::<SendRegistration>();
 }
 
 #[derive(Serialize, Deserialize)]

@@ -26,6 +26,6 @@ pub use self::{
 use crate::jobs::JobRegistry;
 
 pub fn register_jobs(registry: &mut JobRegistry) {
-    registry.register::<starting::StartScheduledCampaign>();
-    registry.register::<sender::AdvanceCampaign>();
+    registry.register_job::<starting::StartScheduledCampaign>();
+    registry.register_job::<sender::AdvanceCampaign>();
 }

@@ -24,7 +24,7 @@ pub struct JobRegistry {
 }
 
 impl JobRegistry {
-    pub fn register<J: Job>(&mut self) {
+    pub fn register_job<J: Job>(&mut self) {
         let previous_handler = self.handlers.insert(J::KIND, |state, claimed_job| {
             run_attempt::<J>(state, claimed_job).boxed()
         });
@@ -37,7 +37,7 @@ impl JobRegistry {
 
     /// Registers `job` and has one instance run it every minute.
     pub fn register_maintenance<J: Job>(&mut self, job: J) {
-        self.register::<J>();
+        self.register_job::<J>();
         self.maintenance_jobs
             .push(NewJob::without_owner(&job).with_deduplication_key("maintenance"));
     }

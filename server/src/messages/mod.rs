@@ -45,7 +45,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 }
 
 pub fn register_jobs(registry: &mut JobRegistry) {
-    registry.register::<delivery::DeliverMessage>();
+    registry.register_job::<delivery::DeliverMessage>();
     registry.register_maintenance(attachments::DeleteUnusedAttachments);
     registry.register_maintenance(receipts::DeleteUnmatchedReceipts);
 }

@@ -27,7 +27,7 @@ const IMMEDIATE_ATTEMPT_DELAYS: [Duration; 3] = [
 ];
 
 pub fn register_jobs(registry: &mut JobRegistry) {
-    registry.register::<SendPush>();
+    registry.register_job::<SendPush>();
 }
 
 /// Sends `notification` to all the owner's phones after the commit, with the badge count of that time.

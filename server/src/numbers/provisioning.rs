@@ -88,7 +88,7 @@ pub async fn release_number(
 }
 
 pub fn register_jobs(registry: &mut JobRegistry) {
-    registry.register::<ReturnNumberToCarrier>();
+    registry.register_job::<ReturnNumberToCarrier>();
 }
 
 #[derive(Serialize, Deserialize)]

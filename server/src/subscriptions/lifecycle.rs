@@ -27,7 +27,7 @@ use crate::{
 
 pub fn register_jobs(registry: &mut JobRegistry) {
     registry.register_maintenance(ProcessMilestones);
-    registry.register::<SendMail>();
+    registry.register_job::<SendMail>();
 }
 
 #[derive(Serialize, Deserialize)]

@@ -21,6 +21,6 @@ pub use self::{
 use crate::jobs::JobRegistry;
 
 pub fn register_jobs(registry: &mut JobRegistry) {
-    registry.register::<transcription::TranscribeVoicemail>();
-    registry.register::<deletion::DeleteRecording>();
+    registry.register_job::<transcription::TranscribeVoicemail>();
+    registry.register_job::<deletion::DeleteRecording>();
 }

@@ -17,8 +17,8 @@ const REFRESH_INTERVAL: SignedDuration = SignedDuration::from_hours(7 * 24);
 
 pub fn register_jobs(registry: &mut JobRegistry) {
     registry.register_maintenance(EnqueueSquareRefreshes);
-    registry.register::<RefreshSquareToken>();
-    registry.register::<RevokeSquareAccess>();
+    registry.register_job::<RefreshSquareToken>();
+    registry.register_job::<RevokeSquareAccess>();
 }
 
 /// Deletes the owner's tokens, and enqueues a revocation that outlives the account.
