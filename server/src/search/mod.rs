@@ -1,6 +1,9 @@
 //! One search over contacts, texts and voicemail transcripts.
 
-mod queries;
+mod messages;
+mod results;
 mod routes;
 
 pub use self::routes::configure_routes;
+
+const MAX_RESULT_COUNT: i64 = 50;

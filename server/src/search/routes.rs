@@ -5,7 +5,7 @@ use actix_web::{
 use serde::Deserialize;
 use utoipa::IntoParams;
 
-use super::queries::{SearchResults, search_records};
+use super::results::{SearchResults, search_records};
 use crate::{
     auth::Owner, error::ApiResult, http::service_config::ServiceConfig, state::AppState,
     text::check_length,

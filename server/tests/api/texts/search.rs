@@ -87,3 +87,25 @@ async fn texts_of_a_blocked_number_are_not_found() {
 
     assert!(search_bodies(&line, "water").await.is_empty());
 }
+
+#[tokio::test]
+async fn two_characters_match_inside_a_word() {
+    let line = TestLine::spawn().await;
+    line.receive_text(CUSTOMER, "No hot water").await;
+
+    assert_eq!(search_bodies(&line, "at").await, ["No hot water"]);
+}
+
+#[tokio::test]
+async fn text_larger_than_an_index_entry_is_listed_in_time_order() {
+    let line = TestLine::spawn().await;
+    let long_body: String = ('一'..).take(1500).chain("water".chars()).collect();
+    line.receive_text(CUSTOMER, "No hot water").await;
+    line.receive_text(CUSTOMER, &long_body).await;
+    line.receive_text(CUSTOMER, "Any water?").await;
+
+    assert_eq!(
+        search_bodies(&line, "water").await,
+        ["Any water?", &long_body, "No hot water"]
+    );
+}

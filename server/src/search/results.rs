@@ -1,0 +1,44 @@
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use super::{MAX_RESULT_COUNT, messages::search_messages};
+use crate::{
+    contacts::{Contact, search_contacts},
+    db::ids::UserId,
+    error::ApiResult,
+    messages::{MessageWithContact, add_contacts},
+    state::AppState,
+    text::{build_contains_pattern, fold_for_search},
+    voicemails::{Voicemail, search_voicemails},
+};
+
+/// Up to 50 results of each kind: contacts by name, the others newest first.
+#[derive(Default, Serialize, ToSchema)]
+pub struct SearchResults {
+    contacts: Vec<Contact>,
+    messages: Vec<MessageWithContact>,
+    voicemails: Vec<Voicemail>,
+}
+
+pub async fn search_records(
+    state: &AppState,
+    user_id: UserId,
+    query: &str,
+) -> ApiResult<SearchResults> {
+    let folded_query = fold_for_search(query);
+    if folded_query.is_empty() {
+        return Ok(SearchResults::default());
+    }
+    let pattern = build_contains_pattern(&folded_query);
+    let mut connection = state.get_connection().await?;
+    let contacts = search_contacts(&mut connection, user_id, query, MAX_RESULT_COUNT).await?;
+    let message_rows = search_messages(&mut connection, user_id, &pattern).await?;
+    let voicemails =
+        search_voicemails(state, &mut connection, user_id, &pattern, MAX_RESULT_COUNT).await?;
+    drop(connection);
+    Ok(SearchResults {
+        contacts,
+        messages: add_contacts(state, user_id, message_rows).await?,
+        voicemails,
+    })
+}
