@@ -1,4 +1,4 @@
-//! A campaign's counts, failures and replies, all derived from message rows.
+//! A campaign's counts, failures and replies, which all follow from its message rows.
 
 use diesel::{
     pg::Pg,
@@ -29,28 +29,26 @@ pub struct Statistics {
 }
 
 /// Returns one item for each of `campaign_ids`, in their order.
+///
+/// A trigger on `messages` maintains `campaign_text_counts`, so only a sending campaign reads its texts.
 pub async fn load_statistics(
     connection: &mut Connection,
     campaign_ids: &[CampaignId],
 ) -> QueryResult<Vec<Statistics>> {
     prepare_query(
-        "SELECT sent, delivered, failed, opted_out, replied, queued + pending
-         FROM unnest($campaign_ids) WITH ORDINALITY AS campaign (id, position),
+        "SELECT coalesce(sent_count, 0), coalesce(delivered_count, 0), coalesce(failed_count, 0),
+             opted_out_count, reply_count,
+             CASE WHEN (SELECT state FROM campaigns WHERE id = campaign.id) = 'sending' THEN
+                 (SELECT count(*) FROM pending_recipients WHERE campaign_id = campaign.id)
+                 + (SELECT count(*) FROM messages WHERE campaign_id = campaign.id AND status = 'queued')
+             ELSE 0 END
+         FROM unnest($campaign_ids) WITH ORDINALITY AS campaign (id, position)
+         LEFT JOIN campaign_text_counts ON campaign_id = campaign.id,
          LATERAL (
-             SELECT count(sent_at) AS sent,
-                 count(*) FILTER (WHERE status = 'delivered') AS delivered,
-                 count(*) FILTER (WHERE status = 'failed') AS failed,
-                 count(*) FILTER (WHERE status = 'queued') AS queued
-             FROM messages WHERE campaign_id = campaign.id
-         ) AS texts,
-         LATERAL (
-             SELECT count(DISTINCT thread_id) FILTER (WHERE keyword = 'opt_out') AS opted_out,
-                 count(DISTINCT thread_id) AS replied
+             SELECT count(DISTINCT thread_id) FILTER (WHERE keyword = 'opt_out') AS opted_out_count,
+                 count(DISTINCT thread_id) AS reply_count
              FROM messages WHERE replied_campaign_id = campaign.id
-         ) AS replies,
-         LATERAL (
-             SELECT count(*) AS pending FROM pending_recipients WHERE campaign_id = campaign.id
-         ) AS recipients
+         ) AS replies
          ORDER BY campaign.position",
     )
     .bind::<Array<Uuid>>("campaign_ids", campaign_ids)

@@ -109,6 +109,15 @@ diesel::table! {
 }
 
 diesel::table! {
+    campaign_text_counts (campaign_id) {
+        campaign_id -> Uuid,
+        sent_count -> Int8,
+        delivered_count -> Int8,
+        failed_count -> Int8,
+    }
+}
+
+diesel::table! {
     campaigns (id) {
         id -> Uuid,
         user_id -> Uuid,
@@ -214,6 +223,7 @@ diesel::table! {
         name -> Text,
         lowercase_name -> Text,
         color -> Text,
+        contact_count -> Int8,
     }
 }
 
@@ -454,6 +464,7 @@ diesel::joinable!(calls -> users (user_id));
 diesel::joinable!(campaign_labels -> campaigns (campaign_id));
 diesel::joinable!(campaign_labels -> labels (label_id));
 diesel::joinable!(campaign_pacing -> users (user_id));
+diesel::joinable!(campaign_text_counts -> campaigns (campaign_id));
 diesel::joinable!(campaigns -> attachments (attachment_id));
 diesel::joinable!(campaigns -> users (user_id));
 diesel::joinable!(contact_labels -> contacts (contact_id));
@@ -492,6 +503,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     calls,
     campaign_labels,
     campaign_pacing,
+    campaign_text_counts,
     campaigns,
     contact_labels,
     contact_phones,

@@ -1,10 +1,10 @@
-use diesel::{dsl::auto_type, prelude::*};
+use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::db::{
     ids::{ContactId, LabelId},
-    schema::{contact_labels, labels},
+    schema::labels,
 };
 
 #[derive(Serialize, ToSchema, Queryable, Selectable)]
@@ -15,17 +15,8 @@ pub struct Label {
     pub name: String,
     /// `#RRGGBB` in upper case.
     pub color: String,
-    #[diesel(select_expression = count_labeled_contacts())]
+    // Triggers on `contact_labels` maintain the column.
     pub contact_count: i64,
-}
-
-#[auto_type]
-fn count_labeled_contacts() -> _ {
-    contact_labels::table
-        .filter(contact_labels::label_id.eq(labels::id))
-        .count()
-        .single_value()
-        .assume_not_null()
 }
 
 #[derive(Deserialize, ToSchema)]

@@ -1,11 +1,25 @@
 use futures_util::future::join_all;
-use serde_json::json;
+use serde_json::{Value, json};
 
 use super::{
     MAIN_NUMBER, OTHER_NUMBER, create_contact, create_label, fetch_contact, fetch_names,
-    post_label, update_contact,
+    get_contact_path, post_label, update_contact,
 };
-use crate::support::TestApp;
+use crate::support::{TestApp, TestOwner};
+
+async fn create_owner_with_two_clients(app: &TestApp) -> (TestOwner, [Value; 2]) {
+    let owner = app.create_owner().await;
+    let label_id = create_label(&owner, "Clients").await;
+    let create_client = async |phone| {
+        let contact = json!({ "name": "", "phones": [phone], "labelIds": [label_id] });
+        owner.post("/contacts", contact).await.expect_success()
+    };
+    let contacts = [
+        create_client(MAIN_NUMBER).await,
+        create_client(OTHER_NUMBER).await,
+    ];
+    (owner, contacts)
+}
 
 #[tokio::test]
 async fn labels_are_listed_oldest_first_with_their_contact_counts() {
@@ -25,6 +39,43 @@ async fn labels_are_listed_oldest_first_with_their_contact_counts() {
             json!({ "id": clients_id, "name": "Clients", "color": "#3572F0", "contactCount": 1 }),
         ]
     );
+}
+
+#[tokio::test]
+async fn contact_count_ignores_a_repeated_assignment() {
+    let app = TestApp::spawn().await;
+    let (owner, [maria, _]) = create_owner_with_two_clients(&app).await;
+
+    let assignment = json!({ "contactIds": [maria["id"]], "addLabelIds": maria["labelIds"] });
+    owner
+        .post("/contacts/labels", assignment)
+        .await
+        .expect_success();
+
+    assert_eq!(owner.get_items("/labels").await[0]["contactCount"], 2);
+}
+
+#[tokio::test]
+async fn contact_count_falls_when_a_contact_loses_the_label() {
+    let app = TestApp::spawn().await;
+    let (owner, [maria, _]) = create_owner_with_two_clients(&app).await;
+
+    update_contact(&owner, &maria, json!({ "labelIds": [] })).await;
+
+    assert_eq!(owner.get_items("/labels").await[0]["contactCount"], 1);
+}
+
+#[tokio::test]
+async fn contact_count_falls_when_a_contact_is_deleted() {
+    let app = TestApp::spawn().await;
+    let (owner, [maria, _]) = create_owner_with_two_clients(&app).await;
+
+    owner
+        .delete(&get_contact_path(&maria))
+        .await
+        .expect_success();
+
+    assert_eq!(owner.get_items("/labels").await[0]["contactCount"], 1);
 }
 
 #[tokio::test]
