@@ -16,7 +16,6 @@ use crate::{
         schema::{campaign_labels, campaigns},
     },
     error::ApiResult,
-    events::Event,
     messages::{
         attachments::{AttachmentId, renew_attachments},
         check_body_length,
@@ -39,29 +38,28 @@ struct EditedColumns {
     updated_at: Timestamp,
 }
 
+/// Edits the campaign instead when the owner has one with `campaign_id`.
 pub async fn create_draft(
     state: &AppState,
     user_id: UserId,
+    campaign_id: CampaignId,
     request: &CampaignRequest,
-) -> ApiResult<CampaignId> {
-    let campaign_id = CampaignId::generate_id();
-    let mut transaction = state.begin_transaction().await?;
-    let columns = validate_request(&mut transaction, user_id, request, state.now()).await?;
+) -> ApiResult<()> {
+    let (mut transaction, now) = (state.begin_transaction().await?, state.now());
+    let columns = validate_request(&mut transaction, user_id, request, now).await?;
     diesel::insert_into(campaigns::table)
         .values((
             campaigns::id.eq(campaign_id),
             campaigns::user_id.eq(user_id),
-            columns,
+            &columns,
         ))
+        .on_conflict_do_nothing()
         .execute(&mut transaction)
         .await?;
-    replace_labels(&mut transaction, campaign_id, request).await?;
-    transaction.publish_event(user_id, Event::CampaignChanged { campaign_id });
-    transaction.commit().await?;
-    Ok(campaign_id)
+    replace_content(&mut transaction, user_id, campaign_id, request, columns).await?;
+    transaction.commit().await
 }
 
-/// A scheduled campaign stays scheduled, so its new content must be complete.
 pub async fn edit_campaign(
     state: &AppState,
     user_id: UserId,
@@ -69,12 +67,24 @@ pub async fn edit_campaign(
     request: &CampaignRequest,
 ) -> ApiResult<()> {
     let (mut transaction, now) = (state.begin_transaction().await?, state.now());
-    let mut columns = validate_request(&mut transaction, user_id, request, now).await?;
-    let campaign = lock_campaign(&mut transaction, user_id, campaign_id).await?;
+    let columns = validate_request(&mut transaction, user_id, request, now).await?;
+    replace_content(&mut transaction, user_id, campaign_id, request, columns).await?;
+    transaction.commit().await
+}
+
+/// A scheduled campaign stays scheduled, so its new content must be complete.
+async fn replace_content(
+    transaction: &mut Transaction,
+    user_id: UserId,
+    campaign_id: CampaignId,
+    request: &CampaignRequest,
+    mut columns: EditedColumns,
+) -> ApiResult<()> {
+    let campaign = lock_campaign(transaction, user_id, campaign_id).await?;
     match campaign.state {
         CampaignState::Draft => {}
         CampaignState::Scheduled => {
-            let audience = load_audience(&mut transaction, user_id, &request.label_ids).await?;
+            let audience = load_audience(transaction, user_id, &request.label_ids).await?;
             if let Some(blocker) = find_content_blocker(&audience, &columns.body) {
                 return Err(blocker.to_error(&audience));
             }
@@ -83,18 +93,17 @@ pub async fn edit_campaign(
         _ => return Err(build_state_error(&campaign)),
     }
     renew_attachments(
-        &mut transaction,
+        transaction,
         user_id,
         campaign.attachment_id.as_slice(),
-        now,
+        columns.updated_at,
     )
     .await?;
     diesel::update(campaigns::table.find(campaign_id))
         .set(columns)
-        .execute(&mut transaction)
+        .execute(transaction)
         .await?;
-    replace_labels(&mut transaction, campaign_id, request).await?;
-    transaction.commit().await
+    Ok(replace_labels(transaction, campaign_id, request).await?)
 }
 
 /// Deletes a campaign that has never started.

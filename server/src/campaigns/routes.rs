@@ -6,7 +6,7 @@ use actix_web::{
 use super::{
     cancellation,
     editing::{create_draft, delete_unsent_campaign, edit_campaign},
-    models::{Campaign, CampaignRequest, SendRequest},
+    models::{Campaign, CampaignRequest, NewCampaignRequest, SendRequest},
     preview::{CampaignPreview, CampaignPreviewRequest, build_preview},
     queries::{load_campaign, load_campaign_page},
     results::{load_failure_page, load_reply_page},
@@ -57,9 +57,10 @@ async fn list_campaigns(
 async fn create_campaign(
     state: AppState,
     owner: Owner,
-    request: Json<CampaignRequest>,
+    request: Json<NewCampaignRequest>,
 ) -> ApiResult<Json<Campaign>> {
-    let id = create_draft(&state, owner.user_id, &request).await?;
+    let id = request.id.unwrap_or_else(CampaignId::generate_id);
+    create_draft(&state, owner.user_id, id, &request.content).await?;
     Ok(Json(load_campaign(&state, owner.user_id, id).await?))
 }
 

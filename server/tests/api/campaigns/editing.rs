@@ -1,4 +1,6 @@
+use futures_util::future::join_all;
 use serde_json::json;
+use uuid::Uuid;
 
 use super::{
     create_draft, fetch_campaign, get_path, spawn_line_with_draft, spawn_line_with_started_campaign,
@@ -32,6 +34,30 @@ async fn edited_draft_moves_to_the_top_of_the_list() {
         collect_field(&line.get_items("/campaigns").await, "/body"),
         ["Edited", "Second"]
     );
+}
+
+#[tokio::test]
+async fn repeated_id_edits_the_saved_draft() {
+    let line = TestLine::spawn().await;
+    let mut campaign = create_draft(&line, json!([]), "First").await;
+    campaign["body"] = json!("Edited");
+
+    line.post("/campaigns", campaign).await.expect_success();
+
+    let campaigns = line.get_items("/campaigns").await;
+    assert_eq!(collect_field(&campaigns, "/body"), ["Edited"]);
+}
+
+#[tokio::test]
+async fn concurrent_requests_with_one_id_save_one_draft() {
+    let line = TestLine::spawn().await;
+    let request = json!({ "id": Uuid::now_v7(), "name": "", "labelIds": [], "body": "Sale" });
+
+    let responses = join_all((0..4).map(|_| line.post("/campaigns", request.clone()))).await;
+
+    assert!(responses.iter().all(|response| response.is_success()));
+    let campaigns = line.get_items("/campaigns").await;
+    assert_eq!(collect_field(&campaigns, "/id"), [request["id"].clone()]);
 }
 
 #[tokio::test]
