@@ -24,7 +24,7 @@ pub async fn send_ring_push(
         &header.remote_number,
     )
     .await?;
-    let caller_name = get_display_name(caller.contact.as_ref(), &header.remote_number);
+    let caller_name = format_caller_name(caller.contact.as_ref(), header);
     let notification = PushNotification {
         title: caller_name.clone(),
         body: "Incoming call on your business line".into(),
@@ -32,12 +32,21 @@ pub async fn send_ring_push(
         data: PushData::IncomingCall {
             call_id: header.id,
             remote_number: header.remote_number.clone(),
-            caller_name,
+            caller_name: format!("{caller_name} · Business line"),
             is_silent: header.is_silent,
             expires_at,
         },
     };
     send_push_now(state, header.user_id, &notification).await
+}
+
+/// The system's call screen shows only text, so a star stands for the VIP badge.
+fn format_caller_name(contact: Option<&ContactSummary>, header: &CallHeader) -> String {
+    let display_name = get_display_name(contact, &header.remote_number);
+    if contact.is_some_and(|contact| contact.vip) {
+        return format!("★ {display_name}");
+    }
+    display_name
 }
 
 pub fn build_unanswered_call_push(
