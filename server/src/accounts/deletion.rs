@@ -1,7 +1,10 @@
 //! Ends an account at once, and erases its data afterwards.
 
 use anyhow::ensure;
-use diesel::prelude::*;
+use diesel::{
+    dsl::{exists, not},
+    prelude::*,
+};
 use diesel_async::RunQueryDsl;
 use serde::{Deserialize, Serialize};
 
@@ -9,9 +12,13 @@ use crate::{
     auth::EmailAddress,
     contacts::enqueue_square_revocation,
     db::{
+        Connection,
         ids::UserId,
         rate_limit::delete_subject_windows,
-        schema::{calls, jobs, platform_identities, sessions, sign_in_codes, users},
+        schema::{
+            calls, jobs, phone_numbers, platform_identities, sessions, sign_in_codes,
+            smpp_inbound_segments, users,
+        },
     },
     error::ApiResult,
     jobs::{Job, JobRegistry, NewJob, Queue},
@@ -73,7 +80,7 @@ async fn has_live_call(state: &AppState, user_id: UserId) -> ApiResult<bool> {
     let live_calls = calls::table
         .filter(calls::user_id.eq(user_id))
         .filter(calls::outcome.is_null());
-    Ok(diesel::select(diesel::dsl::exists(live_calls))
+    Ok(diesel::select(exists(live_calls))
         .get_result(&mut state.get_connection().await?)
         .await?)
 }
@@ -82,6 +89,7 @@ async fn has_live_call(state: &AppState, user_id: UserId) -> ApiResult<bool> {
 async fn erase_data(state: &AppState, user_id: UserId) -> ApiResult<()> {
     state.storage.delete_owner_files(user_id).await?;
     let mut transaction = state.begin_transaction().await?;
+    delete_inbound_segments(&mut transaction, user_id).await?;
     let email: EmailAddress = diesel::delete(users::table.find(user_id))
         .returning(users::email)
         .get_result(&mut transaction)
@@ -92,4 +100,23 @@ async fn erase_data(state: &AppState, user_id: UserId) -> ApiResult<()> {
     delete_subject_windows(&mut transaction, email.as_str()).await?;
     delete_subject_windows(&mut transaction, &user_id.to_string()).await?;
     transaction.commit().await
+}
+
+/// Segments of long texts have no owner, only a recipient. A number that the account lost long
+/// ago may belong to another owner by now.
+async fn delete_inbound_segments(
+    connection: &mut Connection,
+    user_id: UserId,
+) -> QueryResult<usize> {
+    let account_numbers = phone_numbers::table
+        .filter(phone_numbers::user_id.eq(user_id))
+        .select(phone_numbers::e164);
+    let current_owners = phone_numbers::table
+        .filter(phone_numbers::e164.eq(smpp_inbound_segments::recipient))
+        .filter(phone_numbers::released_at.is_null());
+    diesel::delete(smpp_inbound_segments::table)
+        .filter(smpp_inbound_segments::recipient.eq_any(account_numbers))
+        .filter(not(exists(current_owners)))
+        .execute(connection)
+        .await
 }

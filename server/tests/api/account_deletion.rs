@@ -6,7 +6,7 @@ use diesel::{
 use diesel_async::RunQueryDsl;
 use jiff::{SignedDuration, Timestamp};
 use serde_json::json;
-use shopbell::db::schema::jobs;
+use shopbell::db::schema::{jobs, smpp_inbound_segments as segments};
 use uuid::Uuid;
 
 use crate::{
@@ -45,6 +45,25 @@ async fn create_history(app: &TestApp, owner: &TestOwner) {
     }
     request_code(app, &owner.email).await;
     app.run_due_jobs().await;
+}
+
+async fn insert_inbound_segment(app: &TestApp, owner: &TestOwner) {
+    diesel::insert_into(segments::table)
+        .values((
+            segments::id.eq(Uuid::now_v7()),
+            segments::sender.eq(CUSTOMER_NUMBER),
+            segments::recipient.eq(&owner.e164),
+            segments::reference.eq(1),
+            segments::segment_count.eq(2),
+            segments::segment_number.eq(1),
+            segments::data_coding.eq(0),
+            segments::content.eq(b"Hello".as_slice()),
+            segments::is_reported.eq(false),
+            segments::received_at.eq(app.state.now()),
+        ))
+        .execute(&mut app.get_connection().await)
+        .await
+        .unwrap();
 }
 
 /// Searches the text form of every row of every table that the catalog lists.
@@ -91,6 +110,24 @@ async fn no_row_of_the_owner_remains_in_any_table() {
             "{text}"
         );
     }
+}
+
+#[tokio::test]
+async fn only_the_text_segments_of_another_owner_remain() {
+    let app = TestApp::spawn().await;
+    let (owner, other_owner) = (app.create_owner().await, app.create_owner().await);
+    insert_inbound_segment(&app, &owner).await;
+    insert_inbound_segment(&app, &other_owner).await;
+
+    owner.delete("/account").await.expect_success();
+    app.run_due_jobs().await;
+
+    let recipients: Vec<String> = segments::table
+        .select(segments::recipient)
+        .load(&mut app.get_connection().await)
+        .await
+        .unwrap();
+    assert_eq!(recipients, [other_owner.e164]);
 }
 
 #[tokio::test]
