@@ -9,19 +9,28 @@ use uuid::Uuid;
 
 use crate::{
     auth::request_code,
-    support::{ApiResponse, TestApp},
+    contacts::insert_placeholder_contacts,
+    support::{ApiResponse, TestApp, TestOwner},
     texts::CUSTOMER,
 };
 
 const EMAIL: &str = "sam@example.com";
 
-/// Posts all `bodies` at once as one owner, half of them to a second instance.
+/// Posts all `bodies` at once as a new owner, half of them to a second instance.
 async fn post_to_two_instances(app: &TestApp, path: &str, bodies: Vec<Value>) -> Vec<ApiResponse> {
+    post_as_owner_to_two_instances(app, &app.create_owner().await, path, bodies).await
+}
+
+async fn post_as_owner_to_two_instances(
+    app: &TestApp,
+    owner: &TestOwner,
+    path: &str,
+    bodies: Vec<Value>,
+) -> Vec<ApiResponse> {
     let second_app = app.spawn_second_instance().await;
     app.advance_clock(SignedDuration::ZERO);
     second_app.fakes.clock.freeze_at(app.state.now());
-    let owner = app.create_owner().await;
-    let clients = [&owner, &owner.connect_to(&second_app)];
+    let clients = [owner, &owner.connect_to(&second_app)];
     let requests = clients.iter().cycle().zip(bodies);
     join_all(requests.map(|(client, body)| client.post(path, body))).await
 }
@@ -58,6 +67,34 @@ async fn sign_in_code_allows_five_attempts() {
     let responses = post_to_two_instances(&app, "/auth/verify", bodies).await;
 
     assert_eq!(count_errors(&responses, "invalid_code"), 5);
+}
+
+#[tokio::test]
+async fn client_gets_ten_sign_ups() {
+    let app = TestApp::spawn().await;
+    let mut bodies = Vec::new();
+    for index in 0..12 {
+        let email = format!("owner{index}@example.com");
+        bodies.push(json!({ "email": email, "code": request_code(&app, &email).await }));
+    }
+
+    let responses = post_to_two_instances(&app, "/auth/verify", bodies).await;
+
+    assert_eq!(count_errors(&responses, "rate_limited"), 2);
+}
+
+#[tokio::test]
+async fn owner_gets_fifty_thousand_contacts() {
+    let app = TestApp::spawn().await;
+    let owner = app.create_owner().await;
+    insert_placeholder_contacts(&app, &owner, 49_998).await;
+    let bodies =
+        (0..6).map(|index| json!({ "name": "", "phones": [format!("+1415555010{index}")] }));
+
+    let responses =
+        post_as_owner_to_two_instances(&app, &owner, "/contacts", bodies.collect()).await;
+
+    assert_eq!(count_errors(&responses, "contact_limit_reached"), 4);
 }
 
 #[tokio::test]

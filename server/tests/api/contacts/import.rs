@@ -1,12 +1,11 @@
-use diesel::sql_types::{Integer, Uuid};
-use diesel_async::RunQueryDsl;
 use serde_json::{Value, json};
 
 use super::{
     MAIN_NUMBER, OTHER_NUMBER, create_contact, create_label, fetch_contact, fetch_names,
-    import_records, number_flags::fetch_blocked_numbers, update_contact,
+    import_records, insert_placeholder_contacts, number_flags::fetch_blocked_numbers,
+    update_contact,
 };
-use crate::support::{ApiResponse, TestApp, TestOwner};
+use crate::support::{ApiResponse, TestApp};
 
 /// Returns the added, merged and skipped counts.
 pub fn get_counts(response: ApiResponse) -> [u64; 3] {
@@ -18,18 +17,6 @@ fn build_records(record_count: usize) -> Value {
     (0..record_count)
         .map(|index| json!({ "phones": [format!("+1415{}", 2_000_000 + index)] }))
         .collect()
-}
-
-async fn insert_placeholder_contacts(app: &TestApp, owner: &TestOwner, contact_count: i32) {
-    diesel::sql_query(
-        "INSERT INTO contacts (id, user_id, name, source, sort_name, search_text, created_at)
-         SELECT gen_random_uuid(), $1, '', 'manual', '~', '', now() FROM generate_series(1, $2)",
-    )
-    .bind::<Uuid, _>(owner.user_id)
-    .bind::<Integer, _>(contact_count)
-    .execute(&mut app.get_connection().await)
-    .await
-    .unwrap();
 }
 
 #[tokio::test]

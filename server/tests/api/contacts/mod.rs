@@ -6,9 +6,11 @@ mod listing;
 mod number_flags;
 mod square;
 
+use diesel::sql_types::{Integer, Uuid};
+use diesel_async::RunQueryDsl;
 use serde_json::{Value, json};
 
-use crate::support::{ApiClient, ApiResponse};
+use crate::support::{ApiClient, ApiResponse, TestApp, TestOwner};
 
 const MAIN_NUMBER: &str = "+14155550118";
 const OTHER_NUMBER: &str = "+14155550183";
@@ -27,6 +29,18 @@ pub async fn update_contact(client: &ApiClient, contact: &Value, changes: Value)
 pub async fn create_label(client: &ApiClient, name: &str) -> String {
     let label = post_label(client, name).await.expect_success();
     label["id"].as_str().unwrap().to_owned()
+}
+
+pub async fn insert_placeholder_contacts(app: &TestApp, owner: &TestOwner, contact_count: i32) {
+    diesel::sql_query(
+        "INSERT INTO contacts (id, user_id, name, source, sort_name, search_text, created_at)
+         SELECT gen_random_uuid(), $1, '', 'manual', '~', '', now() FROM generate_series(1, $2)",
+    )
+    .bind::<Uuid, _>(owner.user_id)
+    .bind::<Integer, _>(contact_count)
+    .execute(&mut app.get_connection().await)
+    .await
+    .unwrap();
 }
 
 async fn post_label(client: &ApiClient, name: &str) -> ApiResponse {
