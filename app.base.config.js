@@ -37,7 +37,12 @@ exports.buildBaseConfig = (assetDirectory) => ({
       backgroundImage: `${assetDirectory}/adaptive-icon-background.png`,
       monochromeImage: `${assetDirectory}/adaptive-icon-monochrome.png`,
     },
+    // For the proximity sensor and the headless decline task.
+    permissions: ['android.permission.WAKE_LOCK'],
+    // Libraries request these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
     ],
@@ -58,6 +63,7 @@ exports.buildBaseConfig = (assetDirectory) => ({
         // In seconds. They match the server, because a phone without a connection gets no end event.
         incomingCallTimeout: 25,
         outgoingCallTimeout: 105,
+        androidEventReceiver: 'com.shopbell.calldecline.CallEventReceiver',
       },
     ],
     [

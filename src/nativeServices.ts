@@ -5,9 +5,11 @@ import { configureAudioEngine } from './services/native/audioEngine';
 import { nativeAudioPlayback } from './services/native/audioPlayback';
 import { nativeAudioRecorder } from './services/native/audioRecorder';
 import { nativeCallMedia } from './services/native/callMedia';
+import { registerDeclineTask } from './services/native/declineTask';
 import { nativeFiles } from './services/native/files';
 import { nativeIdentity } from './services/native/identity';
 import { nativeImages } from './services/native/images';
+import { nativeProximitySensor } from './services/native/proximitySensor';
 import { nativePush } from './services/native/push';
 import { nativeSystem } from './services/native/system';
 import { NativeSystemCalls } from './services/native/systemCalls';
@@ -17,15 +19,18 @@ import { createServerSubscriptionService } from './services/serverSubscription';
 import type { Services } from './services/services';
 
 export function createNativeServices(apiUrl: string): Services {
+  const transport = createNetworkTransport(apiUrl);
   configureAudioEngine();
+  registerDeclineTask({ transport, tokenStorage: nativeTokenStorage });
   return {
-    transport: createNetworkTransport(apiUrl),
+    transport,
     tokenStorage: nativeTokenStorage,
     identity: nativeIdentity,
     push: nativePush,
     createSubscriptionService: (api) => createServerSubscriptionService(api, nativeSystem),
     callMedia: nativeCallMedia,
     systemCalls: new NativeSystemCalls(),
+    proximitySensor: nativeProximitySensor,
     system: nativeSystem,
     addressBook: nativeAddressBook,
     files: nativeFiles,

@@ -11,6 +11,8 @@ type SystemCallStatus =
 /** Records what a phone would show. A test acts as the lock screen through `listeners`. */
 export class FakeSystemCalls implements SystemCallService {
   readonly statuses = new Map<string, SystemCallStatus>();
+  readonly displayNames = new Map<string, string>();
+  readonly playedKeyTones: string[] = [];
   listeners?: SystemCallListeners;
   isMuted = false;
   isSpeakerOn = false;
@@ -32,7 +34,8 @@ export class FakeSystemCalls implements SystemCallService {
     return () => {};
   }
 
-  async showIncomingCall({ callId }: SystemCall, { isSilent }: { isSilent: boolean }) {
+  async showIncomingCall({ callId, displayName }: SystemCall, { isSilent }: { isSilent: boolean }) {
+    this.displayNames.set(callId, displayName);
     this.setStatus(callId, isSilent ? 'ringingSilently' : 'ringing');
   }
 
@@ -50,6 +53,10 @@ export class FakeSystemCalls implements SystemCallService {
 
   async setMuted(_callId: string, isMuted: boolean) {
     this.isMuted = isMuted;
+  }
+
+  async playKeyTone(_callId: string, digit: string) {
+    this.playedKeyTones.push(digit);
   }
 
   async resumeCall() {

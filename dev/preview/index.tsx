@@ -4,6 +4,7 @@ import { nativeAudioPlayback } from '../../src/services/native/audioPlayback';
 import { nativeImages } from '../../src/services/native/images';
 import { createServerSubscriptionService } from '../../src/services/serverSubscription';
 import { createDevIdentityService, DEMO_EMAIL } from '../fakes/devIdentity';
+import { FakeProximitySensor } from '../fakes/FakeProximitySensor';
 import { FakeSystemCalls } from '../fakes/FakeSystemCalls';
 import { previewAddressBook } from './addressBook';
 import { previewAudioRecorder } from './audioRecorder';
@@ -29,6 +30,7 @@ registerApp({
   createSubscriptionService: (api) => createServerSubscriptionService(api, previewSystem),
   callMedia: previewCallMedia,
   systemCalls: new FakeSystemCalls(setRingtonePlaying),
+  proximitySensor: new FakeProximitySensor(),
   system: previewSystem,
   addressBook: previewAddressBook,
   files: previewFiles,

@@ -1,6 +1,6 @@
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { act, render, renderHook, screen } from '@testing-library/react-native';
+import { act, cleanup, render, renderHook, screen } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -15,9 +15,19 @@ type RootParamList = ReactNavigation.RootParamList;
 
 const CONTENT_TEST_ID = 'app-content';
 
+function resetSession() {
+  useSessionStore.setState(useSessionStore.getInitialState(), true);
+}
+
+// A call and its timers outlive the React tree, and end with the session.
+afterEach(() => {
+  cleanup();
+  resetSession();
+});
+
 /** Returns a wrapper whose first render is a cold start of the app. */
 function createWrapper({ services }: TestApp) {
-  useSessionStore.setState(useSessionStore.getInitialState(), true);
+  resetSession();
   setServerReachable(true);
   return function Wrapper({ children }: PropsWithChildren) {
     return (

@@ -5,8 +5,10 @@ export function buildSystemCallListeners(): SystemCallListeners {
     onIncoming: jest.fn(),
     onAnswer: jest.fn(),
     onEnd: jest.fn(),
+    onRingTimeout: jest.fn(),
+    onDigits: jest.fn(),
     onMuteChange: jest.fn(),
     onHoldChange: jest.fn(),
-    onSpeakerChange: jest.fn(),
+    onAudioRouteChange: jest.fn(),
   };
 }

@@ -7,6 +7,7 @@ import { FakeAddressBook } from '../fakes/FakeAddressBook';
 import { FakeAudioPlayback } from '../fakes/FakeAudioPlayback';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { FakeCallMedia } from '../fakes/FakeCallMedia';
+import { FakeProximitySensor } from '../fakes/FakeProximitySensor';
 import { FakePushService } from '../fakes/FakePushService';
 import { FakeSubscriptionService } from '../fakes/FakeSubscriptionService';
 import { FakeSystemCalls } from '../fakes/FakeSystemCalls';
@@ -37,6 +38,7 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
     createSubscriptionService: () => subscriptions,
     callMedia: new FakeCallMedia(),
     systemCalls: new FakeSystemCalls(),
+    proximitySensor: new FakeProximitySensor(),
     system: {
       openSettings: jest.fn(async () => {}),
       openUrl: jest.fn(async () => {}),

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 
 import { buildRingingCall } from '../../dev/fakes/api/calls';
+import { buildContact } from '../../dev/fakes/api/contacts';
 import { advanceTime, CallControllerFixture } from '../../dev/testing/callController';
 import { getCallPresentation } from './activeCall';
 import { CONNECT_TIMEOUT_MS, ICE_RESTART_INTERVAL_MS, RECONNECT_TIMEOUT_MS } from './CallAudio';
@@ -35,6 +36,15 @@ describe('a ringing call', () => {
     await phone.receiveCall({ isSilent });
 
     expect(phone.systemCalls.statuses.get(CALL_ID)).toBe(expectedStatus);
+  });
+
+  test.each([
+    [true, '★ Maria Alvarez'],
+    [false, 'Maria Alvarez'],
+  ])('from a contact with vip %s has the system name "%s"', async (vip, expectedName) => {
+    await phone.receiveCall({ contact: buildContact({ vip }) });
+
+    expect(phone.systemCalls.displayNames.get(CALL_ID)).toBe(expectedName);
   });
 
   test('stops when another phone answers', async () => {
@@ -163,6 +173,26 @@ describe('the system call UI', () => {
     expect(phone.systemCalls.statuses.get(CALL_ID)).toBe('remoteEnded');
   });
 
+  test('frees the line for the next call when its ring times out before any timer', async () => {
+    await phone.receiveCall();
+    phone.systemCalls.listeners?.onRingTimeout(CALL_ID);
+
+    await phone.receiveCall({ id: 'call-2' });
+
+    expect(phone.systemCalls.statuses.get('call-2')).toBe('ringing');
+  });
+
+  test('sends the digits of its own keypad', async () => {
+    await phone.connectInboundCall();
+
+    phone.systemCalls.listeners?.onDigits('42');
+    await advanceTime();
+
+    expect(phone.server.getRequests('post', '/calls/{id}/digits')).toMatchObject([
+      { body: { digits: '42' } },
+    ]);
+  });
+
   test('cannot answer without the microphone', async () => {
     phone.callMedia.isMicrophoneGranted = false;
     await phone.receiveCall();
@@ -282,8 +312,8 @@ describe('a connected call', () => {
   test('sends a digit only after the previous one was acknowledged', async () => {
     phone.server.handle('post', '/calls/{id}/digits', () => new Promise<void>(() => {}));
 
-    phone.controller.session?.sendDigit('1');
-    phone.controller.session?.sendDigit('2');
+    phone.controller.session?.pressKey('1');
+    phone.controller.session?.pressKey('2');
     await advanceTime();
 
     expect(phone.server.getRequests('post', '/calls/{id}/digits')).toMatchObject([

@@ -147,9 +147,12 @@ export class CallController {
       onIncoming: (callId) => ignoreFailure(this.resolveSystemCall(callId)),
       onAnswer: (callId) => ignoreFailure(this.answerSystemCall(callId)),
       onEnd: (callId) => this.endSystemCall(callId),
+      // Android runs no JavaScript timers in the background, so the session's own may not fire.
+      onRingTimeout: (callId) => this.findLiveSession(callId)?.handleRingTimeout(),
+      onDigits: (digits) => this.session && ignoreFailure(this.session.sendDigits(digits)),
       onMuteChange: (isMuted) => this.session?.updateCall({ isMuted }),
       onHoldChange: (isOnHold) => this.session?.updateCall({ isOnHold }),
-      onSpeakerChange: (isSpeakerOn) => this.session?.updateCall({ isSpeakerOn }),
+      onAudioRouteChange: (audioRoute) => this.session?.updateCall({ audioRoute }),
     };
   }
 }

@@ -60,13 +60,14 @@ export class CallSession {
 
   startRinging({ isSilent, ringRemainingMs }: Call): void {
     // Ends the ring on a phone that has gone offline and so receives no event.
-    this.ringTimer = setTimeout(
-      () => this.setCall(endCall(this.call, 'no_answer')),
-      ringRemainingMs ?? 0,
-    );
+    this.ringTimer = setTimeout(() => this.handleRingTimeout(), ringRemainingMs ?? 0);
     ignoreFailure(
       this.dependencies.systemCalls.showIncomingCall(this.getSystemCall(), { isSilent }),
     );
+  }
+
+  handleRingTimeout(): void {
+    this.setCall(endCall(this.call, 'no_answer'));
   }
 
   async answerCall(): Promise<void> {
@@ -121,7 +122,8 @@ export class CallSession {
   }
 
   setSpeakerOn(isSpeakerOn: boolean): void {
-    this.updateCall({ isSpeakerOn });
+    // The system corrects this if it returns to a headset.
+    this.updateCall({ audioRoute: isSpeakerOn ? 'speaker' : 'earpiece' });
     this.dependencies.systemCalls.setSpeakerOn(isSpeakerOn);
   }
 
@@ -129,10 +131,16 @@ export class CallSession {
     ignoreFailure(this.dependencies.systemCalls.resumeCall(this.call.id));
   }
 
+  /** Plays and sends a digit of the app's own keypad. */
+  pressKey(digit: string): Promise<void> {
+    ignoreFailure(this.dependencies.systemCalls.playKeyTone(this.call.id, digit));
+    return this.sendDigits(digit);
+  }
+
   /** Sends one request at a time, so that digits arrive in the order in which they were pressed. */
-  async sendDigit(digit: string): Promise<void> {
-    this.updateCall({ digits: this.call.digits + digit });
-    const sendRequest = () => this.dependencies.requests.sendDigits(this.call.id, digit);
+  async sendDigits(digits: string): Promise<void> {
+    this.updateCall({ digits: this.call.digits + digits });
+    const sendRequest = () => this.dependencies.requests.sendDigits(this.call.id, digits);
     this.digitQueue = this.digitQueue.then(sendRequest, sendRequest);
     await this.digitQueue;
   }
@@ -220,7 +228,8 @@ export class CallSession {
   }
 
   private getSystemCall(): SystemCall {
-    const { id, remoteNumber, contact } = this.call;
-    return { callId: id, remoteNumber, displayName: getDisplayName(contact, remoteNumber) };
+    const { id, direction, remoteNumber, contact } = this.call;
+    const name = getDisplayName(contact, remoteNumber);
+    return { callId: id, direction, remoteNumber, displayName: contact?.vip ? `★ ${name}` : name };
   }
 }

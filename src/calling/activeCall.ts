@@ -1,4 +1,5 @@
 import type { Schemas } from '../api/types';
+import type { CallAudioRoute } from '../services/systemCalls';
 
 export type Call = Schemas['Call'];
 
@@ -32,8 +33,8 @@ export interface ActiveCall extends CallIdentity {
   /** The latest other call that went to voicemail because of this one. */
   divertedCall: Call | null;
   digits: string;
+  audioRoute: CallAudioRoute;
   isMuted: boolean;
-  isSpeakerOn: boolean;
   isOnHold: boolean;
   isReconnecting: boolean;
   isMinimized: boolean;
@@ -58,8 +59,8 @@ export function createActiveCall({
     end: null,
     divertedCall: null,
     digits: '',
+    audioRoute: 'earpiece',
     isMuted: false,
-    isSpeakerOn: false,
     isOnHold: false,
     isReconnecting: false,
     isMinimized: false,
@@ -114,6 +115,11 @@ export function isFailedEnd({ reason, lastPhase }: CallEnd): boolean {
     'answered_elsewhere',
   ];
   return lastPhase !== 'incoming' && !intendedReasons.includes(reason);
+}
+
+/** True from the answer or the dial until the end, unless the audio plays elsewhere. */
+export function isUsingEarpiece(call: ActiveCall | null): boolean {
+  return call?.audioRoute === 'earpiece' && call.phase !== 'incoming' && !call.end;
 }
 
 export type CallPresentation = 'hidden' | 'bar' | 'screen';

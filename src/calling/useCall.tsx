@@ -8,6 +8,7 @@ import { useServices } from '../services/useServices';
 import { getCallPresentation, type ActiveCall, type CallPresentation } from './activeCall';
 import { CallController } from './CallController';
 import { createCallRequests } from './callRequests';
+import { getRunningController } from './runningController';
 
 const CallContext = createContext<CallController | null>(null);
 
@@ -18,6 +19,7 @@ export function CallProvider({ children }: PropsWithChildren) {
   const queryClient = useQueryClient();
   const [controller] = useState(
     () =>
+      getRunningController() ??
       new CallController({
         callMedia,
         systemCalls,

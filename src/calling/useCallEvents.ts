@@ -5,6 +5,7 @@ import { subscribeToNetworkChanges, useIsOnline } from '../api/connection';
 import { useServerEvent } from '../api/events';
 import { useApi } from '../api/useApi';
 import { getIceServersQueryOptions } from './callRequests';
+import { runControllerUntilSignOut } from './runningController';
 import { useCallController } from './useCall';
 import { CALLS_QUERY_KEY } from './useCallHistory';
 
@@ -18,7 +19,7 @@ export function useCallEvents(): void {
   // Loaded in advance, so that answering takes one round trip.
   useQuery(getIceServersQueryOptions(useApi()));
 
-  useEffect(() => controller.start(), [controller]);
+  useEffect(() => runControllerUntilSignOut(controller), [controller]);
 
   useServerEvent('ready', () => controller.syncLiveCalls());
   useServerEvent('call_changed', ({ callId }) => {

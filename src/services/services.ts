@@ -10,6 +10,7 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileService } from './files';
 import type { IdentityService } from './identity';
 import type { ImageService } from './images';
+import type { ProximitySensorService } from './proximitySensor';
 import type { PushService } from './push';
 import type { SubscriptionService } from './subscription';
 import type { SystemService } from './system';
@@ -29,6 +30,7 @@ export interface Services {
   createSubscriptionService: (api: ApiClient) => SubscriptionService;
   callMedia: CallMediaService;
   systemCalls: SystemCallService;
+  proximitySensor: ProximitySensorService;
   system: SystemService;
   addressBook: AddressBookService;
   files: FileService;

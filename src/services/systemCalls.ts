@@ -1,8 +1,12 @@
 export interface SystemCall {
   callId: string;
+  direction: 'in' | 'out';
   remoteNumber: string;
   displayName: string;
 }
+
+/** `headset` is any wired or wireless output. */
+export type CallAudioRoute = 'earpiece' | 'speaker' | 'headset';
 
 export type SystemCallEndReason =
   'localEnded' | 'remoteEnded' | 'unanswered' | 'answeredElsewhere' | 'failed';
@@ -14,10 +18,14 @@ export interface SystemCallListeners {
   onAnswer(callId: string): void;
   /** The owner declined or hung up, or the system ended the call. */
   onEnd(callId: string): void;
+  /** The system stopped a ring that nobody answered. */
+  onRingTimeout(callId: string): void;
+  /** The owner pressed keys on the system's own keypad. */
+  onDigits(digits: string): void;
   onMuteChange(isMuted: boolean): void;
   /** Android holds the call while the owner takes a cellular call. */
   onHoldChange(isOnHold: boolean): void;
-  onSpeakerChange(isSpeakerOn: boolean): void;
+  onAudioRouteChange(audioRoute: CallAudioRoute): void;
 }
 
 /** The phone's own call interface: CallKit, Android Telecom and the incoming-call notification. */
@@ -36,6 +44,8 @@ export interface SystemCallService {
   /** Removes the call and its notification. An unknown `callId` is not an error. */
   reportEnded(callId: string, reason: SystemCallEndReason): Promise<void>;
   setMuted(callId: string, isMuted: boolean): Promise<void>;
+  /** Plays the tone of `digit` to the owner, where the system can. It sends nothing. */
+  playKeyTone(callId: string, digit: string): Promise<void>;
   resumeCall(callId: string): Promise<void>;
   setSpeakerOn(isSpeakerOn: boolean): void;
 }

@@ -44,6 +44,13 @@ describe('an incoming call', () => {
     for (const text of expectedTexts) expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
+  test('leaves the screen on at the ear', async () => {
+    await publishCall();
+    await screen.findByRole('button', { name: 'Answer' });
+
+    expect(app.services.proximitySensor.isMonitoring).toBe(false);
+  });
+
   test('from a private number offers no text reply', async () => {
     await publishCall({ remoteNumber: 'anonymous' });
 
@@ -101,6 +108,30 @@ describe('a connected call', () => {
     await pressControl('switch', 'Speaker');
 
     expect(app.services.systemCalls.isSpeakerOn).toBe(true);
+  });
+
+  test.each([
+    ['earpiece', true],
+    ['speaker', false],
+    ['headset', false],
+  ] as const)('on the %s sets proximity monitoring to %s', (audioRoute, isMonitoring) => {
+    act(() => app.services.systemCalls.listeners?.onAudioRouteChange(audioRoute));
+
+    expect(app.services.proximitySensor.isMonitoring).toBe(isMonitoring);
+  });
+
+  test('stops proximity monitoring when it ends', async () => {
+    await pressButton('Hang up');
+
+    expect(app.services.proximitySensor.isMonitoring).toBe(false);
+  });
+
+  test('plays the tone of a pressed key', async () => {
+    await pressButton('Keypad');
+
+    await pressButton('5');
+
+    expect(app.services.systemCalls.playedKeyTones).toEqual(['5']);
   });
 
   test('can be resumed after the system held it', async () => {

@@ -3,9 +3,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getCallPresentation, isFailedEnd, type ActiveCall } from '../../calling/activeCall';
+import {
+  getCallPresentation,
+  isFailedEnd,
+  isUsingEarpiece,
+  type ActiveCall,
+} from '../../calling/activeCall';
 import { useActiveCall, useCallController } from '../../calling/useCall';
 import { useCallEvents } from '../../calling/useCallEvents';
+import { useProximitySensor } from '../../calling/useProximitySensor';
 import { useServices } from '../../services/useServices';
 import { FadeInView, ModalLayer } from '../ui';
 import { FailedCall } from './FailedCall';
@@ -24,6 +30,7 @@ export function CallOverlay() {
   const call = useActiveCall();
   const end = call?.end;
   useCallEvents();
+  useProximitySensor(isUsingEarpiece(call));
 
   useEffect(
     () => systemCalls.onDialRequest((number) => navigation.navigate('Dialer', { number })),

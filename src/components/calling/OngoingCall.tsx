@@ -30,7 +30,8 @@ export function describeDivertedCall({
 export function OngoingCall({ call }: { call: ActiveCall }) {
   const controller = useCallController();
   const [isKeypadVisible, setIsKeypadVisible] = useState(false);
-  const { isMuted, isSpeakerOn } = call;
+  const { isMuted } = call;
+  const isSpeakerOn = call.audioRoute === 'speaker';
   const hasEnded = call.phase === 'ended';
 
   const hangUpControl = (
@@ -130,7 +131,7 @@ function CallKeypad({ call }: { call: ActiveCall }) {
       </View>
       <Keypad
         variant="call"
-        onKeyPress={(digit) => controller.session?.sendDigit(digit).catch(showRequestError)}
+        onKeyPress={(digit) => controller.session?.pressKey(digit).catch(showRequestError)}
       />
     </>
   );

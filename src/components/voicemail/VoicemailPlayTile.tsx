@@ -1,7 +1,7 @@
 import { formatDuration, formatDurationWithUnits } from '../../lib/time';
 import type { VoicemailSummary } from '../../voicemail/voicemailCache';
 import { PlayTile } from './PlayTile';
-import { useVoicemailPlayback } from './useVoicemailPlayback';
+import { useVoicemailAudio } from './useVoicemailAudio';
 
 interface VoicemailPlayTileProps {
   voicemail: VoicemailSummary;
@@ -17,7 +17,7 @@ export function VoicemailPlayTile({
   size = 'regular',
   callerName,
 }: VoicemailPlayTileProps) {
-  const { isPlaying, positionSec, togglePlayback } = useVoicemailPlayback(voicemail);
+  const { isPlaying, positionSec, togglePlayback } = useVoicemailAudio(voicemail);
   const { durationSec } = voicemail;
   return (
     <PlayTile

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsInCall } from '../../calling/useCall';
+import { useProximitySensor } from '../../calling/useProximitySensor';
 import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../theme';
 import { getNextRate } from '../../voicemail/playbackOptions';
 import type { Voicemail } from '../../voicemail/voicemailCache';
 import { BrandGradient, Card, Icon, PressableScale, Text, type PressableScaleProps } from '../ui';
-import { useVoicemailPlayback } from './useVoicemailPlayback';
+import { useVoicemailAudio } from './useVoicemailAudio';
 import { WaveformScrubber } from './WaveformScrubber';
 
 const SKIP_SECONDS = 5;
@@ -13,8 +15,11 @@ const SKIP_SECONDS = 5;
 export function VoicemailPlayer({ voicemail }: { voicemail: Voicemail }) {
   const styles = useStyles();
   const { isPlaying, positionSec, options, togglePlayback, changeOptions, seekTo } =
-    useVoicemailPlayback(voicemail);
+    useVoicemailAudio(voicemail);
   const isSpeakerOn = options.output === 'speaker';
+  // A starting call takes over the sensor before playback has stopped.
+  const isInCall = useIsInCall();
+  useProximitySensor(isPlaying && !isSpeakerOn && !isInCall);
 
   return (
     <Card style={styles.card}>

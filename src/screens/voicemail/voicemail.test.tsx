@@ -154,6 +154,15 @@ describe('Voicemail detail', () => {
     expect(app.services.audioPlayback.output).toBe('earpiece');
   });
 
+  test('the screen turns off at the ear while the earpiece plays', async () => {
+    await renderDetail();
+    await pressControl('switch', 'Speaker');
+
+    await pressButton('Play');
+
+    await waitFor(() => expect(app.services.proximitySensor.isMonitoring).toBe(true));
+  });
+
   test('skipping stops at the end', async () => {
     voicemail.durationSec = 3;
     await renderDetail();

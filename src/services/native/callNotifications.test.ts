@@ -21,7 +21,7 @@ jest.mock(
     }) satisfies Partial<typeof Notifications>,
 );
 
-const CALL = { callId: 'call-1', remoteNumber: '+14155550110', displayName: 'Mission Supply' };
+const CALL = { callId: 'call-1', displayName: 'Mission Supply' };
 
 function buildNotification(
   identifier: string,

@@ -47,7 +47,7 @@ async function listCallNotifications(callId: string) {
 export async function showSilentCallNotification({
   callId,
   displayName,
-}: SystemCall): Promise<void> {
+}: Pick<SystemCall, 'callId' | 'displayName'>): Promise<void> {
   if ((await listCallNotifications(callId)).length > 0) return;
   await Notifications.scheduleNotificationAsync({
     // A later push has the same identifier, so it replaces this notification.

@@ -1,8 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import * as Calls from 'expo-callkit-telecom';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { buildSystemCallListeners } from '../../../dev/testing/systemCallListeners';
+import { buildRingingSession } from '../../../dev/testing/systemCallSession';
+import type { SystemCall } from '../systemCalls';
 import { showSilentCallNotification } from './callNotifications';
 import { NativeSystemCalls } from './systemCalls';
 
@@ -11,8 +13,10 @@ jest.mock('expo-callkit-telecom', () => {
   return {
     addAudioRouteChangedListener: mockAddListener(),
     addCallAnsweredListener: mockAddListener(),
+    addCallEndedListener: mockAddListener(),
     addCallSessionAddedListener: mockAddListener(),
     addCallSessionRemovedListener: mockAddListener(),
+    addDTMFListener: mockAddListener(),
     addReportedCallEndedListener: mockAddListener(),
     addSetHeldActionListener: mockAddListener(),
     addSetMutedActionListener: mockAddListener(),
@@ -22,10 +26,11 @@ jest.mock('expo-callkit-telecom', () => {
     fulfillIncomingCallConnected: jest.fn(),
     getActiveCallSession: jest.fn(),
     getVoIPPushToken: jest.fn(),
+    playDTMF: jest.fn(),
     prepareAudioSessionForCall: jest.fn(),
     registerVoIPPush: jest.fn(),
     reportCallEnded: jest.fn(),
-    reportIncomingCall: jest.fn(),
+    reportIncomingCall: jest.fn(async () => {}),
     reportOutgoingCallConnected: jest.fn(),
     startOutgoingCall: jest.fn(async () => 'outgoing-session'),
   } satisfies Partial<typeof Calls>;
@@ -37,22 +42,13 @@ jest.mock('./callNotifications', () => ({
   showSilentCallNotification: jest.fn(),
 }));
 
-const CALL = { callId: 'call-1', remoteNumber: '+14155550118', displayName: 'Maria Alvarez' };
+const CALL: SystemCall = {
+  callId: 'call-1',
+  direction: 'in',
+  remoteNumber: '+14155550118',
+  displayName: 'Maria Alvarez',
+};
 const meta = { flushed: false, timestamp: '2027-03-09T22:41:00Z' };
-
-function buildSession(id = 'session-1'): Calls.CallSession {
-  const caller = { id: CALL.remoteNumber, displayName: CALL.displayName };
-  return {
-    id,
-    options: { hasVideo: false },
-    origin: 'incoming',
-    remoteParticipants: [caller],
-    incomingCallEvent: { eventId: CALL.callId, serverCallId: CALL.callId, hasVideo: false, caller },
-    status: 'ringing',
-    isMuted: false,
-    isOnHold: false,
-  };
-}
 
 /** Calls the listener that was last passed to `addListener`. */
 async function emitEvent<Event>(
@@ -72,7 +68,7 @@ function startService(launchSession: Calls.CallSession | null = null) {
 
 async function startRingingService() {
   const result = startService();
-  await emitEvent(Calls.addCallSessionAddedListener, { meta, session: buildSession() });
+  await emitEvent(Calls.addCallSessionAddedListener, { meta, session: buildRingingSession() });
   return result;
 }
 
@@ -85,12 +81,12 @@ function emitAnswer() {
 }
 
 describe('alerting', () => {
-  test('a socket event reports the call with its display name', async () => {
+  test('a socket event reports the call as the push does', async () => {
     const { service } = startService();
 
     await service.showIncomingCall(CALL, { isSilent: false });
 
-    expect(Calls.reportIncomingCall).toHaveBeenCalledWith(buildSession().incomingCallEvent);
+    expect(Calls.reportIncomingCall).toHaveBeenCalledWith(buildRingingSession().incomingCallEvent);
   });
 
   test('a socket event after the push reports nothing', async () => {
@@ -106,7 +102,7 @@ describe('alerting', () => {
 
     await emitEvent(Calls.addCallSessionAddedListener, {
       meta,
-      session: buildSession('duplicate'),
+      session: buildRingingSession({ id: 'duplicate' }),
     });
     await emitEvent(Calls.addCallSessionRemovedListener, { meta, id: 'duplicate' });
 
@@ -133,13 +129,13 @@ describe('alerting', () => {
 
 describe('cold start', () => {
   test('a call that rang before launch is announced', async () => {
-    const { listeners } = startService(buildSession());
+    const { listeners } = startService(buildRingingSession());
 
     await waitFor(() => expect(listeners.onIncoming).toHaveBeenCalledWith(CALL.callId));
   });
 
   test('a queued answer is delivered with the server call ID', async () => {
-    const { listeners } = startService(buildSession());
+    const { listeners } = startService(buildRingingSession());
 
     await emitAnswer();
 
@@ -174,9 +170,39 @@ describe('connecting', () => {
     expect(Calls.fulfillIncomingCallConnected).toHaveBeenCalledWith('request-1');
   });
 
+  test('an iPhone registers an answered silent call as incoming', async () => {
+    const { service } = startService();
+    jest.mocked(Calls.reportIncomingCall).mockImplementationOnce(async () => {
+      jest.mocked(Calls.getActiveCallSession).mockResolvedValue(buildRingingSession());
+    });
+
+    await service.activateCall(CALL);
+
+    expect(Calls.answerCall).toHaveBeenCalledWith('session-1');
+  });
+
+  test('an answered silent call that a Focus mode refuses is registered as outgoing', async () => {
+    const { service } = startService();
+    jest.mocked(Calls.reportIncomingCall).mockRejectedValueOnce(new Error('filtered'));
+
+    await service.activateCall(CALL);
+
+    expect(Calls.startOutgoingCall).toHaveBeenCalled();
+  });
+
+  test('Android does not ring for an answered silent call', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const { service } = startService();
+
+    await service.activateCall(CALL);
+
+    expect(Calls.reportIncomingCall).not.toHaveBeenCalled();
+    platform.restore();
+  });
+
   test('an outgoing call is reported as connected under its session ID', async () => {
     const { service } = startService();
-    await service.activateCall(CALL);
+    await service.activateCall({ ...CALL, direction: 'out' });
 
     await service.reportConnected(CALL.callId);
 
@@ -184,13 +210,50 @@ describe('connecting', () => {
   });
 });
 
-describe('ending', () => {
-  test('ending the call in the system UI notifies the app', async () => {
+describe('during a call', () => {
+  test('a key tone is played for the system call', async () => {
+    const { service } = await startRingingService();
+
+    await service.playKeyTone(CALL.callId, '5');
+
+    expect(Calls.playDTMF).toHaveBeenCalledWith('session-1', '5');
+  });
+
+  test.each([
+    ['background', 1],
+    ['active', 0],
+  ] as const)('a digit in app state %s is forwarded %d times', async (appState, expectedCount) => {
+    AppState.currentState = appState;
     const { listeners } = await startRingingService();
 
-    await emitEvent(Calls.addCallSessionRemovedListener, { meta, id: 'session-1' });
+    await emitEvent(Calls.addDTMFListener, { meta, id: 'session-1', digits: '5' });
 
-    expect(listeners.onEnd).toHaveBeenCalledWith(CALL.callId);
+    expect(listeners.onDigits).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test.each([
+    ['builtInReceiver', 'earpiece'],
+    ['builtInSpeaker', 'speaker'],
+    ['bluetoothHFP', 'headset'],
+  ] as const)('the output %s is the route %s', async (portType, expectedRoute) => {
+    const { listeners } = startService();
+    const currentRoute = { inputs: [], outputs: [{ portType, portName: '', uid: '' }] };
+
+    await emitEvent(Calls.addAudioRouteChangedListener, { meta, currentRoute });
+
+    expect(listeners.onAudioRouteChange).toHaveBeenCalledWith(expectedRoute);
+  });
+});
+
+describe('ending', () => {
+  test('ending the call in the system UI notifies the app once', async () => {
+    const { listeners } = await startRingingService();
+    const session = buildRingingSession();
+
+    await emitEvent(Calls.addCallEndedListener, { meta, id: session.id, session });
+    await emitEvent(Calls.addCallSessionRemovedListener, { meta, id: session.id });
+
+    expect(jest.mocked(listeners.onEnd).mock.calls).toEqual([[CALL.callId]]);
   });
 
   test('an end that the app reported does not notify the app', async () => {
@@ -203,17 +266,18 @@ describe('ending', () => {
     expect(listeners.onEnd).not.toHaveBeenCalled();
   });
 
-  test('the system ring timeout does not decline the call', async () => {
+  test('the system ring timeout is reported as a timeout, not as a decline', async () => {
     const { listeners } = await startRingingService();
 
     await emitEvent(Calls.addReportedCallEndedListener, {
       meta,
       id: 'session-1',
-      session: buildSession(),
+      session: buildRingingSession(),
       reason: 'unanswered',
     });
     await emitEvent(Calls.addCallSessionRemovedListener, { meta, id: 'session-1' });
 
+    expect(listeners.onRingTimeout).toHaveBeenCalledWith(CALL.callId);
     expect(listeners.onEnd).not.toHaveBeenCalled();
   });
 });

@@ -1,7 +1,8 @@
 import * as Calls from 'expo-callkit-telecom';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type {
+  CallAudioRoute,
   SystemCall,
   SystemCallEndReason,
   SystemCallListeners,
@@ -15,7 +16,7 @@ import {
 } from './callNotifications';
 
 /** A call that CallKit or Telecom knows. The system assigns `sessionId`, the server `callId`. */
-interface TrackedSession {
+interface SystemCallRecord {
   sessionId: string;
   callId: string;
   isIncoming: boolean;
@@ -24,36 +25,54 @@ interface TrackedSession {
   answerRequestId?: string;
 }
 
-/** `phoneNumber` is omitted, because iOS ignores `displayName` when it is set. */
+/**
+ * The name is the only text that the system shows, so it carries the line's label, as in the server's
+ * ring push. `phoneNumber` is omitted, because iOS ignores `displayName` when it is set.
+ */
 function buildParticipant({ remoteNumber, displayName }: SystemCall): Calls.CallParticipant {
-  return { id: remoteNumber, displayName };
+  return { id: remoteNumber, displayName: `${displayName} · Business line` };
+}
+
+function reportIncomingCall(call: SystemCall): Promise<void> {
+  return Calls.reportIncomingCall({
+    eventId: call.callId,
+    serverCallId: call.callId,
+    hasVideo: false,
+    caller: buildParticipant(call),
+  });
+}
+
+function toAudioRoute({ outputs: [output] }: Calls.AudioRoute): CallAudioRoute {
+  if (!output || output.portType === 'builtInReceiver') return 'earpiece';
+  return output.portType === 'builtInSpeaker' ? 'speaker' : 'headset';
 }
 
 export class NativeSystemCalls implements SystemCallService {
-  private sessions: TrackedSession[] = [];
+  private sessions: SystemCallRecord[] = [];
+  private listeners?: SystemCallListeners;
 
   subscribe(listeners: SystemCallListeners) {
+    this.listeners = listeners;
     const subscriptions = [
-      Calls.addCallSessionAddedListener(({ session }) =>
-        this.trackIncomingSession(session, listeners),
-      ),
-      Calls.addCallAnsweredListener((event) => this.handleAnswered(event, listeners)),
-      Calls.addCallSessionRemovedListener(({ id }) => this.handleRemoved(id, listeners)),
-      Calls.addReportedCallEndedListener(({ id, reason }) => {
-        // The system's own ring timeout is not a decline.
-        if (reason === 'unanswered' && this.findBySessionId(id)?.isIncoming) this.removeSession(id);
+      Calls.addCallSessionAddedListener(({ session }) => this.trackIncomingSession(session)),
+      Calls.addCallAnsweredListener((event) => this.handleAnswered(event)),
+      // Without this listener, Android would also start the headless decline task.
+      Calls.addCallEndedListener(({ id }) => this.handleEnded(id)),
+      Calls.addCallSessionRemovedListener(({ id }) => this.handleEnded(id)),
+      Calls.addReportedCallEndedListener((event) => this.handleReportedEnd(event)),
+      Calls.addDTMFListener(({ digits }) => {
+        // In the foreground, the event only repeats a digit of `playKeyTone`.
+        if (AppState.currentState !== 'active') listeners.onDigits(digits);
       }),
       Calls.addSetMutedActionListener(({ isMuted }) => listeners.onMuteChange(isMuted)),
       Calls.addSetHeldActionListener(({ isOnHold }) => listeners.onHoldChange(isOnHold)),
       Calls.addAudioRouteChangedListener(({ currentRoute }) =>
-        listeners.onSpeakerChange(
-          currentRoute.outputs.some(({ portType }) => portType === 'builtInSpeaker'),
-        ),
+        listeners.onAudioRouteChange(toAudioRoute(currentRoute)),
       ),
       ...addCallNotificationListeners(listeners),
     ];
     registerCallNotifications();
-    this.trackLaunchSession(listeners);
+    this.trackActiveSession();
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }
 
@@ -82,19 +101,20 @@ export class NativeSystemCalls implements SystemCallService {
       return;
     }
     if (this.findByCallId(call.callId) || (await Calls.getActiveCallSession())) return;
-    await Calls.reportIncomingCall({
-      eventId: call.callId,
-      serverCallId: call.callId,
-      hasVideo: false,
-      caller: buildParticipant(call),
-    });
+    await reportIncomingCall(call);
     await dismissCallNotifications(call.callId);
   }
 
   async activateCall(call: SystemCall) {
+    if (call.direction === 'in' && Platform.OS === 'ios' && !this.findByCallId(call.callId)) {
+      // A silent call is reported only now, so that the call history lists it as incoming.
+      // A Focus mode can refuse the report.
+      await reportIncomingCall(call).catch(() => undefined);
+      await this.trackActiveSession();
+    }
     const session = this.findByCallId(call.callId);
     if (!session) {
-      // An answered silent call is also registered as outgoing, because an incoming one would ring.
+      // An answered call that the system does not know gets its audio as an outgoing one.
       const sessionId = await Calls.startOutgoingCall(buildParticipant(call), { hasVideo: false });
       this.sessions.push({ sessionId, callId: call.callId, isIncoming: false });
     } else if (!session.answerRequestId) {
@@ -127,6 +147,12 @@ export class NativeSystemCalls implements SystemCallService {
     if (session) await Calls.setMuted(session.sessionId, isMuted);
   }
 
+  /** CallKit plays the tone. Telecom plays none. */
+  async playKeyTone(callId: string, digit: string) {
+    const session = this.findByCallId(callId);
+    if (session) await Calls.playDTMF(session.sessionId, digit);
+  }
+
   async resumeCall(callId: string) {
     const session = this.findByCallId(callId);
     if (session) await Calls.setHeld(session.sessionId, false);
@@ -137,15 +163,12 @@ export class NativeSystemCalls implements SystemCallService {
   }
 
   /** A push can report a call before JavaScript runs, and that event is not queued. */
-  private async trackLaunchSession(listeners: SystemCallListeners) {
+  private async trackActiveSession() {
     const session = await Calls.getActiveCallSession();
-    if (session) this.trackIncomingSession(session, listeners);
+    if (session) this.trackIncomingSession(session);
   }
 
-  private trackIncomingSession(
-    { id: sessionId, incomingCallEvent }: Calls.CallSession,
-    listeners: SystemCallListeners,
-  ) {
+  private trackIncomingSession({ id: sessionId, incomingCallEvent }: Calls.CallSession) {
     if (!incomingCallEvent || this.findBySessionId(sessionId)) return;
     const callId = incomingCallEvent.serverCallId;
     if (this.findByCallId(callId)) {
@@ -154,27 +177,32 @@ export class NativeSystemCalls implements SystemCallService {
       return;
     }
     this.sessions.push({ sessionId, callId, isIncoming: true });
-    listeners.onIncoming(callId);
+    this.listeners?.onIncoming(callId);
   }
 
-  private async handleAnswered(
-    { id, requestId }: Calls.CallAnsweredEvent,
-    listeners: SystemCallListeners,
-  ) {
-    await this.trackLaunchSession(listeners);
+  private async handleAnswered({ id, requestId }: Calls.CallAnsweredEvent) {
+    await this.trackActiveSession();
     const session = this.findBySessionId(id);
     if (!session) return;
     session.answerRequestId = requestId;
     // The library resets the audio session when CallKit refuses a duplicate report.
     Calls.prepareAudioSessionForCall(false);
     if (session.isConnected) await Calls.fulfillIncomingCallConnected(requestId);
-    else listeners.onAnswer(session.callId);
+    else this.listeners?.onAnswer(session.callId);
   }
 
-  private handleRemoved(sessionId: string, listeners: SystemCallListeners) {
+  private handleEnded(sessionId: string) {
     const session = this.findBySessionId(sessionId);
     this.removeSession(sessionId);
-    if (session) listeners.onEnd(session.callId);
+    if (session) this.listeners?.onEnd(session.callId);
+  }
+
+  /** The system's own ring timeout is not a decline. */
+  private handleReportedEnd({ id, reason }: Calls.CallReportedEnded) {
+    const session = this.findBySessionId(id);
+    if (reason !== 'unanswered' || !session?.isIncoming) return;
+    this.removeSession(id);
+    this.listeners?.onRingTimeout(session.callId);
   }
 
   private findByCallId(callId: string) {

@@ -6,7 +6,7 @@ import type { VoicemailSummary } from '../../voicemail/voicemailCache';
 import { useAudioClip } from './useAudioClip';
 
 /** The playback of one voicemail, shared by its tile and its detail screen. Playing marks it as read. */
-export function useVoicemailPlayback({ id, audioUrl, durationSec, read }: VoicemailSummary) {
+export function useVoicemailAudio({ id, audioUrl, durationSec, read }: VoicemailSummary) {
   const source = useMediaSource()(audioUrl);
   const options = useVoicemailPlaybackOptions();
   const setRead = useSetVoicemailRead();
