@@ -1,13 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 /** Returns `value` once it has been unchanged for `delayMs`. */
 export function useDebouncedValue<Value>(value: Value, delayMs = 200): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timer);
-  }, [value, delayMs]);
-
-  return debouncedValue;
+  return useDebounce(value, delayMs)[0];
 }
