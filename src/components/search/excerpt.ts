@@ -1,4 +1,4 @@
-import { foldText } from '../ui';
+import { foldText } from '../../lib/textMatching';
 
 /** A match that ends within this many characters is visible in a two-line row of a small phone. */
 const VISIBLE_LENGTH = 52;

@@ -1,6 +1,6 @@
+import { splitByMatches } from '../../lib/textMatching';
 import { useTheme } from '../../theme';
 import { Text, type TextProps } from './Text';
-import { splitByMatches } from './textMatching';
 
 interface HighlightedTextProps extends Omit<TextProps, 'children'> {
   text: string;

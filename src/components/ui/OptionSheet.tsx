@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { matchesQuery } from '../../lib/textMatching';
 import { spacing } from '../../theme';
 import { BottomSheet } from './BottomSheet';
 import { Divider } from './Divider';
 import { RADIO_ROW_DIVIDER_INSET, RadioRow } from './RadioRow';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
-import { matchesQuery } from './textMatching';
 
 export interface Option<Value> {
   value: Value;

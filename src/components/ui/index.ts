@@ -50,7 +50,6 @@ export * from './Text';
 export * from './TextCard';
 export * from './TextField';
 export * from './TextLink';
-export * from './textMatching';
 export * from './Toast';
 export * from './useAnnouncement';
 export * from './useDiscardGuard';

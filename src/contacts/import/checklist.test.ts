@@ -1,17 +1,12 @@
-import { getSelectAllState, MAX_IMPORT_COUNT, selectEntries } from './checklist';
-import type { ImportEntry } from './importEntries';
+import { filterEntries, getSelectAllState, MAX_IMPORT_COUNT, selectEntries } from './checklist';
+import { buildImportEntry, type ImportEntry } from './importEntries';
 
-const UNUSABLE_ENTRY: ImportEntry = {
-  id: 'unusable',
-  record: { phones: [] },
-  validPhones: [],
-  skipReason: 'no_number',
-};
+const UNUSABLE_ENTRY = buildImportEntry({ phones: [] }, 'unusable', 'US');
 
 function buildEntries(entryCount: number): ImportEntry[] {
   return Array.from({ length: entryCount }, (_, index) => {
     const phones = [`+1415${2_000_000 + index}`];
-    return { id: String(index), record: { phones }, validPhones: phones };
+    return { id: String(index), record: { phones }, foldedName: '', validPhones: phones };
   });
 }
 
@@ -31,4 +26,10 @@ test('selecting more than one import takes leaves out the saved entries first', 
   const selectedIds = selectEntries(entries, new Set(), new Set(['+14152000000']));
 
   expect(entries.filter(({ id }) => !selectedIds.has(id))).toEqual([entries[0]]);
+});
+
+test.each(['elodie', 'ROY élo', '(415) 555'])('the query "%s" finds only Élodie Roy', (query) => {
+  const entry = buildImportEntry({ name: 'Élodie Roy', phones: ['4155550118'] }, '1', 'US');
+
+  expect(filterEntries([entry, ...buildEntries(1)], query)).toEqual([entry]);
 });

@@ -1,10 +1,32 @@
+import { getQueryTerms } from '../../lib/textMatching';
+import { getQueryDigits } from '../contactMatches';
 import { updateSelection } from '../selection';
-import type { ImportEntry } from './importEntries';
+import type { ImportEntry, ImportSource } from './importEntries';
 
 export const MAX_IMPORT_COUNT = 10_000;
 
 export function isAlreadySaved(entry: ImportEntry, savedNumbers?: ReadonlySet<string>): boolean {
   return entry.validPhones.some((phone) => savedNumbers?.has(phone));
+}
+
+/** Keeps the entries whose name has every word of `query`, or whose number has its digits. */
+export function filterEntries(entries: ImportEntry[], query: string): ImportEntry[] {
+  const digits = getQueryDigits(query);
+  const terms = getQueryTerms(query);
+  return entries.filter(
+    ({ foldedName, validPhones }) =>
+      terms.every((term) => foldedName.includes(term)) ||
+      (digits !== '' && validPhones.some((phone) => phone.includes(digits))),
+  );
+}
+
+/** Square holds only customers, so they start selected. A phone also holds personal contacts. */
+export function buildInitialSelection(
+  source: ImportSource,
+  entries: ImportEntry[],
+): ReadonlySet<string> {
+  const isPreselected = source === 'square' && entries.length <= MAX_IMPORT_COUNT;
+  return new Set(isPreselected ? entries.map(({ id }) => id) : []);
 }
 
 /** The state of "Select all" for the listed `entries`. */

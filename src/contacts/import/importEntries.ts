@@ -1,26 +1,28 @@
 import type { Schemas } from '../../api/types';
 import { formatPhoneNumber, isShortCode, parsePhoneInput } from '../../lib/phone';
+import { foldText } from '../../lib/textMatching';
 
 const PARSE_BATCH_SIZE = 500;
 
 export type ImportSource = 'device' | 'square';
 export type ImportRecord = Schemas['ImportRecord'];
-export type SkipReason = Schemas['ImportSkipReason'];
 
 /** A row of the import checklist. */
 export interface ImportEntry {
   id: string;
   record: ImportRecord;
+  /** The name without case and accents, for sorting and searching. */
+  foldedName: string;
   /** The usable numbers of `record`, in E.164 form. */
   validPhones: string[];
   /** Set when `validPhones` is empty. */
-  skipReason?: SkipReason;
+  skipReason?: Schemas['ImportSkipReason'];
 }
 
 export function buildImportEntry(record: ImportRecord, id: string, country: string): ImportEntry {
   const results = record.phones.map((phone) => parsePhoneInput(phone, country));
   const validPhones = results.flatMap((result) => (result.isValid ? result.e164 : []));
-  const entry = { id, record, validPhones };
+  const entry = { id, record, foldedName: foldText(record.name ?? ''), validPhones };
   if (validPhones.length > 0) {
     return entry;
   }
@@ -29,6 +31,14 @@ export function buildImportEntry(record: ImportRecord, id: string, country: stri
   }
   const lacksAreaCode = results.some((result) => !result.isValid && result.hint);
   return { ...entry, skipReason: lacksAreaCode ? 'missing_area_code' : 'invalid_number' };
+}
+
+/** Unnamed entries come last. On Hermes, `Intl.Collator` would make one native call per comparison. */
+function compareByName({ foldedName: a }: ImportEntry, { foldedName: b }: ImportEntry): number {
+  if (a === b) {
+    return 0;
+  }
+  return b === '' || (a !== '' && a < b) ? -1 : 1;
 }
 
 /** Returns the entries sorted by name. It yields between batches, so that the screen stays responsive. */
@@ -43,11 +53,7 @@ export async function buildImportEntries(
       await new Promise((resolve) => setTimeout(resolve));
     }
   }
-  const { compare } = new Intl.Collator();
-  return entries.sort(
-    ({ record: a }, { record: b }) =>
-      Number(!a.name) - Number(!b.name) || compare(a.name ?? '', b.name ?? ''),
-  );
+  return entries.sort(compareByName);
 }
 
 /** The best number that an entry has, or else its e-mail address. */

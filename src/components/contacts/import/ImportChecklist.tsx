@@ -2,8 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getQueryDigits } from '../../../contacts/contactMatches';
 import {
+  buildInitialSelection,
+  filterEntries,
   getSelectAllState,
   isAlreadySaved,
   MAX_IMPORT_COUNT,
@@ -21,7 +22,6 @@ import {
   Checkbox,
   Divider,
   EmptyState,
-  matchesQuery,
   RowDetail,
   RowText,
   Screen,
@@ -45,31 +45,13 @@ interface ImportChecklistProps extends Pick<ImportFlowProps, 'onImported'> {
   header: ReactNode;
 }
 
-function filterEntries(entries: ImportEntry[], query: string): ImportEntry[] {
-  const digits = getQueryDigits(query);
-  return entries.filter(
-    ({ record, validPhones }) =>
-      (digits && validPhones.some((phone) => phone.includes(digits))) ||
-      matchesQuery(record.name ?? '', query),
-  );
-}
-
-/** Square holds only customers, so they start selected. A phone also holds personal contacts. */
-function buildInitialSelection(source: ImportSource, entries: ImportEntry[]): ReadonlySet<string> {
-  const isPreselected = source === 'square' && entries.length <= MAX_IMPORT_COUNT;
-  return new Set(isPreselected ? entries.map(({ id }) => id) : []);
-}
-
 export function ImportChecklist({ source, entries, header, onImported }: ImportChecklistProps) {
   const savedNumbers = useSavedNumbers();
   const [initialIds] = useState(() => buildInitialSelection(source, entries));
   const [selectedIds, setSelectedIds] = useState(initialIds);
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
-  const listedEntries = useMemo(
-    () => (query ? filterEntries(entries, query) : entries),
-    [entries, query],
-  );
+  const listedEntries = useMemo(() => filterEntries(entries, query), [entries, query]);
   const selectedEntries = entries.filter((entry) => selectedIds.has(entry.id));
   const importCount = selectedEntries.filter((entry) => !entry.skipReason).length;
   useDiscardGuard(selectedIds !== initialIds && importCount > 0);

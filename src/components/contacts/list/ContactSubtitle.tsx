@@ -4,8 +4,9 @@ import { getQueryDigits } from '../../../contacts/contactMatches';
 import { getMainPhone } from '../../../contacts/displayName';
 import type { Contact } from '../../../contacts/types';
 import { useLabelsById } from '../../../contacts/useLabels';
+import { matchesQuery } from '../../../lib/textMatching';
 import { spacing } from '../../../theme';
-import { HighlightedText, LabelCaption, matchesQuery, Text } from '../../ui';
+import { HighlightedText, LabelCaption, Text } from '../../ui';
 import { MatchedNumber } from '../MatchedNumber';
 
 const MAX_LABEL_COUNT = 2;

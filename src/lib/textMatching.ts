@@ -12,7 +12,7 @@ export function foldText(text: string): string {
     .toLowerCase();
 }
 
-function getQueryTerms(query: string): string[] {
+export function getQueryTerms(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
 
