@@ -5,39 +5,32 @@ import type { Contact } from '../../contacts/types';
 import { useContact } from '../../contacts/useContact';
 import { useIsDeletingContact } from '../../contacts/useContactMutations';
 import { PendingScreen } from '../system/PendingScreen';
-import { EmptyState, NavBar, Screen } from '../ui';
+import { DeletedContact } from './DeletedContact';
 
 interface ContactGateProps {
   contactId: string;
-  children: (contact: Contact) => ReactNode;
+  /** With `isDeleted`, `contact` is the last copy that was loaded. */
+  children: (contact: Contact, isDeleted: boolean) => ReactNode;
 }
 
-/** Draws a whole screen for a contact that is loading, failed to load or no longer exists. */
+/** Draws a whole screen for a contact that is loading or failed to load. */
 export function ContactGate({ contactId, children }: ContactGateProps) {
   const { data: contact, error, refetch } = useContact(contactId);
   // The event can overtake the response, and the deleting screen must stay mounted to navigate away.
   const isDeleting = useIsDeletingContact();
+  const isDeleted = hasErrorCode(error, 'not_found') && !isDeleting;
 
-  if (hasErrorCode(error, 'not_found') && !isDeleting) {
-    return (
-      <Screen background="grouped" header={<NavBar />}>
-        <EmptyState
-          icon="person-remove"
-          title="This contact was deleted"
-          message="Your calls and texts are still there, under the number."
-        />
-      </Screen>
-    );
+  if (contact) {
+    return children(contact, isDeleted);
   }
-  if (!contact) {
-    return (
-      <PendingScreen
-        title="Contact"
-        errorTitle="Couldn’t load this contact"
-        error={error}
-        onRetry={refetch}
-      />
-    );
-  }
-  return children(contact);
+  return isDeleted ? (
+    <DeletedContact />
+  ) : (
+    <PendingScreen
+      title="Contact"
+      errorTitle="Couldn’t load this contact"
+      error={error}
+      onRetry={refetch}
+    />
+  );
 }

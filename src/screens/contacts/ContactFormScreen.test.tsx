@@ -114,3 +114,31 @@ test('Cancel closes an unchanged form at once', async () => {
 
   await waitFor(() => expect(screen.queryByLabelText('Main number')).toBeNull());
 });
+
+describe('an edit of a contact that another phone deletes', () => {
+  async function editDeletedContact() {
+    const app = createTestApp();
+    app.records.contacts.push(buildContact());
+    await renderApp(app, 'ContactSheet', { contactId: 'contact-1' });
+    await pressButton('Edit');
+    await fillField('Notes', 'Gate code 4471');
+    app.records.contacts.pop();
+    await act(async () => app.server.emitEvent({ type: 'contacts_changed' }));
+    await screen.findByText('Deleted on another phone');
+  }
+
+  test('keeps what was typed', async () => {
+    await editDeletedContact();
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Gate code 4471');
+  });
+
+  test('is saved as a new contact, whose sheet opens', async () => {
+    await editDeletedContact();
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Maria Alvarez' })).toBeOnTheScreen();
+    expect(screen.getByText('Gate code 4471')).toBeOnTheScreen();
+  });
+});

@@ -30,6 +30,11 @@ export function ContactFormScreen({ route }: ContactFormScreenProps) {
     }
   }
 
+  /** A contact that was deleted during the edit is saved under a new ID. */
+  function returnToSheet(contact: Contact) {
+    navigation.dispatch(StackActions.popTo('ContactSheet', { contactId: contact.id }));
+  }
+
   if (!contactId) {
     return (
       <ContactForm
@@ -40,11 +45,12 @@ export function ContactFormScreen({ route }: ContactFormScreenProps) {
   }
   return (
     <ContactGate contactId={contactId}>
-      {(contact) => (
+      {(contact, isDeleted) => (
         <ContactForm
           contact={contact}
+          isDeleted={isDeleted}
           defaultValues={buildFormValues(contact, country)}
-          onSaved={() => navigation.goBack()}
+          onSaved={returnToSheet}
           onDeleted={() => navigation.dispatch(StackActions.pop(2))}
         />
       )}

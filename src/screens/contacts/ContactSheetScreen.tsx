@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { ContactGate } from '../../components/contacts/ContactGate';
+import { DeletedContact } from '../../components/contacts/DeletedContact';
 import { ContactChannels } from '../../components/contacts/sheet/ContactChannels';
 import { ContactHeader } from '../../components/contacts/sheet/ContactHeader';
 import { ContactNavBar } from '../../components/contacts/sheet/ContactNavBar';
@@ -20,7 +21,9 @@ import {
 export function ContactSheetScreen({ route }: StaticScreenProps<{ contactId: string }>) {
   return (
     <ContactGate contactId={route.params.contactId}>
-      {(contact) => <ContactSheet storedContact={contact} />}
+      {(contact, isDeleted) =>
+        isDeleted ? <DeletedContact /> : <ContactSheet storedContact={contact} />
+      }
     </ContactGate>
   );
 }

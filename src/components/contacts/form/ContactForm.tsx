@@ -22,6 +22,7 @@ import {
   Button,
   Field,
   NavBar,
+  NoticeCard,
   ScrollScreen,
   TextField,
   useDiscardGuard,
@@ -35,16 +36,24 @@ interface ContactFormProps {
   defaultValues: ContactFormValues;
   /** Without it, the form creates a contact. */
   contact?: Contact;
+  /** True once another phone has deleted `contact`. Saving then creates it again. */
+  isDeleted?: boolean;
   onSaved: (contact: Contact) => void;
   onDeleted?: () => void;
 }
 
-export function ContactForm({ defaultValues, contact, onSaved, onDeleted }: ContactFormProps) {
+export function ContactForm({
+  defaultValues,
+  contact,
+  isDeleted,
+  onSaved,
+  onDeleted,
+}: ContactFormProps) {
   const schema = createContactFormSchema(useBusinessCountry());
   const form = useForm({ resolver: zodResolver(schema), mode: 'onTouched', defaultValues });
   const name = useWatch({ control: form.control, name: 'name' });
   const labelIds = useExistingLabelIds(useWatch({ control: form.control, name: 'labelIds' }));
-  const saving = useSaveContact(contact?.id);
+  const saving = useSaveContact(isDeleted ? undefined : contact?.id);
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   function showSaveError(error: Error) {
@@ -94,6 +103,14 @@ export function ContactForm({ defaultValues, contact, onSaved, onDeleted }: Cont
         }
       >
         <ConnectionBanner offlineMessage="You can save once you’re back online." />
+        {isDeleted && (
+          <NoticeCard
+            tone="warning"
+            icon="person-remove"
+            title="Deleted on another phone"
+            message="Save to add this contact again, with your changes."
+          />
+        )}
         <View style={styles.nameRow}>
           <Avatar name={name} colorKey={contact?.id ?? ''} size={72} />
           <ContactTextField
@@ -132,7 +149,9 @@ export function ContactForm({ defaultValues, contact, onSaved, onDeleted }: Cont
           multiline
           style={styles.notes}
         />
-        {contact && <DeleteContactButton contact={contact} onDeleted={handleDeleted} />}
+        {contact && !isDeleted && (
+          <DeleteContactButton contact={contact} onDeleted={handleDeleted} />
+        )}
       </ScrollScreen>
     </FormProvider>
   );
