@@ -6,6 +6,8 @@ import { openContactsTab } from './steps';
 const ENTRY_COUNT = 10_000;
 /** A screen shows about 10 rows. */
 const MAX_MOUNTED_ROW_COUNT = 50;
+/** Of the 50 pages between the top and the middle letter. */
+const MAX_JUMP_PAGE_COUNT = 6;
 const GENERATED_NAME = /^[A-Z] Customer \d+$/;
 
 test.describe('the list of 10,000 contacts', () => {
@@ -37,6 +39,21 @@ test.describe('the list of 10,000 contacts', () => {
     await rail.dragTo(rail, { sourcePosition: { x: 24, y: 4 }, steps: 13 });
 
     await expect(page.getByText('N Customer 00013')).toBeInViewport();
+  });
+
+  test('fetches only the pages near the letter of a jump', async ({ page }) => {
+    await expect(page.getByText('A Customer 00000')).toBeVisible();
+    const pageUrls = new Set<string>();
+    page.on('request', (request) => {
+      if (request.url().includes('/contacts?')) {
+        pageUrls.add(request.url());
+      }
+    });
+
+    await page.getByRole('slider', { name: 'Jump to letter' }).click();
+
+    await expect(page.getByText('N Customer 00013')).toBeInViewport();
+    expect(pageUrls.size).toBeLessThanOrEqual(MAX_JUMP_PAGE_COUNT);
   });
 
   test('mounts only a few screens of rows', async ({ page }) => {

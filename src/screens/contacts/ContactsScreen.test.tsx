@@ -29,11 +29,13 @@ test('contacts are listed under their initials', async () => {
   expect(screen.getAllByRole('heading', { name: /^[ABM]$/ })).toHaveLength(3);
 });
 
-test('blocked and opted-out contacts are tagged', async () => {
+test.each([
+  ['an opted-out', /Ana Ruiz/, /Opted out/],
+  ['a blocked', /Brad Nolan/, /Blocked/],
+])('%s contact is tagged', async (_description, name, expectedTag) => {
   await renderContacts();
 
-  expect(screen.getByRole('button', { name: /Ana Ruiz/ })).toHaveTextContent(/Opted out/);
-  expect(screen.getByRole('button', { name: /Brad Nolan/ })).toHaveTextContent(/Blocked/);
+  expect(screen.getByRole('button', { name })).toHaveTextContent(expectedTag);
 });
 
 test('a label chip filters the list', async () => {
@@ -74,8 +76,17 @@ test('a search says that it needs a connection', async () => {
   expect(await screen.findByText('This view needs a connection')).toBeOnTheScreen();
 });
 
-test('sorting by last activity removes the alphabet index', async () => {
+test('a short list has no alphabet index', async () => {
   await renderContacts();
+
+  expect(screen.queryByLabelText('Jump to letter')).toBeNull();
+});
+
+test('sorting by last activity removes the alphabet index', async () => {
+  const app = createTestApp();
+  app.records.contacts.push(...Array.from('ABCDEFGH', (name) => buildContact({ id: name, name })));
+  await renderTab(app, 'Contacts');
+  await screen.findByLabelText('Jump to letter');
 
   await pressButton('Sort: Name');
   await pressControl('radio', /Last activity/);

@@ -3,7 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { INDEX_LETTERS } from '../../../contacts/listEntries';
 import { playHaptic } from '../../../lib/haptics';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { Text } from '../../ui';
 
 export const RAIL_WIDTH = 24;
@@ -94,7 +94,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // The left padding widens the touch target.
-  rail: { flex: 1, maxHeight: INDEX_LETTERS.length * MAX_LETTER_HEIGHT, paddingLeft: spacing.md },
+  rail: {
+    flex: 1,
+    maxHeight: INDEX_LETTERS.length * MAX_LETTER_HEIGHT,
+    paddingLeft: sizes.touchTarget - RAIL_WIDTH,
+  },
   letter: {
     flex: 1,
     width: RAIL_WIDTH,

@@ -18,6 +18,9 @@ import { Text } from '../../ui';
 import { AlphabetRail, RAIL_WIDTH } from './AlphabetRail';
 import { ContactListItem } from './ContactListItem';
 
+/** A shorter list fits on about one screen. */
+const MIN_ENTRY_COUNT_FOR_RAIL = 15;
+
 interface ContactListProps {
   view: ContactListView;
   sections: ContactSection[];
@@ -31,6 +34,7 @@ export function ContactList({ view, sections, selection }: ContactListProps) {
   const refreshProps = usePullToRefresh(useInvalidateContacts());
   const isSectioned = view.sort === 'name' && !view.filter.query;
   const entries = useMemo(() => buildListEntries(sections, isSectioned), [sections, isSectioned]);
+  const hasRail = isSectioned && entries.length >= MIN_ENTRY_COUNT_FOR_RAIL;
   useScrollToTop(listRef);
 
   /** A jump takes several renders. Of the letters touched meanwhile, only the last is visited. */
@@ -43,7 +47,9 @@ export function ContactList({ view, sections, selection }: ContactListProps) {
     let reachedLetter;
     while (reachedLetter !== targetLetter.current) {
       reachedLetter = targetLetter.current;
-      await listRef.current?.scrollToIndex({ index: findLetterEntryIndex(entries, reachedLetter) });
+      const index = findLetterEntryIndex(entries, reachedLetter);
+      // The default animation would render and fetch every page on the way.
+      await listRef.current?.scrollToIndex({ index, animated: false });
     }
     targetLetter.current = null;
   }
@@ -57,7 +63,7 @@ export function ContactList({ view, sections, selection }: ContactListProps) {
         getItemType={(entry) => entry.type}
         keyExtractor={(entry) => (entry.type === 'header' ? entry.letter : `${entry.contactIndex}`)}
         renderItem={({ item: entry }) => (
-          <View style={isSectioned && styles.besideRail}>
+          <View style={hasRail && styles.besideRail}>
             {entry.type === 'header' ? (
               <LetterHeader letter={entry.letter} />
             ) : (
@@ -73,9 +79,9 @@ export function ContactList({ view, sections, selection }: ContactListProps) {
         )}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={!isSectioned}
+        showsVerticalScrollIndicator={!hasRail}
       />
-      {isSectioned && <AlphabetRail onSelect={scrollToLetter} />}
+      {hasRail && <AlphabetRail onSelect={scrollToLetter} />}
     </>
   );
 }

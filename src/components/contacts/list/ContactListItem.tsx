@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { getMainPhone } from '../../../contacts/displayName';
 import type { Contact } from '../../../contacts/types';
@@ -8,7 +8,7 @@ import { useCacheContact } from '../../../contacts/useContact';
 import { useContactAt, type ContactListView } from '../../../contacts/useContactList';
 import type { ContactSelection } from '../../../contacts/useContactSelection';
 import { playHaptic } from '../../../lib/haptics';
-import { spacing } from '../../../theme';
+import { spacing, type TextVariant } from '../../../theme';
 import { CheckIndicator, IconTile, ListRow, SkeletonBlock, Tag, Text } from '../../ui';
 import { ContactAvatar } from '../ContactAvatar';
 import { ContactTitle } from '../ContactTitle';
@@ -81,10 +81,21 @@ function StatusTag({ contact }: { contact: Contact }) {
 const PlaceholderRow = memo(function PlaceholderRow() {
   return (
     <ListRow leading={<SkeletonBlock width={40} height={40} isFaint />}>
-      <SkeletonBlock width="52%" isFaint />
+      <PlaceholderLine variant="body" width="52%" />
+      <PlaceholderLine variant="footnote" width="32%" />
     </ListRow>
   );
 });
+
+/** The blank text gives it the height of a loaded line at any text size. */
+function PlaceholderLine({ variant, width }: { variant: TextVariant; width: DimensionValue }) {
+  return (
+    <View aria-hidden style={styles.placeholderLine}>
+      <SkeletonBlock width={width} height={10} isFaint />
+      <Text variant={variant}>{'\u00a0'}</Text>
+    </View>
+  );
+}
 
 function RetryRow({ onPress }: { onPress: () => void }) {
   return (
@@ -101,4 +112,5 @@ function RetryRow({ onPress }: { onPress: () => void }) {
 
 const styles = StyleSheet.create({
   leading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  placeholderLine: { flexDirection: 'row', alignItems: 'center' },
 });
