@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { getData } from '../api/client';
 import type { Schemas } from '../api/types';
@@ -28,26 +29,18 @@ function useStoreCampaign(): (campaign: Campaign) => void {
 export function useSubmitCampaign(campaignId: string | undefined) {
   const api = useApi();
   const storeCampaign = useStoreCampaign();
-  // A retry must reuse the saved campaign. A second one would text every recipient again.
-  const savedId = useRef(campaignId);
-
-  async function saveContent(body: Schemas['CampaignRequest']) {
-    const id = savedId.current;
-    const campaign = id
-      ? await getData(api.PUT('/campaigns/{id}', { params: { path: { id } }, body }))
-      : await getData(api.POST('/campaigns', { body }));
-    savedId.current = campaign.id;
-    return campaign;
-  }
+  // Every attempt has the same ID, so one whose response is lost leaves no second campaign.
+  const [id] = useState(() => campaignId ?? randomUUID());
 
   return useMutation({
     async mutationFn({ content, sendRequest }: CampaignSubmission) {
-      const campaign = await saveContent(content);
+      const campaign = await getData(api.POST('/campaigns', { body: { id, ...content } }));
       if (!sendRequest) {
         return campaign;
       }
-      const params = { path: { id: campaign.id } };
-      return getData(api.POST('/campaigns/{id}/send', { params, body: sendRequest }));
+      return getData(
+        api.POST('/campaigns/{id}/send', { params: { path: { id } }, body: sendRequest }),
+      );
     },
     onSuccess: storeCampaign,
   });

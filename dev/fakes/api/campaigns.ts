@@ -78,14 +78,16 @@ export function installCampaignRoutes(server: InMemoryServer) {
   }
 
   server.handle('get', '/campaigns', () => buildPage(campaigns));
-  server.handle('post', '/campaigns', ({ body }) => {
-    const campaign = buildCampaign({ id: randomUUID(), ...body });
+  server.handle('post', '/campaigns', ({ body: { id, ...content } }) => {
+    if (id && campaigns.some((campaign) => campaign.id === id)) {
+      return updateCampaign(id, content);
+    }
+    const campaign = buildCampaign({ id: id ?? randomUUID(), ...content });
     campaigns.unshift(campaign);
     return campaign;
   });
   server.handle('post', '/campaigns/preview', () => campaignPreview);
   server.handle('get', '/campaigns/{id}', ({ path }) => updateCampaign(path.id));
-  server.handle('put', '/campaigns/{id}', ({ path, body }) => updateCampaign(path.id, body));
   server.handle('delete', '/campaigns/{id}', ({ path }) => {
     campaigns.splice(0, Infinity, ...campaigns.filter(({ id }) => id !== path.id));
   });

@@ -109,7 +109,7 @@ describe('editing', () => {
     await pressButton('Save draft');
 
     await screen.findByText('Draft saved');
-    expect(app.server.getRequests('put', '/campaigns/{id}')[0]?.body).not.toHaveProperty(
+    expect(app.server.getRequests('post', '/campaigns')[0]?.body).not.toHaveProperty(
       'attachmentId',
     );
   });
@@ -133,6 +133,31 @@ describe('editing', () => {
 
     await screen.findByText('No connection. Check your internet and try again.');
     expect(screen.getByLabelText('Campaign message')).toHaveDisplayValue('Closed on Monday');
+  });
+
+  test('a save after a lost response repeats the campaign ID', async () => {
+    app.server.handle('post', '/campaigns', () => Promise.reject(new TypeError('connection lost')));
+    await renderFilledForm();
+    await pressButton('Save draft');
+    await screen.findByText(/^No connection\./);
+
+    await pressButton('Save draft');
+
+    await waitFor(() => expect(app.server.getRequests('post', '/campaigns')).toHaveLength(2));
+    const [firstRequest, secondRequest] = app.server.getRequests('post', '/campaigns');
+    expect(firstRequest?.body).toHaveProperty('id', expect.any(String));
+    expect(secondRequest?.body).toEqual(firstRequest?.body);
+  });
+
+  test('a draft that another phone deleted during the edit is saved again', async () => {
+    await renderEditForm();
+    await typeMessage('Closed on Monday');
+    app.records.campaigns.pop();
+
+    await pressButton('Save draft');
+
+    await screen.findByText('Draft saved');
+    expect(app.records.campaigns).toMatchObject([{ body: 'Closed on Monday' }]);
   });
 
   test('leaving with changes asks first', async () => {
