@@ -32,7 +32,7 @@ test.describe('with two clients', () => {
     await campaignsPage.getButton('Schedule').click();
     await campaignsPage.getSheetButton('Schedule for tomorrow, 10 AM').click();
 
-    await campaignsPage.getButton('Cancel campaign').click();
+    await campaignsPage.getButton('Don’t send').click();
     await campaignsPage.getSheetButton('Cancel campaign').click();
     await expect(campaignsPage.getText('Cancelled')).toBeVisible();
 

@@ -18,23 +18,27 @@ test('every page of Square customers is imported', async ({ page }) => {
   await expect(page.getByText('214 contacts', { exact: true })).toBeVisible();
 });
 
-test('a Square outage adds nothing, and Retry works once it ends', async ({
-  page,
-  api,
-  simulator,
-}) => {
-  await answerSquareConsent(page, 'Allow');
-  await expect(page.getByText('214 selected')).toBeVisible();
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await simulator.setFaults({ squareFails: true });
+test.describe('during a Square outage', () => {
+  test.beforeEach(async ({ page, simulator }) => {
+    await answerSquareConsent(page, 'Allow');
+    await expect(page.getByText('214 selected')).toBeVisible();
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await simulator.setFaults({ squareFails: true });
+    await page.getByRole('button', { name: 'Import from Square' }).click();
+    await expect(page.getByText('Couldn’t reach Square')).toBeVisible();
+  });
 
-  await page.getByRole('button', { name: 'Import from Square' }).click();
+  test('nothing is added', async ({ api }) => {
+    expect((await api.GET('/contacts')).data?.items).toEqual([]);
+  });
 
-  await expect(page.getByText('Couldn’t reach Square')).toBeVisible();
-  expect((await api.GET('/contacts')).data?.items).toEqual([]);
-  await simulator.setFaults({});
-  await page.getByRole('button', { name: 'Retry' }).click();
-  await expect(page.getByText('214 selected')).toBeVisible();
+  test('Retry works once it ends', async ({ page, simulator }) => {
+    await simulator.setFaults({});
+
+    await page.getByRole('button', { name: 'Retry' }).click();
+
+    await expect(page.getByText('214 selected')).toBeVisible();
+  });
 });
 
 test('denied access can be retried', async ({ page }) => {

@@ -14,8 +14,14 @@ export const labelFormSchema = z.object({
 
 export type LabelFields = z.output<typeof labelFormSchema>;
 
+/** The two blues come last, because a blue dot beside a name looks like an unread mark. */
+const [BLUE, CYAN, ...OTHER_COLORS] = labelColors;
+const SUGGESTED_COLORS = [...OTHER_COLORS, CYAN, BLUE];
+
 /** Returns the first color that no label has. Once all are taken, they repeat in order. */
 export function suggestLabelColor(labels: Label[]): string {
-  const unusedColor = labelColors.find(({ hex }) => labels.every((label) => label.color !== hex));
-  return (unusedColor ?? labelColors[labels.length % labelColors.length] ?? labelColors[0]).hex;
+  const unusedColor = SUGGESTED_COLORS.find(({ hex }) =>
+    labels.every((label) => label.color !== hex),
+  );
+  return (unusedColor ?? SUGGESTED_COLORS[labels.length % SUGGESTED_COLORS.length] ?? BLUE).hex;
 }

@@ -16,6 +16,12 @@ test.each([
   expect(title).toBe(expectedTitle);
 });
 
+test('a text with a file has the document icon', () => {
+  const message = buildMessage({ attachments: [buildAttachment({ kind: 'file' })] });
+
+  expect(describeTimelineItem({ type: 'message', message }, 'Maria').icon).toBe('document');
+});
+
 test('a call with a voicemail shows its length and transcript', () => {
   const call = buildCall({
     voicemail: buildVoicemail({ durationSec: 24, transcript: 'Call me.' }),

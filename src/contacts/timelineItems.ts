@@ -10,12 +10,16 @@ export function getTimelineRecord(item: TimelineItem): Message | Call {
   return item.type === 'message' ? item.message : item.call;
 }
 
-function describeAction({ attachments }: Message): string {
+function describeContent({ attachments }: Message) {
   if (attachments.length === 0) {
-    return 'texted';
+    return { icon: 'chatbubble', action: 'texted' } as const;
   }
-  const noun = attachments.every(({ kind }) => kind === 'image') ? 'photo' : 'file';
-  return attachments.length === 1 ? `sent a ${noun}` : `sent ${attachments.length} ${noun}s`;
+  const hasOnlyImages = attachments.every(({ kind }) => kind === 'image');
+  const noun = hasOnlyImages ? 'photo' : 'file';
+  return {
+    icon: hasOnlyImages ? 'image' : 'document',
+    action: attachments.length === 1 ? `sent a ${noun}` : `sent ${attachments.length} ${noun}s`,
+  } as const;
 }
 
 function describeMessage(message: Message, contactName: string) {
@@ -29,8 +33,8 @@ function describeMessage(message: Message, contactName: string) {
     return { icon: 'megaphone', tone: 'primary', title: 'Campaign text' } as const;
   }
   const sender = message.direction === 'out' ? 'You' : contactName.split(' ')[0] || 'They';
-  const icon = message.attachments.length > 0 ? 'image' : 'chatbubble';
-  return { icon, tone: 'primary', title: `${sender} ${describeAction(message)}` } as const;
+  const { icon, action } = describeContent(message);
+  return { icon, tone: 'primary', title: `${sender} ${action}` } as const;
 }
 
 /** The icon and two lines of a contact's timeline row. A voicemail's second line is its transcript. */

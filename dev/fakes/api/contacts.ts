@@ -40,8 +40,11 @@ export function installContactRoutes(server: InMemoryServer) {
 
   const filterContacts = (filter: { query?: string; labelId?: string; vip?: string }) =>
     contacts.filter(
-      ({ name, phones, labelIds, vip }) =>
-        [name.toLowerCase(), ...phones].join().includes(filter.query?.toLowerCase() ?? '') &&
+      ({ name, phones, notes, labelIds, vip }) =>
+        [name, notes, ...phones]
+          .join()
+          .toLowerCase()
+          .includes(filter.query?.toLowerCase() ?? '') &&
         (!filter.labelId || labelIds.includes(filter.labelId)) &&
         (!filter.vip || vip),
     );

@@ -7,6 +7,7 @@ import { getDisplayName } from '../../contacts/displayName';
 import { formatPhoneNumber } from '../../lib/phone';
 import { spacing } from '../../theme';
 import { ContactAvatar } from '../contacts/ContactAvatar';
+import { TaggedContent } from '../contacts/TaggedContent';
 import { BottomSheet, ListRow, SegmentedControl, Tag, Text } from '../ui';
 
 const EXCLUSION_TAGS = {
@@ -82,17 +83,17 @@ function MemberRow({ member }: { member: Schemas['AudienceMember'] }) {
   const { contactId, name, remoteNumber, labelCount, exclusionReason } = member;
   const duplicateTag = labelCount > 1 && <Tag label={`In ${labelCount} labels`} />;
   return (
-    <ListRow
-      accessible
-      leading={<ContactAvatar contact={{ id: contactId, name }} size={40} />}
-      trailing={exclusionReason ? <Tag {...EXCLUSION_TAGS[exclusionReason]} /> : duplicateTag}
-    >
-      <Text weight="medium" numberOfLines={1}>
-        {getDisplayName(member, remoteNumber)}
-      </Text>
-      <Text variant="footnote" color="textMuted">
-        {name ? formatPhoneNumber(remoteNumber) : 'No name'}
-      </Text>
+    <ListRow accessible leading={<ContactAvatar contact={{ id: contactId, name }} size={40} />}>
+      <TaggedContent
+        tag={exclusionReason ? <Tag {...EXCLUSION_TAGS[exclusionReason]} /> : duplicateTag}
+      >
+        <Text weight="medium" numberOfLines={1}>
+          {getDisplayName(member, remoteNumber)}
+        </Text>
+        <Text variant="footnote" color="textMuted">
+          {name ? formatPhoneNumber(remoteNumber) : 'No name'}
+        </Text>
+      </TaggedContent>
     </ListRow>
   );
 }

@@ -4,22 +4,22 @@ import { View } from 'react-native';
 import { createThemedStyles, radii } from '../../theme';
 import { Divider } from '../ui';
 
-const DIVIDER_INSET = 60;
-
 interface CardSegmentProps {
   index: number;
   rowCount: number;
+  /** Where the row's text starts. The default follows a 32-point icon. */
+  dividerInset?: number;
   children: ReactNode;
 }
 
 /** One row of a card whose rows are the items of a virtualized list. */
-export function CardSegment({ index, rowCount, children }: CardSegmentProps) {
+export function CardSegment({ index, rowCount, dividerInset = 60, children }: CardSegmentProps) {
   const styles = useStyles();
   return (
     <View
       style={[styles.segment, index === 0 && styles.first, index === rowCount - 1 && styles.last]}
     >
-      {index > 0 && <Divider inset={DIVIDER_INSET} />}
+      {index > 0 && <Divider inset={dividerInset} />}
       {children}
     </View>
   );

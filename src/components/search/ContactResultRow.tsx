@@ -9,9 +9,6 @@ import { ContactAvatar } from '../contacts/ContactAvatar';
 import { ContactTitle } from '../contacts/ContactTitle';
 import { ContactSubtitle } from '../contacts/list/ContactSubtitle';
 import { IconButton, ListRow, Text } from '../ui';
-import { buildExcerpt } from './excerpt';
-
-const VISIBLE_NOTE_LENGTH = 24;
 
 interface ContactResultRowProps {
   /** Absent for a typed number that no contact has. */
@@ -30,7 +27,6 @@ export function ContactResultRow({
   const navigation = useNavigation();
   const placeCall = usePlaceCall();
   const name = getDisplayName(contact, remoteNumber);
-  const notes = buildExcerpt(contact?.notes ?? '', query, VISIBLE_NOTE_LENGTH);
   const openConversation = () => navigation.navigate('Conversation', { remoteNumber });
 
   return (
@@ -53,7 +49,7 @@ export function ContactResultRow({
           hasLabelDots={false}
         />
         {contact ? (
-          <ContactSubtitle contact={{ ...contact, notes }} query={query} />
+          <ContactSubtitle contact={contact} query={query} />
         ) : (
           <Text variant="footnote" color="textMuted">
             Not in your contacts

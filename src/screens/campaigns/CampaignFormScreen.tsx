@@ -132,7 +132,7 @@ export function CampaignFormScreen({ route }: CampaignFormScreenProps) {
         </>
       }
     >
-      <ConnectionBanner offlineMessage="Keep writing, and save when you’re back online." />
+      <ConnectionBanner offlineMessage="You can save once you’re back online." />
       {preview?.blocker && <LineBlockerNotice blocker={preview.blocker} />}
       <SettingsGroup dividerInset={spacing.lg}>
         <NameRow name={content.name} onChange={fields.name.onChange} error={errors.name?.message} />

@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import type { CampaignMessageKind } from '../../campaigns/models';
 import { useCampaignMessages } from '../../campaigns/useCampaigns';
-import { CampaignMessageRow } from '../../components/campaigns/detail/CampaignMessageRow';
+import {
+  CampaignMessageRow,
+  MESSAGE_ROW_DIVIDER_INSET,
+} from '../../components/campaigns/detail/CampaignMessageRow';
 import { CardSegment } from '../../components/contacts/CardSegment';
 import { NextPageFooter } from '../../components/contacts/NextPageFooter';
 import { ConnectionBanner } from '../../components/system/ConnectionBanner';
@@ -39,7 +42,11 @@ export function CampaignMessagesScreen({ route }: CampaignMessagesScreenProps) {
         data={messages}
         keyExtractor={(message) => message.id}
         renderItem={({ item, index }) => (
-          <CardSegment index={index} rowCount={messages.length}>
+          <CardSegment
+            index={index}
+            rowCount={messages.length}
+            dividerInset={MESSAGE_ROW_DIVIDER_INSET}
+          >
             <CampaignMessageRow message={item} />
           </CardSegment>
         )}

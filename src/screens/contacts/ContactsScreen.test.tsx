@@ -68,6 +68,18 @@ test('a search without a match can be cleared', async () => {
   expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
 });
 
+test('a search shows the part of a long note that matches', async () => {
+  const app = await renderContacts();
+  const notes = 'Prefers mornings, and the side door has a keypad: 4471';
+  app.records.contacts.push(
+    buildContact({ id: 'tom', name: 'Tom', phones: ['+14155550125'], notes }),
+  );
+
+  enterSearchText('keypad');
+
+  expect(await screen.findByText(/^….*keypad: 4471$/)).toBeOnTheScreen();
+});
+
 test('a search says that it needs a connection', async () => {
   await setOnline(await renderContacts(), false);
 

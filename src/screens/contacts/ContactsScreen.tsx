@@ -100,7 +100,10 @@ export function ContactsScreen() {
             containerStyle={styles.search}
           />
           <ContactFilterBar group={group} onChange={setChosenGroup} />
-          <ConnectionBanner style={styles.banner} />
+          <ConnectionBanner
+            offlineMessage={data ? undefined : 'This loads when you’re back online.'}
+            style={styles.banner}
+          />
           {data && contactCount > 0 && (
             <ContactListToolbar
               view={data.view}

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/fakes/api/InMemoryServer';
 import { pressButton } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/render';
-import { stallResponse } from '../../../dev/testing/stallResponse';
+import { rejectStalledResponses, stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
 
 const CUSTOMER = { externalId: 'CUST1', name: 'Ana Ruiz', phones: ['+14155550100'] };
@@ -78,4 +78,17 @@ test('an account without customers says so', async () => {
   await renderSquareImport(app);
 
   expect(await screen.findByText('No customers in Square')).toBeOnTheScreen();
+});
+
+test('a disconnection that fails after the owner left is reported', async () => {
+  const app = createSquareApp({ isConnected: true });
+  app.server.handle('delete', '/square/connection', stallResponse);
+  await renderSquareImport(app);
+  await pressButton('Disconnect');
+  await pressButton('Disconnect Square');
+  await pressButton('Cancel');
+
+  rejectStalledResponses();
+
+  expect(await screen.findByText(/still connected/)).toBeOnTheScreen();
 });

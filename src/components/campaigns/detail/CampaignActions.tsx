@@ -27,7 +27,7 @@ export function CampaignActions({ campaign }: { campaign: Campaign }) {
       {campaign.state === 'draft' ? (
         deleteButton
       ) : (
-        <CancelCampaignButton campaign={campaign} label="Cancel" />
+        <CancelCampaignButton campaign={campaign} label="Don’t send" />
       )}
       <Button
         icon="create-outline"

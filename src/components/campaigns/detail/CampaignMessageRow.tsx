@@ -4,6 +4,8 @@ import { summarizeMessage } from '../../../messaging/messageTexts';
 import { MessageResultRow } from '../../messaging/MessageResultRow';
 import { Tag } from '../../ui';
 
+export const MESSAGE_ROW_DIVIDER_INSET = 72;
+
 /** A customer's reply, or a campaign text that failed. */
 export function CampaignMessageRow({ message }: { message: Schemas['MessageWithContact'] }) {
   const rowProps = { message, hasDivider: false, hasLabelDots: false };

@@ -32,7 +32,6 @@ export function CancelCampaignButton({ campaign, label }: { campaign: Campaign; 
     <Button
       variant="dangerSoft"
       label={label}
-      accessibilityLabel="Cancel campaign"
       isLoading={cancelling.isPending}
       onPress={confirmCancellation}
     />

@@ -4,10 +4,9 @@ import type { CampaignMessageKind } from '../../../campaigns/models';
 import { useCampaignMessages } from '../../../campaigns/useCampaigns';
 import { formatCount } from '../../../lib/formatCount';
 import { ListSkeleton, SettingsGroup, SettingsRow, TextLink } from '../../ui';
-import { CampaignMessageRow } from './CampaignMessageRow';
+import { CampaignMessageRow, MESSAGE_ROW_DIVIDER_INSET } from './CampaignMessageRow';
 
 const MAX_ROW_COUNT = 4;
-const DIVIDER_INSET = 72;
 
 interface MessagesSectionProps {
   campaignId: string;
@@ -33,7 +32,7 @@ export function MessagesSection({ campaignId, kind, messageCount }: MessagesSect
     <SettingsGroup
       title={title}
       action={messageCount > MAX_ROW_COUNT ? seeAllAction : undefined}
-      dividerInset={DIVIDER_INSET}
+      dividerInset={MESSAGE_ROW_DIVIDER_INSET}
     >
       {items.slice(0, MAX_ROW_COUNT).map((message) => (
         <CampaignMessageRow key={message.id} message={message} />

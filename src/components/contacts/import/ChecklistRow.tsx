@@ -8,6 +8,7 @@ import {
 import { playHaptic } from '../../../lib/haptics';
 import { spacing } from '../../../theme';
 import { Avatar, CheckIndicator, ListRow, Tag, Text } from '../../ui';
+import { TaggedContent } from '../TaggedContent';
 
 interface ChecklistRowProps {
   entry: ImportEntry;
@@ -20,6 +21,11 @@ export function ChecklistRow({ entry, isSelected, isSaved, onChange }: Checklist
   const isUnusable = entry.skipReason !== undefined;
   const isChecked = isSelected && !isUnusable;
   const detail = entry.record.name ? getEntryDetail(entry) : '';
+  const tag = isUnusable ? (
+    <Tag label="No valid number" tone="warning" />
+  ) : (
+    isSaved && <Tag label="Already saved" tone="primary" />
+  );
 
   function toggleEntry() {
     playHaptic('selection');
@@ -38,22 +44,17 @@ export function ChecklistRow({ entry, isSelected, isSaved, onChange }: Checklist
           <Avatar name={entry.record.name} colorKey={entry.id} size={40} />
         </View>
       }
-      trailing={
-        isUnusable ? (
-          <Tag label="No valid number" tone="warning" />
-        ) : (
-          isSaved && <Tag label="Already saved" tone="primary" />
-        )
-      }
     >
-      <Text weight="medium" color={isUnusable ? 'textMuted' : 'text'} numberOfLines={1}>
-        {getEntryTitle(entry)}
-      </Text>
-      {detail ? (
-        <Text variant="footnote" color="textMuted" numberOfLines={1}>
-          {detail}
+      <TaggedContent tag={tag}>
+        <Text weight="medium" color={isUnusable ? 'textMuted' : 'text'} numberOfLines={1}>
+          {getEntryTitle(entry)}
         </Text>
-      ) : null}
+        {detail ? (
+          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+            {detail}
+          </Text>
+        ) : null}
+      </TaggedContent>
     </ListRow>
   );
 }

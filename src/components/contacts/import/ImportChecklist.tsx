@@ -7,7 +7,6 @@ import {
   filterEntries,
   getSelectAllState,
   isAlreadySaved,
-  MAX_IMPORT_COUNT,
   selectEntries,
 } from '../../../contacts/import/checklist';
 import type { ImportEntry, ImportSource } from '../../../contacts/import/importEntries';

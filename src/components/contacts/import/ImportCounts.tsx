@@ -30,7 +30,13 @@ export function ImportCounts({ summary }: { summary: ImportSummary }) {
           >
             {count.toLocaleString('en-US')}
           </Text>
-          <Text variant="subhead" weight="medium" color="textSecondary">
+          <Text
+            variant="subhead"
+            weight="medium"
+            color="textSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {label}
           </Text>
         </View>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLabelsById } from '../../../contacts/useLabels';
 import { spacing } from '../../../theme';
 import { Chip, Text } from '../../ui';
+import { AddLabelButton } from '../labels/AddLabelButton';
 import type { LabelChoicesProps } from '../labels/LabelChoices';
 import { LabelPickerSheet } from '../labels/LabelPickerSheet';
 
@@ -31,7 +32,11 @@ export function ImportLabels({ labelIds, onChange }: LabelChoicesProps) {
             onPress={() => onChange(labelIds.filter((id) => id !== label.id))}
           />
         ))}
-        <Chip icon="add" label="Add label" onPress={() => setIsPickerOpen(true)} />
+        <AddLabelButton
+          label="Add label"
+          isCompact={labels.length > 0}
+          onPress={() => setIsPickerOpen(true)}
+        />
       </ScrollView>
       <LabelPickerSheet
         isVisible={isPickerOpen}
@@ -49,6 +54,7 @@ const styles = StyleSheet.create({
   scroller: { flex: 1 },
   chips: {
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.tight,
     paddingVertical: spacing.sm,

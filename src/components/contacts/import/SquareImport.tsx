@@ -135,10 +135,11 @@ function useDisconnectAction() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      disconnection.mutate(undefined, {
-        onSuccess: () => showToast('Square disconnected'),
-        onError: () => showErrorToast('Couldn’t reach Square, so it’s still connected.'),
-      });
+      // The callbacks of `mutate` would be dropped if the owner left the screen first.
+      disconnection.mutateAsync().then(
+        () => showToast('Square disconnected'),
+        () => showErrorToast('Couldn’t reach Square, so it’s still connected.'),
+      );
     }
   }
 

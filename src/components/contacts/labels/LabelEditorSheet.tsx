@@ -110,7 +110,10 @@ function DeleteLabelButton({ label, onDeleted }: { label: Label; onDeleted: () =
   async function deleteLabel() {
     const isConfirmed = await confirmAction({
       title: `Delete “${label.name}”?`,
-      message: `The label comes off ${formatCount(label.contactCount, 'contact')}. No contact is deleted.`,
+      message:
+        label.contactCount === 0
+          ? 'No contact has this label.'
+          : `The label comes off ${formatCount(label.contactCount, 'contact')}. No contact is deleted.`,
       icon: 'trash-outline',
       confirmLabel: 'Delete label',
       isDestructive: true,

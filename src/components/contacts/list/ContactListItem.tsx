@@ -12,6 +12,7 @@ import { spacing, type TextVariant } from '../../../theme';
 import { CheckIndicator, IconTile, ListRow, SkeletonBlock, Tag, Text } from '../../ui';
 import { ContactAvatar } from '../ContactAvatar';
 import { ContactTitle } from '../ContactTitle';
+import { TaggedContent } from '../TaggedContent';
 import { ContactSubtitle } from './ContactSubtitle';
 
 interface ContactListItemProps extends Pick<ContactSelection, 'selectedIds' | 'setSelected'> {
@@ -57,15 +58,16 @@ export function ContactListItem({
           <ContactAvatar contact={contact} size={40} />
         </View>
       }
-      trailing={<StatusTag contact={contact} />}
     >
-      <ContactTitle
-        contact={contact}
-        remoteNumber={getMainPhone(contact)}
-        query={view.filter.query}
-        hasLabelDots={false}
-      />
-      <ContactSubtitle contact={contact} query={view.filter.query ?? ''} />
+      <TaggedContent tag={<StatusTag contact={contact} />}>
+        <ContactTitle
+          contact={contact}
+          remoteNumber={getMainPhone(contact)}
+          query={view.filter.query}
+          hasLabelDots={false}
+        />
+        <ContactSubtitle contact={contact} query={view.filter.query ?? ''} />
+      </TaggedContent>
     </ListRow>
   );
 }

@@ -6,10 +6,12 @@ import type { Contact } from '../../../contacts/types';
 import { useLabelsById } from '../../../contacts/useLabels';
 import { matchesQuery } from '../../../lib/textMatching';
 import { spacing } from '../../../theme';
+import { buildExcerpt } from '../../search/excerpt';
 import { HighlightedText, LabelCaption, Text } from '../../ui';
 import { MatchedNumber } from '../MatchedNumber';
 
 const MAX_LABEL_COUNT = 2;
+const VISIBLE_NOTE_LENGTH = 24;
 const TEXT_PROPS = { variant: 'footnote', color: 'textMuted', numberOfLines: 1 } as const;
 
 /** The number or note that `query` matched. Otherwise the labels, or else the main number. */
@@ -20,7 +22,13 @@ export function ContactSubtitle({ contact, query }: { contact: Contact; query: s
   const { name, notes } = contact;
 
   if (!matchedPhone && notes && !matchesQuery(name, query)) {
-    return <HighlightedText {...TEXT_PROPS} text={notes} query={query} />;
+    return (
+      <HighlightedText
+        {...TEXT_PROPS}
+        text={buildExcerpt(notes, query, VISIBLE_NOTE_LENGTH)}
+        query={query}
+      />
+    );
   }
   if (matchedPhone || labels.length === 0) {
     return (
