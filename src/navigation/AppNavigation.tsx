@@ -6,6 +6,7 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { OverlayHost } from '../components/ui';
 import { useTheme } from '../theme';
@@ -16,10 +17,11 @@ const Navigation = createStaticNavigation(RootStack);
 
 export function AppNavigation({ initialState }: { initialState?: InitialState }) {
   const { colors, isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  }, [colors, isDark]);
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background }, isMotionReduced };
+  }, [colors, isDark, isMotionReduced]);
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   usePushNavigation(navigationRef, isReady);

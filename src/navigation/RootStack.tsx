@@ -10,6 +10,7 @@ import { messagingScreens } from './messagingScreens';
 import { RootLayout } from './RootLayout';
 import { searchScreens } from './searchScreens';
 import { Tabs } from './Tabs';
+import { getPushOptions } from './transitions';
 import { voicemailScreens } from './voicemailScreens';
 
 const useIsSigningIn = () => useAppStage() === 'signIn';
@@ -17,7 +18,7 @@ const useIsOnboarding = () => useAppStage() === 'onboarding';
 const useIsOnboarded = () => useAppStage() === 'main';
 
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: (props) => ({ headerShown: false, ...getPushOptions(props) }),
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
   groups: {
     SignIn: { if: useIsSigningIn, screens: signInScreens },

@@ -12,6 +12,7 @@ import { NumberReadyScreen } from '../screens/onboarding/NumberReadyScreen';
 import { PickNumberScreen } from '../screens/onboarding/PickNumberScreen';
 import { RegisterBusinessScreen } from '../screens/onboarding/RegisterBusinessScreen';
 import { StartTrialScreen } from '../screens/onboarding/StartTrialScreen';
+import { getModalOptions } from './transitions';
 
 export const signInScreens = {
   Welcome: WelcomeScreen,
@@ -27,11 +28,11 @@ export const onboardingScreens = {
 
 export const accountScreens = {
   NumberReady: { screen: NumberReadyScreen, options: { animation: 'fade' } },
-  Paywall: { screen: PaywallScreen, options: { animation: 'slide_from_bottom' } },
+  Paywall: { screen: PaywallScreen, options: getModalOptions },
   Settings: SettingsScreen,
   NumberDetails: NumberDetailsScreen,
   Subscription: SubscriptionScreen,
   Export: ExportScreen,
   Registration: RegistrationScreen,
-  EditRegistration: { screen: EditRegistrationScreen, options: { animation: 'slide_from_bottom' } },
+  EditRegistration: { screen: EditRegistrationScreen, options: getModalOptions },
 } as const;

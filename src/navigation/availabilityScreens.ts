@@ -2,10 +2,11 @@ import { AutoReplyScreen } from '../screens/availability/AutoReplyScreen';
 import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
 import { OfficeHoursScreen } from '../screens/availability/OfficeHoursScreen';
 import { RuleTestScreen } from '../screens/availability/RuleTestScreen';
+import { getModalOptions } from './transitions';
 
 export const availabilityScreens = {
   Availability: AvailabilityScreen,
-  OfficeHours: { screen: OfficeHoursScreen, options: { animation: 'slide_from_bottom' } },
+  OfficeHours: { screen: OfficeHoursScreen, options: getModalOptions },
   AutoReply: AutoReplyScreen,
   RuleTest: RuleTestScreen,
 } as const;

@@ -1,5 +1,6 @@
 import { DialerScreen } from '../screens/calling/DialerScreen';
+import { getModalOptions } from './transitions';
 
 export const callingScreens = {
-  Dialer: { screen: DialerScreen, options: { animation: 'slide_from_bottom' } },
+  Dialer: { screen: DialerScreen, options: getModalOptions },
 } as const;

@@ -41,5 +41,7 @@ export const inputTextStyle = {
   ...noOutline,
 } as const satisfies TextStyle;
 
+/** The default `maxFontSizeMultiplier`. */
+export const MAX_FONT_SCALE = 2;
 /** `maxFontSizeMultiplier` for text in bars and controls whose size is fixed. */
 export const COMPACT_FONT_SCALE = 1.3;

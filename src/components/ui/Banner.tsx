@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, tones, useTheme, type Tone } from '../../theme';
+import { radii, sizes, spacing, tones, useIsLargeText, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextLink, type Action } from './TextLink';
@@ -21,6 +21,8 @@ const inversePalette = { background: 'text', foreground: 'background' } as const
 export function Banner({ icon, title, message, tone, action, style }: BannerProps) {
   const { colors } = useTheme();
   const { background, foreground } = tone ? tones[tone] : inversePalette;
+  const isLargeText = useIsLargeText();
+  const link = action && <TextLink {...action} color={foreground} />;
   return (
     <View role="status" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={22} color={foreground} />
@@ -33,8 +35,9 @@ export function Banner({ icon, title, message, tone, action, style }: BannerProp
             {message}
           </Text>
         ) : null}
+        {isLargeText && link}
       </View>
-      {action && <TextLink {...action} color={foreground} />}
+      {!isLargeText && link}
     </View>
   );
 }

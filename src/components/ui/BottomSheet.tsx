@@ -13,6 +13,7 @@ import {
   radii,
   shadows,
   spacing,
+  useIsLargeText,
   type Tone,
 } from '../../theme';
 import { BackgroundContext } from './BackgroundContext';
@@ -42,7 +43,10 @@ export interface BottomSheetProps extends SheetHeaderProps {
   footer?: ReactNode;
   /** False leaves the screen behind the sheet undimmed. */
   hasScrim?: boolean;
-  /** False omits the padded ScrollView, for content that is a list. */
+  /**
+   * False omits the padded ScrollView, for content that is a list. Use a FlashList: on iOS, a
+   * FlatList counts as nested in any ScrollView that renders the sheet.
+   */
   isScrollable?: boolean;
   isFullHeight?: boolean;
   /** Reports the sheet's height, bottom inset included, after each layout. */
@@ -158,9 +162,10 @@ function Sheet({
 
 function SheetHeader({ title, subtitle, icon, tone, headerTrailing, onClose }: SheetHeaderProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
-      {icon && <IconTile icon={icon} tone={tone} size={48} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} size={48} />}
       <View style={styles.fill}>
         <Text role="heading" variant="title2" numberOfLines={2}>
           {title}

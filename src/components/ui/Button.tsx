@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { HapticEffect } from '../../lib/haptics';
-import { getHitSlop, radii, sizes, spacing, useTheme, type ColorToken } from '../../theme';
+import { getHitSlop, radii, sizes, spacing, useIsLargeText, useTheme, type ColorToken } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -26,7 +26,7 @@ const palettes = {
   onHeroSoft: { background: 'heroFill', foreground: 'onHero' },
 } as const satisfies Record<string, ButtonPalette>;
 
-export type ButtonVariant = keyof typeof palettes;
+type ButtonVariant = keyof typeof palettes;
 
 export interface ButtonProps {
   label: string;
@@ -80,7 +80,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isSmall && styles.smallContent, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} size={isSmall ? 16 : 20} color={foreground} />}
+        {icon && <Icon isInline name={icon} size={isSmall ? 16 : 20} color={foreground} />}
         <Text
           variant={isSmall ? 'subhead' : 'headline'}
           weight="semibold"
@@ -98,8 +98,9 @@ export function Button({
   );
 }
 
-/** Lays out buttons side by side at equal widths. */
+/** Lays out buttons side by side at equal widths, or stacked with large text. */
 export function ButtonRow({ children }: { children: ReactNode }) {
+  if (useIsLargeText()) return <View style={styles.stack}>{children}</View>;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={styles.rowItem}>{child}</View>)}
@@ -108,7 +109,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
+  button: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.tight },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.sm, borderRadius: radii.control },
   small: { minHeight: sizes.controlSmall, paddingHorizontal: spacing.md, borderRadius: radii.tile },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
@@ -116,5 +117,6 @@ const styles = StyleSheet.create({
   hidden: { opacity: 0 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', alignSelf: 'stretch', gap: spacing.sm },
+  stack: { alignSelf: 'stretch', gap: spacing.sm },
   rowItem: { flex: 1 },
 });

@@ -73,7 +73,7 @@ export function Chip({
   ];
   const content = (
     <>
-      {icon && <Icon name={icon} size={14} color={iconColor ?? foreground} />}
+      {icon && <Icon isInline name={icon} size={14} color={iconColor ?? foreground} />}
       {dotColor ? <LabelDot color={dotColor} size={8} /> : null}
       <Text
         variant="footnote"
@@ -85,8 +85,8 @@ export function Chip({
         {label}
         {count !== undefined && <Text color={isSelected ? foreground : 'textMuted'}> {count}</Text>}
       </Text>
-      {variant === 'choice' && isSelected && <Icon name="checkmark" size={14} color={foreground} />}
-      {variant === 'removable' && <Icon name="close" size={14} color={foreground} />}
+      {variant === 'choice' && isSelected && <Icon isInline name="checkmark" size={14} color={foreground} />}
+      {variant === 'removable' && <Icon isInline name="close" size={14} color={foreground} />}
     </>
   );
   if (!onPress) return <View style={chipStyle}>{content}</View>;
@@ -138,6 +138,7 @@ const styles = StyleSheet.create({
     maxWidth: 260,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: 10,
+    paddingVertical: 2,
     borderRadius: radii.full,
     borderWidth: 1,
   },

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { Button } from './Button';
 import { Heading } from './Heading';
 import type { IconName } from './Icon';
 import { IconIllustration } from './Illustration';
 
-/** Below this window height the illustration is omitted, so that the actions stay in view. */
+/** Below this window height, and with large text, the illustration is omitted, so that the actions stay in view. */
 const MIN_ILLUSTRATED_HEIGHT = 640;
 
 interface EmptyStateProps {
@@ -23,13 +23,14 @@ interface EmptyStateProps {
 /** Fills its parent, centers its content and scrolls when the content overflows. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      {height >= MIN_ILLUSTRATED_HEIGHT &&
+      {height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText &&
         (illustration ?? (icon && <IconIllustration icon={icon} />))}
       <Heading variant="title2" align="center" title={title} message={message} />
       {children ? <View style={styles.actions}>{children}</View> : null}

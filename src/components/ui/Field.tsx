@@ -61,7 +61,7 @@ export function FieldError({ message }: { message: string }) {
   useAnnouncement(message);
   return (
     <View role="alert" style={styles.errorRow}>
-      <Icon name="alert-circle" size={15} color="danger" style={styles.errorIcon} />
+      <Icon isInline name="alert-circle" size={15} color="danger" style={styles.errorIcon} />
       <Text variant="footnote" weight="medium" color="danger" style={styles.text}>
         {message}
       </Text>

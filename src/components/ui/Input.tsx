@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { inputTextStyle, typography, useTheme } from '../../theme';
+import { inputTextStyle, MAX_FONT_SCALE, typography, useTheme } from '../../theme';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -15,7 +15,7 @@ export function Input({ style, ...props }: InputProps) {
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[styles.input, { color: colors.text }, props.multiline && styles.multiline, style]}
     />

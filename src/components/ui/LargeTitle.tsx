@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 interface LargeTitleProps {
   title: string;
@@ -12,12 +12,12 @@ interface LargeTitleProps {
 
 export function LargeTitle({ title, trailing }: LargeTitleProps) {
   return (
-    <View style={styles.bar}>
-      <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}><View style={styles.bar}>
+      <Text role="heading" variant="largeTitle">
         {title}
       </Text>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-    </View>
+    </View></MaxFontScaleContext>
   );
 }
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { COMPACT_FONT_SCALE, createThemedStyles, sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { PressableScale } from './PressableScale';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import type { Action } from './TextLink';
 
 type LeadingControl = 'back' | 'cancel' | 'dismiss';
@@ -34,7 +34,7 @@ export function NavBar({
   const styles = useStyles();
   const sideStyle = [styles.side, !children && styles.balancedSide];
   return (
-    <View style={[styles.bar, hasDivider && styles.divider]}>
+<MaxFontScaleContext value={COMPACT_FONT_SCALE}><View style={[styles.bar, hasDivider && styles.divider]}>
       <View style={sideStyle}>
         {leading !== 'none' && <LeadingButton control={leading} onPress={onLeadingPress} />}
       </View>
@@ -44,14 +44,13 @@ export function NavBar({
           role="heading"
           variant="headline"
           numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.title}
         >
           {title}
         </Text>
       ) : null}
       <View style={[sideStyle, styles.trailing]}>{trailing}</View>
-    </View>
+    </View></MaxFontScaleContext>
   );
 }
 
@@ -75,7 +74,6 @@ export function NavBarAction({
         weight="medium"
         color={isDisabled ? 'textMuted' : 'primaryText'}
         numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {label}
       </Text>

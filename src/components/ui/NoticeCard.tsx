@@ -21,7 +21,7 @@ export function NoticeCard({ tone, icon, title, message, action, style }: Notice
   const { background, foreground } = tones[tone];
   return (
     <View style={[styles.card, { backgroundColor: colors[background] }, style]}>
-      <Icon name={icon} size={22} color={foreground} />
+      <Icon isInline name={icon} size={22} color={foreground} />
       <View style={styles.content}>
         <Text variant="headline" color={foreground}>
           {title}

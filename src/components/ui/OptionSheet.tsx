@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { matchesQuery } from '../../lib/textMatching';
 import { spacing } from '../../theme';
@@ -7,6 +8,7 @@ import { BottomSheet } from './BottomSheet';
 import { Divider } from './Divider';
 import { RADIO_ROW_DIVIDER_INSET, RadioRow } from './RadioRow';
 import { SearchField } from './SearchField';
+import { SettingsGroup } from './SettingsGroup';
 import { Text } from './Text';
 
 export interface Option<Value> {
@@ -18,10 +20,13 @@ export interface Option<Value> {
   detail?: string;
 }
 
-interface OptionListProps<Value> {
-  options: readonly Option<Value>[];
+interface OptionSelection<Value> {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+}
+
+interface OptionListProps<Value> extends OptionSelection<Value> {
+  options: readonly Option<Value>[];
 }
 
 interface OptionSheetProps<Value> extends OptionListProps<Value> {
@@ -49,7 +54,7 @@ export function OptionSheet<Value extends string>({
   }
 
   return (
-    <BottomSheet {...sheetProps} isScrollable={false} isFullHeight={isSearchable}>
+    <BottomSheet {...sheetProps} isScrollable={!isSearchable} isFullHeight={isSearchable}>
       <List options={options} value={value} onChange={handleChange} />
     </BottomSheet>
   );
@@ -57,7 +62,7 @@ export function OptionSheet<Value extends string>({
 
 function SearchableOptionList<Value extends string>({
   options,
-  ...listProps
+  ...rowProps
 }: OptionListProps<Value>) {
   const [query, setQuery] = useState('');
   const matchingOptions = options.filter(({ label, description, value }) =>
@@ -72,7 +77,16 @@ function SearchableOptionList<Value extends string>({
         containerStyle={styles.search}
       />
       {matchingOptions.length > 0 ? (
-        <OptionList options={matchingOptions} {...listProps} />
+        <View role="radiogroup" style={styles.list}>
+          <FlashList
+            data={matchingOptions}
+            keyExtractor={(option) => option.value}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            ItemSeparatorComponent={OptionDivider}
+            renderItem={({ item }) => <OptionRow option={item} {...rowProps} />}
+          />
+        </View>
       ) : (
         <Text color="textMuted" align="center" style={styles.empty}>
           Nothing matches “{query.trim()}”.
@@ -82,26 +96,27 @@ function SearchableOptionList<Value extends string>({
   );
 }
 
-function OptionList<Value extends string>({ options, value, onChange }: OptionListProps<Value>) {
+function OptionList<Value extends string>({ options, ...rowProps }: OptionListProps<Value>) {
   return (
-    <View role="radiogroup" style={styles.list}>
-      <FlatList
-        data={options}
-        keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={16}
-        ItemSeparatorComponent={OptionDivider}
-        renderItem={({ item }) => (
-          <RadioRow
-            title={item.label}
-            subtitle={item.description}
-            detail={item.detail}
-            isSelected={item.value === value}
-            onPress={() => onChange(item.value)}
-          />
-        )}
-      />
+    <View role="radiogroup">
+      <SettingsGroup variant="flush" dividerInset={RADIO_ROW_DIVIDER_INSET}>
+        {options.map((option) => (
+          <OptionRow key={option.value} option={option} {...rowProps} />
+        ))}
+      </SettingsGroup>
     </View>
+  );
+}
+
+function OptionRow<Value>({ option, value, onChange }: OptionSelection<Value> & { option: Option<Value> }) {
+  return (
+    <RadioRow
+      title={option.label}
+      subtitle={option.description}
+      detail={option.detail}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
   );
 }
 
@@ -111,6 +126,6 @@ function OptionDivider() {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  list: { flexShrink: 1 },
+  list: { flex: 1 },
   empty: { padding: spacing.xl },
 });

@@ -43,9 +43,9 @@ export function RadioRow({
       style={style}
     >
       <CheckIndicator shape="circle" isChecked={isSelected} isDisabled={isDisabled} />
-      <RowText title={title} subtitle={subtitle} titleWeight={isSelected ? 'semibold' : 'medium'} />
+      <RowText title={title} subtitle={subtitle} titleWeight={isSelected ? 'semibold' : 'medium'}>
       {detail ? <RowDetail>{detail}</RowDetail> : null}
-      {trailing}
+      {trailing}</RowText>
     </Row>
   );
 }

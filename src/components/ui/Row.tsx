@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, sizes, spacing, type ColorToken, type FontWeight } from '../../theme';
+import { createThemedStyles, sizes, spacing, useIsLargeText, type ColorToken, type FontWeight } from '../../theme';
 import { useSwipeRow } from './SwipeRow';
 import { Text } from './Text';
+
+/** With large text, a row's title keeps this width, which fits a word of 12 letters. */
+const MIN_LARGE_TITLE_WIDTH = 200;
 
 export interface RowProps extends ViewProps {
   /** Without it the row is not interactive. */
@@ -38,6 +41,8 @@ interface RowTextProps {
   titleColor?: ColorToken;
   titleWeight?: FontWeight;
   subtitleLineCount?: number;
+  /** A RowDetail or a control after the text. With large text it wraps below when it does not fit. */
+  children?: ReactNode;
 }
 
 /** A row's title and subtitle. It takes the remaining width. */
@@ -47,27 +52,31 @@ export function RowText({
   titleColor,
   titleWeight = 'medium',
   subtitleLineCount,
+  children,
 }: RowTextProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.text}>
+    <View style={[styles.content, isLargeText && styles.wrappingContent]}>
+    <View style={isLargeText ? styles.largeText : styles.text}>
       <Text weight={titleWeight} color={titleColor}>
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="footnote" color="textMuted" numberOfLines={subtitleLineCount}>
+        <Text variant="footnote" color="textMuted" numberOfLines={subtitleLineCount && subtitleLineCount * (isLargeText ? 2 : 1)}>
           {subtitle}
         </Text>
       ) : null}
-    </View>
+    </View>{children}</View>
   );
 }
 
 /** Muted text at the end of a row. */
 export function RowDetail({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Text variant="subhead" color="textMuted" align="right" style={styles.detail}>
+    <Text variant="subhead" color="textMuted" style={isLargeText ? styles.largeDetail : styles.detail}>
       {children}
     </Text>
   );
@@ -83,6 +92,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   pressed: { backgroundColor: colors.fill },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  wrappingContent: { flexWrap: 'wrap', rowGap: spacing.xs },
   text: { flex: 1 },
-  detail: { maxWidth: '42%' },
+  largeText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LARGE_TITLE_WIDTH },
+  detail: { maxWidth: '50%', textAlign: 'right' },
+  largeDetail: { flexShrink: 1 },
 }));

@@ -8,7 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, noOutline, spacing, useIsLargeText } from '../../theme';
 import { BackgroundContext, type Background } from './BackgroundContext';
 
 interface ScreenProps {
@@ -28,6 +28,8 @@ interface ScreenProps {
 type KeyboardAwareScrollViewProps = ComponentProps<typeof KeyboardAwareScrollView>;
 
 interface ScrollScreenProps extends ScreenProps {
+  /** Secondary links below the footer. With large text they scroll, to leave the content room. */
+  footerLinks?: ReactNode;
   /** Vertical gap between children. */
   gap?: number;
   contentStyle?: StyleProp<ViewStyle>;
@@ -71,6 +73,7 @@ export function ScrollScreen({
   header,
   footer,
   footerVariant,
+  footerLinks,
   margin = spacing.lg,
   gap = spacing.md,
   contentStyle,
@@ -81,6 +84,9 @@ export function ScrollScreen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isLargeText = useIsLargeText();
+  // Without a footer, the content scrolls under the home indicator.
+  const scrollInset = footer ? 0 : bottomInset;
   return (
     <ScreenFrame background={background} header={header}>
       <KeyboardAwareScrollView
@@ -88,10 +94,13 @@ export function ScrollScreen({
         bottomOffset={footerHeight + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        style={styles.fill}
-        contentContainerStyle={[styles.content, { paddingHorizontal: margin, gap }, contentStyle]}
+        // A hardware keyboard can then scroll content that has no controls.
+        tabIndex={0}
+        style={[styles.scrollView, { marginBottom: -scrollInset }]}
+        contentContainerStyle={[styles.content, { paddingHorizontal: margin, paddingBottom: scrollInset + spacing.lg, gap }, contentStyle]}
       >
         {children}
+        {isLargeText && footerLinks}
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView
@@ -102,6 +111,7 @@ export function ScrollScreen({
         >
           <Footer footerVariant={footerVariant} margin={margin}>
             {footer}
+            {!isLargeText && footerLinks}
           </Footer>
         </KeyboardStickyView>
       ) : null}
@@ -158,7 +168,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   plain: { backgroundColor: colors.background },
   grouped: { backgroundColor: colors.backgroundGrouped },
-  content: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  scrollView: { flex: 1, ...noOutline },
+  content: { flexGrow: 1, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: spacing.md },
   footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -22,7 +22,7 @@ export function SearchField({ size = 'regular', containerStyle, ...inputProps }:
   const styles = useStyles();
   return (
     <View style={[styles.box, size === 'large' && styles.largeBox, containerStyle]}>
-      <Icon name="search-outline" size={18} color="textMuted" />
+      <Icon isInline name="search-outline" size={18} color="textMuted" />
       <Input
         role="searchbox"
         aria-label={inputProps.placeholder}
@@ -63,7 +63,7 @@ export function SearchButton({ placeholder, onPress, containerStyle }: SearchBut
       onPress={() => onPress()}
       style={[styles.box, containerStyle]}
     >
-      <Icon name="search-outline" size={18} color="textMuted" />
+      <Icon isInline name="search-outline" size={18} color="textMuted" />
       <Text color="textMuted" numberOfLines={1} style={styles.placeholder}>
         {placeholder}
       </Text>
@@ -82,6 +82,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   largeBox: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
-  input: { flex: 1, alignSelf: 'stretch' },
-  placeholder: { flex: 1 },
+  input: { flex: 1, alignSelf: 'stretch', paddingVertical: spacing.xs },
+  placeholder: { flex: 1, paddingVertical: spacing.xs },
 }));

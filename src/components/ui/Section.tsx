@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { Text } from './Text';
 import { TextLink, type Action } from './TextLink';
 
@@ -15,19 +15,20 @@ interface SectionHeaderProps {
 
 /** The small title above a card or a run of list rows, inset by 16 points. */
 export function SectionHeader({ title, detail, action, style }: SectionHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, isLargeText && styles.wrappingHeader, style]}>
       <Text
         role="heading"
         variant="footnote"
         weight="semibold"
         color="textSecondary"
-        style={styles.title}
+        style={isLargeText ? styles.wrappingTitle : styles.title}
       >
         {title}
       </Text>
       {detail ? (
-        <Text variant="footnote" color="textMuted" numberOfLines={1} style={styles.detail}>
+        <Text variant="footnote" color="textMuted" numberOfLines={isLargeText ? undefined : 1} style={isLargeText ? styles.wrappingDetail : styles.detail}>
           {detail}
         </Text>
       ) : null}
@@ -68,5 +69,8 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   detail: { maxWidth: '62%' },
+  wrappingHeader: { flexWrap: 'wrap', rowGap: 0 },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
+  wrappingDetail: { flexShrink: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

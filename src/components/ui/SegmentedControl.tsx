@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import {
-  COMPACT_FONT_SCALE,
   createThemedStyles,
   getHitSlop,
   radii,
   shadows,
+  sizes,
   spacing,
+  useIsLargeText,
 } from '../../theme';
 import { useIsOnGroupedBackground } from './BackgroundContext';
 import { Icon, type IconName } from './Icon';
@@ -41,11 +42,12 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const isOnGroupedBackground = useIsOnGroupedBackground();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, isOnGroupedBackground && styles.groupedTrack]}
+      style={[styles.track, isOnGroupedBackground && styles.groupedTrack, isLargeText && styles.wrappingTrack]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -58,21 +60,20 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             haptic="selection"
-            hitSlop={SEGMENT_HIT_SLOP}
+            hitSlop={isLargeText ? undefined : SEGMENT_HIT_SLOP}
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              options.length === 2 && styles.halfSegment,
+              isLargeText ? styles.largeSegment : options.length === 2 && styles.halfSegment,
               isSelected && styles.selectedSegment,
             ]}
           >
-            {icon && <Icon name={icon} size={16} color={color} />}
+            {icon && <Icon isInline name={icon} size={16} color={color} />}
             <Text
               variant="subhead"
               weight={isSelected ? 'semibold' : 'medium'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.label}
             >
               {option.label}
@@ -92,6 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   groupedTrack: { backgroundColor: colors.border },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -103,6 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.tight,
     borderRadius: radii.control - TRACK_PADDING,
   },
+  largeSegment: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   halfSegment: { flexBasis: 0 },
   selectedSegment: { backgroundColor: colors.surfaceRaised, ...shadows.raised },
   label: { flexShrink: 1 },

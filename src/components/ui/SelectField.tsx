@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme';
 import { Field, useFieldBoxStyle, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { OptionSheet, type Option } from './OptionSheet';
@@ -33,7 +34,7 @@ export function PickerField({
         style={boxStyle}
       >
         {icon && <Icon name={icon} color="textMuted" />}
-        <Text color={valueText ? 'text' : 'textMuted'} numberOfLines={1} style={styles.value}>
+        <Text color={valueText ? 'text' : 'textMuted'} style={styles.value}>
           {displayedText}
         </Text>
         <Icon name="chevron-down" size={18} color="textMuted" />
@@ -77,5 +78,5 @@ export function SelectField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.xs },
 });

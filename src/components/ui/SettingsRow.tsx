@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { playHaptic } from '../../lib/haptics';
 import { spacing, type ColorToken, type Tone } from '../../theme';
@@ -7,7 +7,6 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Row, RowDetail, RowText, type RowProps } from './Row';
 import { SwitchIndicator } from './Switch';
-import { Text } from './Text';
 
 interface SettingsRowProps extends Omit<RowProps, 'children' | 'disabled'> {
   title: string;
@@ -49,9 +48,9 @@ export function SettingsRow({
         subtitle={subtitle}
         subtitleLineCount={subtitleLineCount}
         titleColor={isDisabled ? 'textMuted' : titleColor}
-      />
+      >
       {detail ? <RowDetail>{detail}</RowDetail> : null}
-      {trailing}
+      {trailing}</RowText>
       {hasChevron && (
         <Icon name="chevron-forward" size={16} color="outline" style={styles.chevron} />
       )}
@@ -83,53 +82,6 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
   );
 }
 
-interface DetailRowProps extends RowProps {
-  label: string;
-  /** Plain text. Pass `children` for anything else. */
-  value?: string;
-  valueColor?: ColorToken;
-  align?: 'left' | 'right';
-  labelWidth?: number;
-  trailing?: ReactNode;
-}
-
-/** A muted label followed by its value, such as "E-mail  maria@example.com". */
-export function DetailRow({
-  label,
-  value,
-  valueColor,
-  align = 'left',
-  labelWidth = 52,
-  trailing,
-  children,
-  ...rowProps
-}: DetailRowProps) {
-  return (
-    <Row {...rowProps}>
-      <Text variant="subhead" color="textMuted" style={{ minWidth: labelWidth }}>
-        {label}
-      </Text>
-      <View style={[styles.value, align === 'right' && styles.rightValue]}>
-        {children}
-        {value ? (
-          <Text
-            color={valueColor}
-            align={align}
-            weight={align === 'right' ? 'medium' : 'regular'}
-            style={styles.valueText}
-          >
-            {value}
-          </Text>
-        ) : null}
-      </View>
-      {trailing}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   chevron: { marginLeft: -spacing.xs },
-  value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  rightValue: { justifyContent: 'flex-end' },
-  valueText: { flexShrink: 1 },
 });

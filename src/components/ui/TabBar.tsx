@@ -5,7 +5,7 @@ import { createThemedStyles, spacing } from '../../theme';
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 type FilledIconName<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
 
@@ -18,16 +18,14 @@ export interface TabBarItem {
   onPress: () => void;
 }
 
-const LABEL_FONT_SCALE = 1.15;
+const TAB_FONT_SCALE = 1.15;
 
 export function TabBar({ items }: { items: TabBarItem[] }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottom, spacing.xs) }]}>
-      {items.map((item) => (
-        <Tab key={item.label} {...item} />
-      ))}
+<MaxFontScaleContext value={TAB_FONT_SCALE}>{items.map((item) => (<Tab key={item.label} {...item} />))}</MaxFontScaleContext>
     </View>
   );
 }
@@ -49,7 +47,6 @@ function Tab({ label, icon, badgeCount = 0, isSelected, onPress }: TabBarItem) {
         weight={isSelected ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={LABEL_FONT_SCALE}
       >
         {label}
       </Text>

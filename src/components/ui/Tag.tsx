@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import {
-  COMPACT_FONT_SCALE,
   getHitSlop,
   radii,
   spacing,
@@ -68,13 +67,12 @@ function StatusContent({
   return (
     <>
       {hasDot && <LabelDot color={colors[tone === 'warning' ? 'vip' : foreground]} size={8} />}
-      {icon && <Icon name={icon} size={variant === 'caption' ? 12 : 14} color={foreground} />}
+      {icon && <Icon isInline name={icon} size={variant === 'caption' ? 12 : 14} color={foreground} />}
       <Text
         variant={variant}
         weight="semibold"
         color={foreground}
         numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -3,6 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import {
   fonts,
+  MAX_FONT_SCALE,
   typography,
   useTheme,
   type ColorToken,
@@ -19,7 +20,8 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
+/** The default `maxFontSizeMultiplier` of every Text below it. A bar lowers it. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 const IsNestedContext = createContext(false);
 
@@ -27,10 +29,11 @@ const IsNestedContext = createContext(false);
 export function Text({ variant, color, weight, align, isTabular, style, ...props }: TextProps) {
   const { colors } = useTheme();
   const isNested = use(IsNestedContext);
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <IsNestedContext value>
       <NativeText
-        maxFontSizeMultiplier={isNested ? undefined : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isNested ? undefined : maxFontScale}
         {...props}
         style={[
           !isNested && [styles.body, styles.root, { color: colors.text }],

@@ -53,11 +53,11 @@ export function TextLink({
       onPress={() => onPress()}
       style={[styles.link, style]}
     >
-      {icon && <Icon name={icon} size={lineHeight - 2} color={foreground} />}
+      {icon && <Icon isInline name={icon} size={lineHeight - 2} color={foreground} />}
       <Text variant={variant} weight={weight} color={foreground} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={fontSize} color={foreground} />}
+      {trailingIcon && <Icon isInline name={trailingIcon} size={fontSize} color={foreground} />}
     </PressableScale>
   );
 }

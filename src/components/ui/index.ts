@@ -7,6 +7,7 @@ export * from './Button';
 export * from './Card';
 export * from './Checkbox';
 export * from './Chip';
+export * from './DetailRow';
 export * from './dialogs';
 export * from './Divider';
 export * from './EmptyState';
