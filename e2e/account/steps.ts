@@ -8,7 +8,7 @@ export function generateEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
-export async function requestCode(page: Page, email: string) {
+async function requestCode(page: Page, email: string) {
   await page.getByRole('button', { name: 'Continue with e-mail' }).click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();

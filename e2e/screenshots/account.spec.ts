@@ -1,5 +1,6 @@
-import { openSettings } from '../account/steps';
-import { expect, test } from '../support/screenshots';
+import { generateEmail, openSettings } from '../account/steps';
+import { createApi } from '../support/fixtures';
+import { expect, test, waitForSkeleton } from '../support/screenshots';
 
 const SETTINGS_ROWS = {
   'number-details': /^\(415\)/,
@@ -10,6 +11,9 @@ const SETTINGS_ROWS = {
   'sign-out': /^Sign out/,
   'delete-account': /^Delete account/,
 };
+
+const LONG_NAME =
+  'Wolfeschlegelsteinhausen & Töchter 🔧 سباكة الميناء Plumbing, Heating and Drain Specialists';
 
 test.afterEach(({ simulator, owner }) =>
   simulator.updateOwner(owner, { subscriptionState: 'trial', registrationStatus: 'approved' }),
@@ -89,4 +93,62 @@ test('account that does not load', async ({ page, openApp, saveScreenshot }) => 
   await openApp();
   await expect(page.getByText('Couldn’t load your account')).toBeVisible();
   await saveScreenshot('account-error');
+});
+
+test('account while loading', async ({ page, openApp, saveScreenshot }) => {
+  await page.route('**/account', () => {});
+  await openApp();
+  await waitForSkeleton(page);
+  await saveScreenshot('account-loading');
+});
+
+test('registration form without the operator’s settings', async ({
+  page,
+  openApp,
+  simulator,
+  saveScreenshot,
+}) => {
+  await page.route('**/config', () => {});
+  await openApp({ session: await simulator.createSession(generateEmail()) });
+  await expect(page.getByText('Step 1 of 3')).toBeVisible();
+  await waitForSkeleton(page);
+  await saveScreenshot('register-business-loading');
+
+  await page.route('**/config', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Couldn’t reach Shopbell' })).toBeVisible();
+  await saveScreenshot('register-business-error');
+});
+
+test('business with a long name', async ({
+  page,
+  openApp,
+  simulator,
+  serverUrl,
+  saveScreenshot,
+}) => {
+  const owner = await simulator.createOwner();
+  await createApi(serverUrl, owner.token).PUT('/business', {
+    body: {
+      legalName: LONG_NAME,
+      type: 'other',
+      country: 'CA',
+      region: 'Newfoundland and Labrador',
+    },
+  });
+  await simulator.updateOwner(owner, { registrationStatus: 'pending' });
+  await openApp({ session: owner });
+  await page.getByRole('tab', { name: 'Business' }).click();
+  await saveScreenshot('business-extreme');
+
+  await openSettings(page);
+  await saveScreenshot('settings-extreme');
+
+  await page.getByRole('button', { name: SETTINGS_ROWS.registration }).click();
+  await saveScreenshot('registration-extreme');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^\(\d{3}\)/ }).click();
+  await page.getByRole('button', { name: /^Display name/ }).click();
+  await saveScreenshot('display-name-extreme');
 });

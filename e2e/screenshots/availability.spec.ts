@@ -9,7 +9,7 @@ import {
   selectSaturdayEvening,
   selectTestCaller,
 } from '../availability/steps';
-import { expect, test } from '../support/screenshots';
+import { expect, test, waitForSkeleton } from '../support/screenshots';
 
 const NIGHT_HOURS = [
   { day: 2, start: '06:30', end: '09:15' },
@@ -54,7 +54,7 @@ test('Availability while loading', async ({ page, openApp, saveScreenshot }) => 
   await page.route('**/availability', () => {});
   await openApp();
   await openAvailability(page);
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCSS('opacity', '1');
+  await waitForSkeleton(page);
   await saveScreenshot('availability-loading');
 });
 
@@ -78,6 +78,20 @@ test('unusual hours', async ({ page, openApp, api, saveScreenshot }) => {
 
   await getHoursGrid(page).click();
   await saveScreenshot('office-hours-overnight');
+});
+
+test('off-hours reply', async ({ page, openApp, api, saveScreenshot }) => {
+  await api.PUT('/availability', {
+    body: { offHoursReply: 'Closed 🔧 مغلق. '.repeat(100).trim() },
+  });
+  await openApp();
+  await openAvailability(page);
+  await page.getByRole('button', { name: /^Off-hours auto-reply/ }).click();
+  await saveScreenshot('auto-reply-extreme');
+
+  await api.PUT('/availability', { body: { officeHoursEnabled: false } });
+  await expect(page.getByText('Your line is always open')).toBeVisible();
+  await saveScreenshot('auto-reply-always-open');
 });
 
 test('Office hours', async ({ page, openApp, saveScreenshot }) => {

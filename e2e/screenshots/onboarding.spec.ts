@@ -1,5 +1,5 @@
 import { generateEmail, registerBusiness, reserveNumber } from '../account/steps';
-import { expect, test } from '../support/screenshots';
+import { expect, test, waitForSkeleton } from '../support/screenshots';
 
 test('sign-in', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ session: null });
@@ -46,6 +46,11 @@ test('onboarding', async ({ page, openApp, simulator, saveScreenshot }) => {
   await page.getByRole('searchbox', { name: 'Area code or city' }).fill('510');
   await expect(page.getByText('Couldn’t load numbers')).toBeVisible();
   await saveScreenshot('pick-number-error');
+
+  await page.route(/area=650/, () => {});
+  await page.getByRole('searchbox', { name: 'Area code or city' }).fill('650');
+  await waitForSkeleton(page);
+  await saveScreenshot('pick-number-loading');
 
   await simulator.setFaults({});
   await reserveNumber(page, '415');

@@ -17,6 +17,11 @@ async function waitUntilStable(page: Page) {
   }
 }
 
+/** Resolves once the screen's skeleton has faded in. */
+export async function waitForSkeleton(page: Page) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCSS('opacity', '1');
+}
+
 async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations

@@ -86,8 +86,9 @@ function getStoredValues(business: Business): RegistrationValues {
   };
 }
 
-/** Returns the English name and the region names of the ISO 3166-1 country `countryCode`. */
+/** Returns the English name and the sorted region names of the ISO 3166-1 country `countryCode`. */
 export function getCountry(countryCode: string): { name: string; regions: string[] } {
   const [name, , regions] = allCountries.find(([, code]) => code === countryCode) ?? [];
-  return { name: name ?? countryCode, regions: regions?.map(([regionName]) => regionName) ?? [] };
+  const regionNames = regions?.map(([regionName]) => regionName) ?? [];
+  return { name: name ?? countryCode, regions: regionNames.sort((a, b) => a.localeCompare(b)) };
 }

@@ -5,12 +5,13 @@ import { endSession } from '../auth/sessionStore';
 import { useServices } from '../services/useServices';
 import { useAccount } from './useAccount';
 
-export function useDeleteAccount() {
+export function useDeleteAccount({ onError }: { onError: (error: Error) => void }) {
   const api = useApi();
   const services = useServices();
   const { user } = useAccount();
   return useMutation({
     mutationFn: () => api.DELETE('/account'),
     onSuccess: () => endSession(services, user.id, 'accountDeleted'),
+    onError,
   });
 }

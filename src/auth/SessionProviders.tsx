@@ -28,11 +28,11 @@ function RestoredCacheGate({ children }: PropsWithChildren) {
 
 /** Provides the API client and the persisted cache of `session`. Key it by the session's token. */
 export function SignedInProvider({ session, children }: PropsWithChildren<{ session: Session }>) {
-  const { transport, tokenStorage } = useServices();
+  const services = useServices();
   const [api] = useState(() =>
-    createApiClient(transport, {
+    createApiClient(services.transport, {
       token: session.token,
-      onUnauthorized: () => expireSession(tokenStorage, session),
+      onUnauthorized: () => expireSession(services, session),
     }),
   );
   const [queryClient] = useState(createQueryClient);

@@ -48,6 +48,20 @@ test('a 401 returns to Sign in after the app was mounted again', async () => {
   expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
 });
 
+test('a 401 removes the account’s delivered notifications', async () => {
+  const app = createTestApp();
+  await renderApp(app);
+  app.services.push.deliveredMessages.push({
+    title: null,
+    body: null,
+    data: { type: 'subscription' },
+  });
+
+  await revokeSession(app);
+
+  await waitFor(() => expect(app.services.push.deliveredMessages).toEqual([]));
+});
+
 test('account stores survive a 401', async () => {
   const app = createTestApp();
   await renderApp(app);
@@ -62,10 +76,10 @@ test('account stores survive a 401', async () => {
 });
 
 test('a late 401 of an earlier session keeps the current one', async () => {
-  const { tokenStorage } = createTestApp().services;
-  await startSession(tokenStorage, TEST_SESSION);
+  const { services } = createTestApp();
+  await startSession(services.tokenStorage, TEST_SESSION);
 
-  await expireSession(tokenStorage, { ...TEST_SESSION, token: 'earlier' });
+  await expireSession(services, { ...TEST_SESSION, token: 'earlier' });
 
   expect(useSessionStore.getState().status).toBe('signedIn');
 });

@@ -52,14 +52,18 @@ export async function startSession(tokenStorage: TokenStorage, session: Session)
 }
 
 /** Returns to Sign in after a 401. The account's outbox stays on the phone for its next session. */
-export async function expireSession(tokenStorage: TokenStorage, session: Session): Promise<void> {
+export async function expireSession(services: Services, session: Session): Promise<void> {
   const state = useSessionStore.getState();
   // A late response can belong to a session that has already ended.
   if (state.status !== 'signedIn' || state.session !== session) {
     return;
   }
   setSessionState({ status: 'signedOut', endReason: 'expired' });
-  await Promise.all([loadAccountStores(null), tokenStorage.deleteSession()]);
+  await Promise.all([
+    loadAccountStores(null),
+    services.tokenStorage.deleteSession(),
+    services.push.clearNotifications(),
+  ]);
 }
 
 /** Returns to Sign in and removes everything of the account from the phone. */

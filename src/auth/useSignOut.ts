@@ -10,7 +10,7 @@ import { endSession } from './sessionStore';
  * Revokes the session, then erases the account from the phone. It fails offline, because a session
  * that the server still knows would keep sending its customers' texts to this phone.
  */
-export function useSignOut() {
+export function useSignOut({ onError }: { onError: (error: Error) => void }) {
   const api = useApi();
   const services = useServices();
   const { user } = useAccount();
@@ -26,5 +26,6 @@ export function useSignOut() {
       }
     },
     onSuccess: () => endSession(services, user.id),
+    onError,
   });
 }

@@ -7,7 +7,7 @@ export const AUTO_REPLIES = {
   offHoursReply: {
     name: 'Off-hours',
     tone: 'warning',
-    explanation: 'Answers calls and texts outside office hours, when you choose Auto-reply there.',
+    explanation: 'Answers calls and texts outside office hours, except from VIPs.',
   },
   dndReply: {
     name: 'Do not disturb',

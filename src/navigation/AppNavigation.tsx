@@ -20,7 +20,11 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
   const isMotionReduced = useReducedMotion();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background }, isMotionReduced };
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background },
+      isMotionReduced,
+    };
   }, [colors, isDark, isMotionReduced]);
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);

@@ -2,7 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppStage } from '../account/appStage';
-import { hideActionSheet, resolveConfirmation } from '../components/ui';
+import { confirmLeavingSheets, hideActionSheet, resolveConfirmation } from '../components/ui';
 import type { PushData } from '../services/push';
 import { useServices } from '../services/useServices';
 
@@ -33,11 +33,13 @@ export function usePushNavigation(navigation: RootNavigation, isReady: boolean):
     if (!hasMainRoutes) {
       return;
     }
-    return push.onOpen(({ data }) => {
+    return push.onOpen(async ({ data }) => {
       // A dialog that was left open would seem to be about the new screen.
       hideActionSheet();
       resolveConfirmation(false);
-      openPushScreen(navigation, data);
+      if (await confirmLeavingSheets()) {
+        openPushScreen(navigation, data);
+      }
     });
   }, [push, navigation, hasMainRoutes]);
 }

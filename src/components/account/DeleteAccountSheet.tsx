@@ -5,7 +5,7 @@ import { useAppStage } from '../../account/appStage';
 import { useBusinessNumber } from '../../account/useAccount';
 import { useDeleteAccount } from '../../account/useDeleteAccount';
 import { formatPhoneNumber } from '../../lib/phone';
-import { RequestError } from '../system/RequestError';
+import { showRequestError } from '../system/showRequestError';
 import {
   BottomSheet,
   Button,
@@ -25,12 +25,11 @@ interface DeleteAccountSheetProps {
 
 export function DeleteAccountSheet({ isVisible, onClose }: DeleteAccountSheetProps) {
   const isOnboarded = useAppStage() === 'main';
-  const deletion = useDeleteAccount();
+  const deletion = useDeleteAccount({ onError: showRequestError });
   const [confirmationText, setConfirmationText] = useState('');
 
   function closeSheet() {
     setConfirmationText('');
-    deletion.reset();
     onClose();
   }
 
@@ -49,7 +48,6 @@ export function DeleteAccountSheet({ isVisible, onClose }: DeleteAccountSheetPro
             autoComplete="off"
             autoCorrect={false}
           />
-          <RequestError error={deletion.error} />
           <Button
             variant="danger"
             label="Delete account"

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount, useBusinessNumber } from '../../account/useAccount';
 import { useShareNumber } from '../../account/useShareNumber';
 import { formatPhoneNumber } from '../../lib/phone';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { copyPhoneNumber } from '../system/copyPhoneNumber';
 import { Button, HeroCard, Text } from '../ui';
 
@@ -12,13 +12,24 @@ export function NumberCard() {
   const { business } = useAccount();
   const number = useBusinessNumber();
   const shareNumber = useShareNumber();
+  const isLargeText = useIsLargeText();
 
   return (
-    <HeroCard hasWatermark>
-      <Text variant="subhead" weight="medium" color="onHeroMuted" numberOfLines={1}>
+    <HeroCard hasWatermark={!isLargeText}>
+      <Text
+        variant="subhead"
+        weight="medium"
+        color="onHeroMuted"
+        numberOfLines={isLargeText ? 2 : 1}
+      >
         {business?.displayName}
       </Text>
-      <Text variant="title1" color="onHero" style={styles.number}>
+      <Text
+        variant={isLargeText ? 'title2' : 'title1'}
+        weight="bold"
+        color="onHero"
+        style={styles.number}
+      >
         {number ? formatPhoneNumber(number.e164) : 'No number'}
       </Text>
       {number && (

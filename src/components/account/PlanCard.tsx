@@ -15,7 +15,7 @@ const FEATURES = [
 export function PlanCard() {
   const price = useAppConfig().data?.price;
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false}>
       <BrandGradient style={styles.header}>
         <BellMark size={28} />
         <Text variant="headline" color="onHero" style={styles.name}>
@@ -28,7 +28,7 @@ export function PlanCard() {
       <View style={styles.features}>
         {FEATURES.map((feature) => (
           <View key={feature} style={styles.feature}>
-            <Icon name="checkmark-circle" size={18} color="primaryText" />
+            <Icon isInline name="checkmark-circle" size={18} color="primaryText" />
             <Text variant="subhead" weight="medium" style={styles.featureText}>
               {feature}
             </Text>
@@ -40,12 +40,11 @@ export function PlanCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
     padding: spacing.lg,
   },
   name: { flexGrow: 1 },

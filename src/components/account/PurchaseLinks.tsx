@@ -22,9 +22,7 @@ export function PurchaseLinks() {
         weight="medium"
         label="Restore purchase"
         isDisabled={restoration.isPending}
-        onPress={() =>
-          restoration.mutate(undefined, { onSuccess: showRestoreResult, onError: showRequestError })
-        }
+        onPress={() => restoration.mutateAsync().then(showRestoreResult, showRequestError)}
       />
     </LegalLinks>
   );

@@ -31,7 +31,9 @@ export function RegistrationDetails({ business }: { business: Business }) {
             value={value}
             valueColor={isRejected ? 'danger' : 'text'}
           >
-            {isRejected && <Icon name="alert-circle" size={18} color="danger" label="Rejected" />}
+            {isRejected && (
+              <Icon isInline name="alert-circle" size={18} color="danger" label="Rejected" />
+            )}
           </DetailRow>
         );
       })}

@@ -94,7 +94,7 @@ function LoadedForm({
         onFieldLayout={(name, offset) => fieldOffsets.current.set(name, offset)}
       />
       <View style={styles.note}>
-        <Icon name="lock-closed" size={14} color="textMuted" />
+        <Icon isInline name="lock-closed" size={14} color="textMuted" />
         <Text variant="footnote" color="textMuted" style={styles.noteText}>
           Sent securely to carriers for review.
         </Text>

@@ -24,12 +24,12 @@ function getConfirmation(queuedTextCount: number): ConfirmationOptions {
 
 export function SignOutRow() {
   const queuedTextCount = useQueuedTextCount();
-  const signOut = useSignOut();
+  const signOut = useSignOut({ onError: showRequestError });
 
   async function confirmSignOut() {
     const isConfirmed = await confirmAction(getConfirmation(queuedTextCount));
     if (isConfirmed) {
-      signOut.mutate(undefined, { onError: showRequestError });
+      signOut.mutate();
     }
   }
 

@@ -41,8 +41,8 @@ export function ResendCodeLink({ email, onResent }: { email: string; onResent: (
   }
   return (
     <View style={styles.countdown}>
-      <Icon name="time-outline" size={16} color="textMuted" />
-      <Text variant="subhead" color="textMuted" isTabular>
+      <Icon isInline name="time-outline" size={16} color="textMuted" />
+      <Text variant="subhead" color="textMuted" isTabular style={styles.text}>
         Resend code in {formatDuration(remainingSeconds)}
       </Text>
     </View>
@@ -50,5 +50,6 @@ export function ResendCodeLink({ email, onResent }: { email: string; onResent: (
 }
 
 const styles = StyleSheet.create({
-  countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
+  countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight, flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ export function AutoReplyPreview({ title, text, onEdit }: AutoReplyPreviewProps)
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        <Icon name="flash" size={13} color="accent" />
+        <Icon isInline name="flash" size={13} color="accent" />
         <Text variant="footnote" weight="semibold" color="accent" style={styles.title}>
           {title}
         </Text>

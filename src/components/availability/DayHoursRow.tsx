@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   addInterval,
@@ -14,14 +14,7 @@ import {
 } from '../../availability/weeklyHours';
 import { formatTime } from '../../lib/time';
 import { useServices } from '../../services/useServices';
-import {
-  COMPACT_FONT_SCALE,
-  createThemedStyles,
-  getHitSlop,
-  radii,
-  sizes,
-  spacing,
-} from '../../theme';
+import { createThemedStyles, getHitSlop, radii, sizes, spacing, useFontScale } from '../../theme';
 import { IconButton, PressableScale, Switch, Text } from '../ui';
 
 /** With less room beside the day's name, the times wrap below it. */
@@ -37,7 +30,7 @@ interface DayHoursRowProps {
 /** Edits the intervals of one day of `weekly`. */
 export function DayHoursRow({ day, weekly, onChange }: DayHoursRowProps) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const fontScale = useFontScale();
   const intervals = getDayIntervals(weekly, day);
 
   return (
@@ -161,12 +154,7 @@ function TimeButton({ label, time, onChange }: TimeButtonProps) {
         onPress={() => setIsPicking(true)}
         style={styles.timeButton}
       >
-        <Text
-          variant="subhead"
-          weight="medium"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
+        <Text variant="subhead" weight="medium" align="center">
           {formatTime(date)}
         </Text>
       </PressableScale>
@@ -201,7 +189,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   dayName: { minWidth: 36 },
   closed: { alignSelf: 'center' },
-  intervals: { flexGrow: 1, gap: spacing.md },
+  intervals: { flexGrow: 1, flexShrink: 1, gap: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   note: { marginTop: spacing.xs },
   timeColumn: { flex: 1 },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '../../theme';
 import { HeroCard, Icon, Text, useAnnouncement, type IconName } from '../ui';
 
 const OUTCOMES: Record<Schemas['RoutingAction'], { title: string; icon: IconName }> = {
@@ -23,9 +23,10 @@ interface OutcomeCardProps {
 export function OutcomeCard({ action, explanation }: OutcomeCardProps) {
   const styles = useStyles();
   const { title, icon } = OUTCOMES[action];
+  const isLargeText = useIsLargeText();
   useAnnouncement(title);
   return (
-    <HeroCard contentStyle={styles.card}>
+    <HeroCard contentStyle={isLargeText ? styles.stack : styles.row}>
       <View style={styles.tile}>
         <Icon name={icon} size={26} color="heroButtonText" />
       </View>
@@ -42,7 +43,8 @@ export function OutcomeCard({ action, explanation }: OutcomeCardProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  stack: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -51,5 +53,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.onHero,
   },
-  content: { flex: 1, gap: 2 },
+  content: { flexShrink: 1, gap: 2 },
 }));

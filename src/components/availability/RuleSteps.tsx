@@ -1,7 +1,14 @@
 import { View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { COMPACT_FONT_SCALE, createThemedStyles, radii, type ColorToken } from '../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  radii,
+  spacing,
+  useIsLargeText,
+  type ColorToken,
+} from '../../theme';
 import { Card, Row, RowDetail, Section, Tag, Text } from '../ui';
 
 type Step = Schemas['RoutingStep'];
@@ -83,6 +90,7 @@ const STEP_COLORS = {
 
 function StepRow({ number, name, result, decisionNote }: StepRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isDeciding = result === 'decides';
   const colors = STEP_COLORS[isDeciding || result === 'not_reached' ? result : 'passed'];
   return (
@@ -103,21 +111,23 @@ function StepRow({ number, name, result, decisionNote }: StepRowProps) {
           {number}
         </Text>
       </View>
-      <View style={styles.content}>
-        <Text variant="subhead" weight={isDeciding ? 'semibold' : 'medium'} color={colors.name}>
-          {name}
-        </Text>
-        {isDeciding && (
-          <Text variant="footnote" color="textSecondary">
-            {decisionNote}
+      <View style={isLargeText ? styles.stack : styles.line}>
+        <View style={styles.content}>
+          <Text variant="subhead" weight={isDeciding ? 'semibold' : 'medium'} color={colors.name}>
+            {name}
           </Text>
+          {isDeciding && (
+            <Text variant="footnote" color="textSecondary">
+              {decisionNote}
+            </Text>
+          )}
+        </View>
+        {isDeciding ? (
+          <Tag tone="solid" label="Decides" />
+        ) : (
+          <RowDetail>{RESULT_TEXTS[result]}</RowDetail>
         )}
       </View>
-      {isDeciding ? (
-        <Tag tone="solid" label="Decides" />
-      ) : (
-        <RowDetail>{RESULT_TEXTS[result]}</RowDetail>
-      )}
     </Row>
   );
 }
@@ -135,5 +145,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   decidingBadge: { backgroundColor: colors.primary },
   unreachedBadge: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  content: { flex: 1 },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  stack: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  content: { flexShrink: 1 },
 }));

@@ -5,7 +5,7 @@ import { useAccount } from '../../account/useAccount';
 import { formatPhoneNumber } from '../../lib/phone';
 import { formatDuration } from '../../lib/time';
 import { useCountdown } from '../../lib/useNow';
-import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { Divider, Icon, RADIO_ROW_DIVIDER_INSET, RadioRow, SectionHeader, Text } from '../ui';
 
 /** Below this window width the timer omits its words, so that the number stays on one line. */
@@ -67,15 +67,8 @@ function ReservationTimer({ reservedUntil }: { reservedUntil: string }) {
   const label = remainingSeconds > 0 ? `Held for ${time}` : 'Hold ended';
   return (
     <View style={styles.timer}>
-      <Icon name="timer-outline" size={12} color="primaryText" />
-      <Text
-        aria-label={label}
-        variant="caption"
-        weight="semibold"
-        color="primaryText"
-        isTabular
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <Icon isInline name="timer-outline" size={12} color="primaryText" />
+      <Text aria-label={label} variant="caption" weight="semibold" color="primaryText" isTabular>
         {isCompact ? time : label}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { NavBar, ProgressBar, Text } from '../ui';
 
 const STEP_COUNT = 3;
@@ -11,12 +11,7 @@ export function StepBar({ step, onBack }: { step: number; onBack?: () => void })
     <NavBar
       onLeadingPress={onBack}
       trailing={
-        <Text
-          variant="footnote"
-          color="textMuted"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.label}
-        >
+        <Text variant="footnote" color="textMuted" style={styles.label}>
           Step {step} of {STEP_COUNT}
         </Text>
       }

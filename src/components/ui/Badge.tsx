@@ -11,12 +11,13 @@ export function Badge({ count, size = 20 }: { count: number; size?: number }) {
   const isLargeText = useIsLargeText();
   if (count === 0) return null;
   return (
-    <View style={[styles.badge, { minWidth: size, minHeight: size, paddingHorizontal: size / (isLargeText ? 3 : 4) }]}>
-      <Text
-        variant={size < 20 ? 'caption2' : 'caption'}
-        weight="semibold"
-        color="onPrimary"
-      >
+    <View
+      style={[
+        styles.badge,
+        { minWidth: size, minHeight: size, paddingHorizontal: size / (isLargeText ? 3 : 4) },
+      ]}
+    >
+      <Text variant={size < 20 ? 'caption2' : 'caption'} weight="semibold" color="onPrimary">
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

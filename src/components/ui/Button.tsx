@@ -2,7 +2,15 @@ import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { HapticEffect } from '../../lib/haptics';
-import { getHitSlop, radii, sizes, spacing, useIsLargeText, useTheme, type ColorToken } from '../../theme';
+import {
+  getHitSlop,
+  radii,
+  sizes,
+  spacing,
+  useIsLargeText,
+  useTheme,
+  type ColorToken,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';

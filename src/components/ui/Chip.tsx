@@ -85,7 +85,9 @@ export function Chip({
         {label}
         {count !== undefined && <Text color={isSelected ? foreground : 'textMuted'}> {count}</Text>}
       </Text>
-      {variant === 'choice' && isSelected && <Icon isInline name="checkmark" size={14} color={foreground} />}
+      {variant === 'choice' && isSelected && (
+        <Icon isInline name="checkmark" size={14} color={foreground} />
+      )}
       {variant === 'removable' && <Icon isInline name="close" size={14} color={foreground} />}
     </>
   );

@@ -29,23 +29,31 @@ export function DetailRow({
   const isLargeText = useIsLargeText();
   const isRightAligned = align === 'right' && !isLargeText;
   return (
-    <Row {...rowProps}><View style={isLargeText ? styles.stack : styles.line}>
-      <Text variant="subhead" color="textMuted" style={{ minWidth: labelWidth }}>
-        {label}
-      </Text>
-      <View style={[styles.value, !isLargeText && styles.inlineValue, isRightAligned && styles.rightValue]}>
-        {children}
-        {value ? (
-          <Text
-            color={valueColor}
-            align={isRightAligned ? 'right' : 'left'}
-            weight={align === 'right' ? 'medium' : 'regular'}
-            style={styles.valueText}
-          >
-            {value}
-          </Text>
-        ) : null}
-      </View></View>
+    <Row {...rowProps}>
+      <View style={isLargeText ? styles.stack : styles.line}>
+        <Text variant="subhead" color="textMuted" style={{ minWidth: labelWidth }}>
+          {label}
+        </Text>
+        <View
+          style={[
+            styles.value,
+            !isLargeText && styles.inlineValue,
+            isRightAligned && styles.rightValue,
+          ]}
+        >
+          {children}
+          {value ? (
+            <Text
+              color={valueColor}
+              align={isRightAligned ? 'right' : 'left'}
+              weight={align === 'right' ? 'medium' : 'regular'}
+              style={styles.valueText}
+            >
+              {value}
+            </Text>
+          ) : null}
+        </View>
+      </View>
       {trailing}
     </Row>
   );

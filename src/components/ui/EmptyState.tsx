@@ -30,7 +30,8 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      {height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText &&
+      {height >= MIN_ILLUSTRATED_HEIGHT &&
+        !isLargeText &&
         (illustration ?? (icon && <IconIllustration icon={icon} />))}
       <Heading variant="title2" align="center" title={title} message={message} />
       {children ? <View style={styles.actions}>{children}</View> : null}

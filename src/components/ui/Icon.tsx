@@ -20,7 +20,14 @@ interface IconProps {
 
 const MAX_INLINE_SCALE = 1.6;
 
-export function Icon({ name, size = 20, color = 'text', label, isInline = false, style }: IconProps) {
+export function Icon({
+  name,
+  size = 20,
+  color = 'text',
+  label,
+  isInline = false,
+  style,
+}: IconProps) {
   const { colors } = useTheme();
   const maxScale = Math.min(use(MaxFontScaleContext), MAX_INLINE_SCALE);
   return (

@@ -12,12 +12,14 @@ interface LargeTitleProps {
 
 export function LargeTitle({ title, trailing }: LargeTitleProps) {
   return (
-    <MaxFontScaleContext value={COMPACT_FONT_SCALE}><View style={styles.bar}>
-      <Text role="heading" variant="largeTitle">
-        {title}
-      </Text>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-    </View></MaxFontScaleContext>
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+      <View style={styles.bar}>
+        <Text role="heading" variant="largeTitle">
+          {title}
+        </Text>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -34,23 +34,20 @@ export function NavBar({
   const styles = useStyles();
   const sideStyle = [styles.side, !children && styles.balancedSide];
   return (
-<MaxFontScaleContext value={COMPACT_FONT_SCALE}><View style={[styles.bar, hasDivider && styles.divider]}>
-      <View style={sideStyle}>
-        {leading !== 'none' && <LeadingButton control={leading} onPress={onLeadingPress} />}
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+      <View style={[styles.bar, hasDivider && styles.divider]}>
+        <View style={sideStyle}>
+          {leading !== 'none' && <LeadingButton control={leading} onPress={onLeadingPress} />}
+        </View>
+        {children ? <View style={styles.content}>{children}</View> : null}
+        {title ? (
+          <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+        ) : null}
+        <View style={[sideStyle, styles.trailing]}>{trailing}</View>
       </View>
-      {children ? <View style={styles.content}>{children}</View> : null}
-      {title ? (
-        <Text
-          role="heading"
-          variant="headline"
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      ) : null}
-      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
-    </View></MaxFontScaleContext>
+    </MaxFontScaleContext>
   );
 }
 
@@ -70,11 +67,7 @@ export function NavBarAction({
       onPress={() => onPress()}
       style={styles.action}
     >
-      <Text
-        weight="medium"
-        color={isDisabled ? 'textMuted' : 'primaryText'}
-        numberOfLines={1}
-      >
+      <Text weight="medium" color={isDisabled ? 'textMuted' : 'primaryText'} numberOfLines={1}>
         {label}
       </Text>
     </PressableScale>

@@ -108,7 +108,11 @@ function OptionList<Value extends string>({ options, ...rowProps }: OptionListPr
   );
 }
 
-function OptionRow<Value>({ option, value, onChange }: OptionSelection<Value> & { option: Option<Value> }) {
+function OptionRow<Value>({
+  option,
+  value,
+  onChange,
+}: OptionSelection<Value> & { option: Option<Value> }) {
   return (
     <RadioRow
       title={option.label}

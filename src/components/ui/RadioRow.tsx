@@ -44,8 +44,9 @@ export function RadioRow({
     >
       <CheckIndicator shape="circle" isChecked={isSelected} isDisabled={isDisabled} />
       <RowText title={title} subtitle={subtitle} titleWeight={isSelected ? 'semibold' : 'medium'}>
-      {detail ? <RowDetail>{detail}</RowDetail> : null}
-      {trailing}</RowText>
+        {detail ? <RowDetail>{detail}</RowDetail> : null}
+        {trailing}
+      </RowText>
     </Row>
   );
 }

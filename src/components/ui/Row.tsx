@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { Pressable, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, sizes, spacing, useIsLargeText, type ColorToken, type FontWeight } from '../../theme';
+import {
+  createThemedStyles,
+  sizes,
+  spacing,
+  useIsLargeText,
+  type ColorToken,
+  type FontWeight,
+} from '../../theme';
 import { useSwipeRow } from './SwipeRow';
 import { Text } from './Text';
 
@@ -58,16 +65,22 @@ export function RowText({
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.content, isLargeText && styles.wrappingContent]}>
-    <View style={isLargeText ? styles.largeText : styles.text}>
-      <Text weight={titleWeight} color={titleColor}>
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text variant="footnote" color="textMuted" numberOfLines={subtitleLineCount && subtitleLineCount * (isLargeText ? 2 : 1)}>
-          {subtitle}
+      <View style={isLargeText ? styles.largeText : styles.text}>
+        <Text weight={titleWeight} color={titleColor}>
+          {title}
         </Text>
-      ) : null}
-    </View>{children}</View>
+        {subtitle ? (
+          <Text
+            variant="footnote"
+            color="textMuted"
+            numberOfLines={subtitleLineCount && subtitleLineCount * (isLargeText ? 2 : 1)}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
   );
 }
 
@@ -76,7 +89,11 @@ export function RowDetail({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
-    <Text variant="subhead" color="textMuted" style={isLargeText ? styles.largeDetail : styles.detail}>
+    <Text
+      variant="subhead"
+      color="textMuted"
+      style={isLargeText ? styles.largeDetail : styles.detail}
+    >
       {children}
     </Text>
   );

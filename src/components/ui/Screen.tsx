@@ -97,7 +97,11 @@ export function ScrollScreen({
         // A hardware keyboard can then scroll content that has no controls.
         tabIndex={0}
         style={[styles.scrollView, { marginBottom: -scrollInset }]}
-        contentContainerStyle={[styles.content, { paddingHorizontal: margin, paddingBottom: scrollInset + spacing.lg, gap }, contentStyle]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingHorizontal: margin, paddingBottom: scrollInset + spacing.lg, gap },
+          contentStyle,
+        ]}
       >
         {children}
         {isLargeText && footerLinks}

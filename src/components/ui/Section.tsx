@@ -28,7 +28,12 @@ export function SectionHeader({ title, detail, action, style }: SectionHeaderPro
         {title}
       </Text>
       {detail ? (
-        <Text variant="footnote" color="textMuted" numberOfLines={isLargeText ? undefined : 1} style={isLargeText ? styles.wrappingDetail : styles.detail}>
+        <Text
+          variant="footnote"
+          color="textMuted"
+          numberOfLines={isLargeText ? undefined : 1}
+          style={isLargeText ? styles.wrappingDetail : styles.detail}
+        >
           {detail}
         </Text>
       ) : null}

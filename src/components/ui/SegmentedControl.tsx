@@ -47,7 +47,11 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, isOnGroupedBackground && styles.groupedTrack, isLargeText && styles.wrappingTrack]}
+      style={[
+        styles.track,
+        isOnGroupedBackground && styles.groupedTrack,
+        isLargeText && styles.wrappingTrack,
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

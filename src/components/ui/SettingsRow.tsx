@@ -49,8 +49,9 @@ export function SettingsRow({
         subtitleLineCount={subtitleLineCount}
         titleColor={isDisabled ? 'textMuted' : titleColor}
       >
-      {detail ? <RowDetail>{detail}</RowDetail> : null}
-      {trailing}</RowText>
+        {detail ? <RowDetail>{detail}</RowDetail> : null}
+        {trailing}
+      </RowText>
       {hasChevron && (
         <Icon name="chevron-forward" size={16} color="outline" style={styles.chevron} />
       )}

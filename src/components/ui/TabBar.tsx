@@ -25,7 +25,11 @@ export function TabBar({ items }: { items: TabBarItem[] }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottom, spacing.xs) }]}>
-<MaxFontScaleContext value={TAB_FONT_SCALE}>{items.map((item) => (<Tab key={item.label} {...item} />))}</MaxFontScaleContext>
+      <MaxFontScaleContext value={TAB_FONT_SCALE}>
+        {items.map((item) => (
+          <Tab key={item.label} {...item} />
+        ))}
+      </MaxFontScaleContext>
     </View>
   );
 }

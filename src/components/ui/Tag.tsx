@@ -1,13 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import {
-  getHitSlop,
-  radii,
-  spacing,
-  tones,
-  useTheme,
-  type Tone,
-} from '../../theme';
+import { getHitSlop, radii, spacing, tones, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { LabelDot } from './LabelDot';
 import { PressableScale } from './PressableScale';
@@ -67,7 +60,9 @@ function StatusContent({
   return (
     <>
       {hasDot && <LabelDot color={colors[tone === 'warning' ? 'vip' : foreground]} size={8} />}
-      {icon && <Icon isInline name={icon} size={variant === 'caption' ? 12 : 14} color={foreground} />}
+      {icon && (
+        <Icon isInline name={icon} size={variant === 'caption' ? 12 : 14} color={foreground} />
+      )}
       <Text
         variant={variant}
         weight="semibold"

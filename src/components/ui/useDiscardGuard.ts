@@ -35,14 +35,26 @@ export function useDiscardGuard(hasUnsavedChanges: boolean) {
   return { allowLeaving };
 }
 
+let unsavedSheetCount = 0;
+
+/** Resolves to true unless an open sheet has unsaved input and the owner chooses to keep it. */
+export async function confirmLeavingSheets(): Promise<boolean> {
+  return unsavedSheetCount === 0 || confirmDiscard();
+}
+
 export const SheetGuardContext = createContext<((hasUnsavedChanges: boolean) => void) | null>(null);
 
 /** Makes the enclosing BottomSheet ask before it is dismissed while `hasUnsavedChanges` is true. */
 export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
   const setHasUnsavedChanges = useRequiredContext(SheetGuardContext, 'SheetGuardContext');
 
-  useEffect(
-    () => setHasUnsavedChanges(hasUnsavedChanges),
-    [hasUnsavedChanges, setHasUnsavedChanges],
-  );
+  useEffect(() => {
+    if (!hasUnsavedChanges) return;
+    setHasUnsavedChanges(true);
+    unsavedSheetCount += 1;
+    return () => {
+      setHasUnsavedChanges(false);
+      unsavedSheetCount -= 1;
+    };
+  }, [hasUnsavedChanges, setHasUnsavedChanges]);
 }

@@ -71,12 +71,8 @@ export function PaywallScreen() {
           />
         </NavBar>
       }
-      footer={
-        <>
-          <BillingButton />
-          <PurchaseLinks />
-        </>
-      }
+      footer={<BillingButton />}
+      footerLinks={<PurchaseLinks />}
     >
       <Heading
         icon="pause"

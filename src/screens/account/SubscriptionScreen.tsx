@@ -69,12 +69,8 @@ export function SubscriptionScreen() {
           onRefresh={() => refresh.mutate(undefined, { onError: showRequestError })}
         />
       }
-      footer={
-        <>
-          <BillingButton />
-          <PurchaseLinks />
-        </>
-      }
+      footer={<BillingButton />}
+      footerLinks={<PurchaseLinks />}
     >
       <ConnectionBanner />
       <StatusHeading {...getHeading(subscription, now)} />

@@ -49,6 +49,31 @@ describe('number details', () => {
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
+
+  describe('a notification tap with a typed display name', () => {
+    beforeEach(async () => {
+      await pressButton(/^Display name/);
+      fireEvent.changeText(screen.getByDisplayValue('Harbor Plumbing'), 'Harbor Heating');
+      await act(async () =>
+        app.services.push.openMessage({ title: null, body: null, data: { type: 'subscription' } }),
+      );
+    });
+
+    test('Keep editing keeps the name', async () => {
+      await pressButton('Keep editing');
+
+      expect(await screen.findByDisplayValue('Harbor Heating')).toBeOnTheScreen();
+      expect(
+        screen.queryByText('Free trial ends in 7 days', { includeHiddenElements: true }),
+      ).toBeNull();
+    });
+
+    test('Discard opens the notification’s screen', async () => {
+      await pressButton('Discard');
+
+      expect(await screen.findByText('Free trial ends in 7 days')).toBeOnTheScreen();
+    });
+  });
 });
 
 test('a suspension by the operator is explained on the Business tab', async () => {
@@ -136,6 +161,16 @@ describe('sign out', () => {
     await screen.findByText(/^No connection\./);
     expect(app.services.tokenStorage.session).not.toBeNull();
   });
+
+  test('a failure after the owner went back is reported', async () => {
+    app.server.handle('post', '/auth/sign-out', stallResponse);
+    await signOut();
+    await pressButton('Back');
+
+    rejectStalledResponses();
+
+    expect(await screen.findByText(/^No connection\./)).toBeOnTheScreen();
+  });
 });
 
 describe('account deletion', () => {
@@ -168,5 +203,15 @@ describe('account deletion', () => {
 
     await screen.findByText(/having trouble/);
     expect(app.services.tokenStorage.session).not.toBeNull();
+  });
+
+  test('a failure after the sheet was dismissed is reported', async () => {
+    app.server.handle('delete', '/account', stallResponse);
+    await confirmDeletion('DELETE');
+    await pressButton('Dismiss');
+
+    rejectStalledResponses();
+
+    expect(await screen.findByText(/^No connection\./)).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildExpiredAccount } from '../../../dev/fakes/api/account';
 import { pressButton } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/render';
+import { rejectStalledResponses, stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
 import { NetworkError } from '../../api/errors';
 
@@ -45,6 +46,18 @@ describe('Subscription', () => {
     await pressButton('Restore purchase');
 
     expect(await screen.findByText('No active purchase found')).toBeOnTheScreen();
+  });
+
+  test('a restore that fails after the owner went back is reported', async () => {
+    const app = createTestApp();
+    jest.spyOn(app.subscriptions, 'restore').mockImplementation(stallResponse);
+    await renderApp(app, 'Subscription');
+    await pressButton('Restore purchase');
+    await pressButton('Back');
+
+    rejectStalledResponses();
+
+    expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
   });
 
   test('a failed request keeps the last known state', async () => {

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppConfig } from '../../account/useAppConfig';
 import { useSessionStore } from '../../auth/sessionStore';
-import { useOpenLegalPage } from '../../components/account/useOpenLegalPage';
 import { Awning } from '../../components/auth/Awning';
+import { ConsentNote } from '../../components/auth/ConsentNote';
 import { PlatformSignInButtons } from '../../components/auth/PlatformSignInButtons';
-import { Button, Heading, Text } from '../../components/ui';
-import { spacing } from '../../theme';
+import { Button, Heading } from '../../components/ui';
+import { spacing, useFontScale } from '../../theme';
 
-/** Below this window height the logo and title shrink, so that every button stays in view. */
+/** Below this window height, divided by the font scale, the logo and title shrink to make room. */
 const MIN_REGULAR_HEIGHT = 700;
 
 const INTRODUCTION = {
@@ -33,16 +33,15 @@ const END_NOTICES = {
 export function WelcomeScreen() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useWindowDimensions().height / useFontScale() < MIN_REGULAR_HEIGHT;
   const { bottom } = useSafeAreaInsets();
   const { data: config } = useAppConfig();
-  const openLegalPage = useOpenLegalPage();
   const endReason = useSessionStore((state) => state.status === 'signedOut' && state.endReason);
 
   return (
     <ScrollView
       bounces={false}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
     >
       {isFocused && <StatusBar style="light" />}
       <Awning isCompact={isCompact} />
@@ -60,27 +59,7 @@ export function WelcomeScreen() {
           onPress={() => navigation.navigate('EmailEntry')}
         />
         {config && <PlatformSignInButtons settings={config.signInProviders} />}
-        <Text variant="caption" color="textMuted" align="center" style={styles.consent}>
-          By continuing you accept the{' '}
-          <Text
-            role="link"
-            weight="semibold"
-            color="primaryText"
-            onPress={() => openLegalPage('termsUrl')}
-          >
-            Terms
-          </Text>{' '}
-          and{' '}
-          <Text
-            role="link"
-            weight="semibold"
-            color="primaryText"
-            onPress={() => openLegalPage('privacyUrl')}
-          >
-            Privacy Policy
-          </Text>
-          .
-        </Text>
+        <ConsentNote />
       </View>
     </ScrollView>
   );
@@ -95,5 +74,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.xl },
-  consent: { marginTop: spacing.sm },
 });

@@ -7,17 +7,15 @@ import {
   type AutoReplyField,
 } from '../../availability/autoReplies';
 import { useUpdateAvailability, type Availability } from '../../availability/useAvailability';
+import { AutoReplySwitch } from '../../components/availability/AutoReplySwitch';
 import { AvailabilityGate } from '../../components/availability/AvailabilityGate';
 import { RequestError } from '../../components/system/RequestError';
-import { showRequestError } from '../../components/system/showRequestError';
 import {
   Button,
   formatCounter,
   NavBar,
   ScrollScreen,
   Section,
-  SettingsGroup,
-  SwitchRow,
   TextCard,
   useDiscardGuard,
 } from '../../components/ui';
@@ -44,7 +42,6 @@ interface AutoReplyEditorProps {
 function AutoReplyEditor({ title, field, availability }: AutoReplyEditorProps) {
   const navigation = useNavigation();
   const textUpdate = useUpdateAvailability();
-  const switchUpdate = useUpdateAvailability(showRequestError);
   const [initialText] = useState(availability[field]);
   const [text, setText] = useState(initialText);
   const { allowLeaving } = useDiscardGuard(text !== initialText);
@@ -77,16 +74,7 @@ function AutoReplyEditor({ title, field, availability }: AutoReplyEditorProps) {
 
   return (
     <ScrollScreen background="grouped" header={<NavBar title={title} />} footer={footer}>
-      {field === 'missedCallReply' && (
-        <SettingsGroup>
-          <SwitchRow
-            icon="flash"
-            title="Text callers you miss"
-            value={availability.missedCallReplyOn}
-            onValueChange={(missedCallReplyOn) => switchUpdate.mutate({ missedCallReplyOn })}
-          />
-        </SettingsGroup>
-      )}
+      <AutoReplySwitch field={field} availability={availability} />
       <Section footer={`${explanation} Each number gets at most one auto-reply in 12 hours.`}>
         <TextCard
           label="Auto-reply text"

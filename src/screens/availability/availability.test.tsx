@@ -139,6 +139,26 @@ describe('Auto-reply', () => {
     expect(screen.getByRole('button', { name: 'Save auto-reply' })).toBeDisabled();
   });
 
+  test('the off-hours reply’s switch selects the Auto-reply action', async () => {
+    app.records.availability.offHoursAction = 'voicemail';
+    await renderApp(app, 'AutoReply', { field: 'offHoursReply' });
+
+    await pressControl('switch', /Reply when you’re closed/);
+
+    await waitFor(() =>
+      expect(listAvailabilityUpdates(app)).toEqual([{ offHoursAction: 'auto_reply' }]),
+    );
+  });
+
+  test('without office hours, the off-hours reply links to their editor', async () => {
+    app.records.availability.officeHoursEnabled = false;
+    await renderApp(app, 'AutoReply', { field: 'offHoursReply' });
+
+    await pressButton('Set hours');
+
+    expect(await screen.findByRole('switch', { name: 'Use office hours' })).toBeOnTheScreen();
+  });
+
   test('the missed-call reply has its own switch', async () => {
     await renderApp(app, 'AutoReply', { field: 'missedCallReply' });
 

@@ -12,7 +12,7 @@ import { Heading, showActionSheet } from '../../components/ui';
 export function RegisterBusinessScreen() {
   const navigation = useNavigation();
   const { user, business } = useAccount();
-  const signOut = useSignOut();
+  const signOut = useSignOut({ onError: showRequestError });
   const [wasRegisteredEarlier] = useState(business !== null);
   const [isDeletionVisible, setIsDeletionVisible] = useState(false);
 
@@ -32,7 +32,7 @@ export function RegisterBusinessScreen() {
           description: 'You can finish setting up later',
           icon: 'log-out',
           tone: 'neutral',
-          onPress: () => signOut.mutate(undefined, { onError: showRequestError }),
+          onPress: () => signOut.mutate(),
         },
         {
           label: 'Delete account',

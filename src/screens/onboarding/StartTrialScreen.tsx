@@ -50,9 +50,9 @@ export function StartTrialScreen() {
                 isLoading={trialStart.isPending}
                 onPress={() => trialStart.mutate(undefined, { onError: handleError })}
               />
-              <PurchaseLinks />
             </>
           }
+          footerLinks={<PurchaseLinks />}
         >
           <Heading
             title={`Try it free for ${TRIAL_DAY_COUNT} days`}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildPhoneNumber } from '../../../dev/fakes/api/account';
 import { pressButton, pressControl } from '../../../dev/testing/press';
@@ -142,4 +142,14 @@ describe('trial', () => {
     expect(await screen.findByText('Pick your number')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
   });
+});
+
+test('a finished next step is marked as done', async () => {
+  const app = createTestApp();
+  app.records.availability.officeHoursEnabled = true;
+
+  await renderApp(app, 'NumberReady');
+
+  const row = await screen.findByRole('button', { name: /Set your office hours/ });
+  expect(await within(row).findByLabelText('Done')).toBeOnTheScreen();
 });

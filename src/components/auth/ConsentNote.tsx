@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { useOpenLegalPage } from '../account/useOpenLegalPage';
+import { Text, TextLink } from '../ui';
+
+/** One sentence with two links. They are separate views, because nested text has no `hitSlop`. */
+export function ConsentNote() {
+  const openLegalPage = useOpenLegalPage();
+  return (
+    <View style={styles.sentence}>
+      <Text variant="caption" color="textMuted" align="center">
+        By continuing you accept the
+      </Text>
+      <View style={styles.links}>
+        <TextLink variant="caption" label="Terms" onPress={() => openLegalPage('termsUrl')} />
+        <Text variant="caption" color="textMuted">
+          and
+        </Text>
+        <TextLink
+          variant="caption"
+          label="Privacy Policy"
+          onPress={() => openLegalPage('privacyUrl')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const wrappingLine = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  justifyContent: 'center',
+  columnGap: spacing.xs,
+} as const;
+
+const styles = StyleSheet.create({
+  sentence: { ...wrappingLine, marginTop: spacing.sm },
+  links: { ...wrappingLine, flexShrink: 1 },
+});
