@@ -19,7 +19,7 @@ export const previewFiles: FileService = {
   persistFile: async (uri) => encodeDataUrl(await readFile(uri)),
   getFileUri: (name) => name,
   deleteFile: async () => {},
-  deleteAllFiles: async () => {},
+  deleteAccountFiles: async () => {},
   async shareFile({ name, mimeType, content }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));

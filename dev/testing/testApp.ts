@@ -56,7 +56,7 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
       persistFile: jest.fn(async (uri: string) => uri),
       getFileUri: (name: string) => name,
       deleteFile: jest.fn(async (_name: string) => {}),
-      deleteAllFiles: jest.fn(async () => {}),
+      deleteAccountFiles: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
     },
     ...createImageServices(),

@@ -128,7 +128,7 @@ test('ending a session leaves nothing of the account in storage', async () => {
 
   const keys = await AsyncStorage.getAllKeys();
   expect(keys.filter((key) => key.includes(TEST_SESSION.userId))).toEqual([]);
-  expect(app.services.files.deleteAllFiles).toHaveBeenCalled();
+  expect(app.services.files.deleteAccountFiles).toHaveBeenCalled();
 });
 
 test('signing out of an already revoked session erases the account', async () => {
@@ -140,5 +140,5 @@ test('signing out of an already revoked session erases the account', async () =>
   await screen.findByText('Sign out?');
   await pressButton('Sign out');
 
-  await waitFor(() => expect(app.services.files.deleteAllFiles).toHaveBeenCalled());
+  await waitFor(() => expect(app.services.files.deleteAccountFiles).toHaveBeenCalled());
 });

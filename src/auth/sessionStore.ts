@@ -77,7 +77,7 @@ export async function endSession(
   await Promise.all([
     services.tokenStorage.deleteSession(),
     eraseAccountStorage(userId),
-    services.files.deleteAllFiles(),
+    services.files.deleteAccountFiles(userId),
     services.push.clearNotifications(),
   ]);
 }

@@ -11,7 +11,7 @@ test.each([
   async ({ expectedWidth, ...size }) => {
     const { services } = createTestApp();
 
-    await importImage(services, { ...PICKED_IMAGE, ...size });
+    await importImage(services, { ...PICKED_IMAGE, ...size }, 'user-1');
 
     expect(services.images.encodeJpeg).toHaveBeenCalledWith(PICKED_IMAGE.uri, expectedWidth);
   },
@@ -21,7 +21,7 @@ test('an image with huge dimensions is refused without being decoded', async () 
   const { services } = createTestApp();
 
   await expect(
-    importImage(services, { ...PICKED_IMAGE, width: 30_000, height: 30_000 }),
+    importImage(services, { ...PICKED_IMAGE, width: 30_000, height: 30_000 }, 'user-1'),
   ).rejects.toMatchObject({ code: 'image_dimensions_too_large' });
   expect(services.images.encodeJpeg).not.toHaveBeenCalled();
 });
@@ -30,7 +30,7 @@ test('an image above 5 MB after compression is refused', async () => {
   const { services } = createTestApp();
   services.files.readFile.mockResolvedValue(new Blob([new ArrayBuffer(5_000_001)]));
 
-  await expect(importImage(services, PICKED_IMAGE)).rejects.toMatchObject({
+  await expect(importImage(services, PICKED_IMAGE, 'user-1')).rejects.toMatchObject({
     code: 'image_too_large',
   });
 });

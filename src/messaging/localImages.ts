@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { useAccount } from '../account/useAccount';
 import { getErrorCodeText, getErrorText } from '../api/errorTexts';
 import type { FileService } from '../services/files';
 import type { ImageFile, ImageSize, ImageSource } from '../services/images';
@@ -38,10 +39,11 @@ export function getImageErrorText(error: unknown): string {
 
 type ImageServices = Pick<Services, 'images' | 'files'>;
 
-/** Compresses a picked image and moves it to persistent storage. */
+/** Compresses a picked image and moves it to the persistent storage of `userId`. */
 export async function importImage(
   { images, files }: ImageServices,
   source: ImageFile,
+  userId: string,
 ): Promise<LocalImage> {
   if (source.width * source.height > MAX_SOURCE_PIXEL_COUNT) {
     throw new ImageError('image_dimensions_too_large');
@@ -53,7 +55,7 @@ export async function importImage(
   if ((await files.readFile(uri)).size > MAX_BYTE_SIZE) {
     throw new ImageError('image_too_large');
   }
-  return { fileName: await files.persistFile(uri), width, height };
+  return { fileName: await files.persistFile(uri, userId), width, height };
 }
 
 export async function deleteImages(files: FileService, images: LocalImage[]): Promise<void> {
@@ -66,6 +68,7 @@ export async function deleteImages(files: FileService, images: LocalImage[]): Pr
  */
 export function usePickImages(onImage: (image: LocalImage) => void) {
   const services = useServices();
+  const { user } = useAccount();
   return useMutation({
     async mutationFn({ source, maxCount }: { source: ImageSource; maxCount: number }) {
       if (source === 'camera' && !(await services.images.requestCameraAccess())) {
@@ -74,7 +77,7 @@ export function usePickImages(onImage: (image: LocalImage) => void) {
       // One at a time, to bound memory. An unusable image does not stop the others.
       const errors: unknown[] = [];
       for (const file of await services.images.pickImages(source, maxCount)) {
-        await importImage(services, file).then(onImage, (error) => errors.push(error));
+        await importImage(services, file, user.id).then(onImage, (error) => errors.push(error));
       }
       if (errors.length > 0) {
         throw errors[0];

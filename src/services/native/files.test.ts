@@ -11,7 +11,7 @@ const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(tru
 async function persistPicture() {
   const temporaryFile = new File(Paths.cache, 'picture.jpg');
   temporaryFile.write('pixels');
-  const name = await nativeFiles.persistFile(temporaryFile.uri);
+  const name = await nativeFiles.persistFile(temporaryFile.uri, 'user-1');
   temporaryFile.delete();
   return name;
 }
@@ -31,16 +31,24 @@ test('deleting a file twice is not an error', async () => {
   expect(new File(nativeFiles.getFileUri(name)).exists).toBe(false);
 });
 
-test('deleteAllFiles removes persisted files', async () => {
+test('deleteAccountFiles removes the persisted files of its account', async () => {
   const name = await persistPicture();
 
-  await nativeFiles.deleteAllFiles();
+  await nativeFiles.deleteAccountFiles('user-1');
 
   expect(new File(nativeFiles.getFileUri(name)).exists).toBe(false);
 });
 
-test('deleteAllFiles removes downloaded pictures', async () => {
-  await nativeFiles.deleteAllFiles();
+test('deleteAccountFiles keeps the persisted files of another account', async () => {
+  const name = await persistPicture();
+
+  await nativeFiles.deleteAccountFiles('user-2');
+
+  expect(new File(nativeFiles.getFileUri(name)).exists).toBe(true);
+});
+
+test('deleteAccountFiles removes downloaded pictures', async () => {
+  await nativeFiles.deleteAccountFiles('user-1');
 
   expect(clearDiskCache).toHaveBeenCalled();
 });
