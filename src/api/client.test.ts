@@ -57,6 +57,28 @@ test('a read without a response times out', async () => {
   await expect(request).rejects.toBeInstanceOf(NetworkError);
 });
 
+test('a response whose body stalls times out', async () => {
+  jest.useFakeTimers();
+  const response = Response.json({});
+  jest.spyOn(response, 'text').mockReturnValue(new Promise(() => {}));
+  const result = createTestClient(async () => response)
+    .GET('/account')
+    .catch((error) => error);
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(await result).toBeInstanceOf(NetworkError);
+});
+
+test('a response whose body breaks off is a network error', async () => {
+  const response = Response.json({});
+  jest.spyOn(response, 'text').mockRejectedValue(new TypeError('connection reset'));
+
+  await expect(createTestClient(async () => response).GET('/account')).rejects.toBeInstanceOf(
+    NetworkError,
+  );
+});
+
 test('a read that takes 4 seconds makes the connection slow', async () => {
   jest.useFakeTimers();
   const { result } = renderHook(useConnectionStatus);

@@ -5,9 +5,9 @@ import { ApiError, NetworkError } from './errors';
 import type { paths } from './schema';
 import type { ServerTransport } from './transport';
 
-const READ_TIMEOUT_MS = 20_000;
-/** Long enough to upload a 5 MB picture over a weak connection. */
-const WRITE_TIMEOUT_MS = 90_000;
+const DEFAULT_TIMEOUT_MS = 20_000;
+/** Long enough to transfer a 5 MB picture over a weak connection. */
+const TRANSFER_TIMEOUT_MS = 90_000;
 
 /** Every method rejects with `ApiError` or `NetworkError` unless the status is 2xx. */
 export type ApiClient = Client<paths>;
@@ -19,15 +19,43 @@ interface ApiClientOptions {
 
 type HttpTransport = Pick<ServerTransport, 'fetch'>;
 
+/** Aborts `controller` and rejects when `promise` is still pending after `timeoutMs`. */
+function applyTimeout<Value>(
+  promise: Promise<Value>,
+  timeoutMs: number,
+  controller: AbortController,
+): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      controller.abort();
+      reject(new Error(`request exceeded its timeout of ${timeoutMs} ms`));
+    }, timeoutMs);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** Returns a copy of `response` whose body is in memory, so that reading it cannot stall or fail. */
+async function bufferResponse(response: Response, controller: AbortController): Promise<Response> {
+  const { status, headers } = response;
+  if (status === 204) {
+    return response;
+  }
+  // React Native's Response does not decode an ArrayBuffer as UTF-8, so JSON stays a string.
+  const body = headers.get('Content-Type')?.includes('json')
+    ? await applyTimeout(response.text(), DEFAULT_TIMEOUT_MS, controller)
+    : await applyTimeout(response.arrayBuffer(), TRANSFER_TIMEOUT_MS, controller);
+  return new Response(body, { status, headers });
+}
+
 async function fetchWithTimeout(transport: HttpTransport, request: Request): Promise<Response> {
-  const isRead = request.method === 'GET';
   const controller = new AbortController();
-  const abortRequest = () => controller.abort();
-  const timer = setTimeout(abortRequest, isRead ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
-  request.signal.addEventListener('abort', abortRequest);
+  request.signal.addEventListener('abort', () => controller.abort());
   try {
     const pendingResponse = transport.fetch(request, { signal: controller.signal });
-    const response = await (isRead ? trackResponseTime(pendingResponse) : pendingResponse);
+    const streamingResponse = await (request.method === 'GET'
+      ? trackResponseTime(applyTimeout(pendingResponse, DEFAULT_TIMEOUT_MS, controller))
+      : applyTimeout(pendingResponse, TRANSFER_TIMEOUT_MS, controller));
+    const response = await bufferResponse(streamingResponse, controller);
     setServerReachable(true);
     return response;
   } catch (error) {
@@ -35,8 +63,6 @@ async function fetchWithTimeout(transport: HttpTransport, request: Request): Pro
       setServerReachable(false);
     }
     throw new NetworkError(error);
-  } finally {
-    clearTimeout(timer);
   }
 }
 

@@ -16,10 +16,10 @@ export class ApiError extends Error {
   }
 }
 
-/** No response arrived, so the server may or may not have handled the request. */
+/** No complete response arrived, so the server may or may not have handled the request. */
 export class NetworkError extends Error {
   constructor(cause: unknown) {
-    super('request received no response', { cause });
+    super('request received no complete response', { cause });
     this.name = 'NetworkError';
   }
 }

@@ -38,7 +38,7 @@ export function useUploadImage(): UploadImage {
           signal,
           onProgress,
         });
-        return new Response(body, { status });
+        return new Response(body, { status, headers: { 'Content-Type': 'application/json' } });
       };
       return (await sendRequest({ fetch: postFile }, new Request(url, { method: 'POST' }))).json();
     },
