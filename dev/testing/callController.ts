@@ -1,5 +1,5 @@
 import { createApiClient } from '../../src/api/client';
-import { createQueryClient } from '../../src/api/queryCache';
+import { createQueryClient } from '../../src/api/queryClient';
 import type { Call } from '../../src/calling/activeCall';
 import { CallController } from '../../src/calling/CallController';
 import { createCallRequests } from '../../src/calling/callRequests';

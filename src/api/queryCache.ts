@@ -1,10 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { activeAccountStorage } from '../lib/accountStore';
-import { isTransientError } from './errors';
+import { CACHE_LIFETIME_MS } from './queryClient';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -13,53 +13,11 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const STALE_TIME_MS = 30_000;
-const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
-const MAX_RETRY_COUNT = 2;
-const RETRY_DELAY_MS = 500;
 const MAX_PERSISTED_PAGE_COUNT = 2;
 /** Android cannot read a value above about 2 MB, and a UTF-16 unit takes up to 3 bytes. */
 export const MAX_CACHE_LENGTH = 600_000;
 
 type DehydratedQuery = DehydratedState['queries'][number];
-
-/**
- * TanStack Query drops an invalidation that arrives during a query's first fetch, although the
- * response may predate the event. This repeats the invalidation once that fetch has succeeded.
- */
-function repeatEarlyInvalidations(queryClient: QueryClient) {
-  const outdatedQueries = new WeakSet<object>();
-  queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated') {
-      return;
-    }
-    const { action, query } = event;
-    const isFirstFetch = query.state.data === undefined && query.state.fetchStatus === 'fetching';
-    if (action.type === 'invalidate' && isFirstFetch) {
-      outdatedQueries.add(query);
-    } else if (action.type === 'success' && !action.manual && outdatedQueries.delete(query)) {
-      queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
-    }
-  });
-}
-
-export function createQueryClient(): QueryClient {
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: {
-        staleTime: STALE_TIME_MS,
-        gcTime: CACHE_LIFETIME_MS,
-        refetchOnWindowFocus: 'always',
-        retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientError(error),
-        retryDelay: RETRY_DELAY_MS,
-      },
-      // An offline change fails at once with "No connection". Only the outbox defers work.
-      mutations: { networkMode: 'always' },
-    },
-  });
-  repeatEarlyInvalidations(queryClient);
-  return queryClient;
-}
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;

@@ -3,7 +3,8 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useState, type PropsWithChildren } from 'react';
 
 import { createApiClient } from '../api/client';
-import { createPersistOptions, createQueryClient } from '../api/queryCache';
+import { createPersistOptions } from '../api/queryCache';
+import { createQueryClient } from '../api/queryClient';
 import { ApiContext } from '../api/useApi';
 import type { Session } from '../services/tokenStorage';
 import { useServices } from '../services/useServices';
