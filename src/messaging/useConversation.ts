@@ -11,13 +11,13 @@ import { useTimeline } from './useTimeline';
 export function useConversation(remoteNumber: string, aroundMessageId?: string) {
   const threadQuery = useThread(remoteNumber);
   const thread = threadQuery.data;
-  const { items, refetch, ...timeline } = useTimeline(thread?.id, aroundMessageId);
+  const { items, isFirstFetch, refetch, ...timeline } = useTimeline(thread?.id, aroundMessageId);
   const outboxTexts = useOutboxTexts(remoteNumber);
   const isOnline = useIsOnline();
 
   const error = thread ? timeline.error : threadQuery.error;
   const isLoading = !items && isOnline && !error;
-  const lastMessage = isLoading ? null : thread?.lastMessage;
+  const lastMessage = items || (isLoading && isFirstFetch) ? null : thread?.lastMessage;
   const { hasOlder, hasNewer } = timeline;
 
   const rows = useMemo(() => {

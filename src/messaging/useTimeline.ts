@@ -34,6 +34,7 @@ export function useTimeline(threadId: string | undefined, aroundMessageId?: stri
   return {
     items,
     error,
+    isFirstFetch: !query.isFetched,
     hasOlder: hasNextPage,
     hasNewer: hasPreviousPage,
     loadOlder: () => setRequest({ aroundMessageId, pageCount: pageCount + 1 }),
@@ -41,5 +42,3 @@ export function useTimeline(threadId: string | undefined, aroundMessageId?: stri
     refetch: query.refetch,
   };
 }
-
-export type Timeline = ReturnType<typeof useTimeline>;

@@ -27,7 +27,9 @@ export function useUploadProgress(image: LocalImage | undefined): number | undef
 
 /** Caches an accepted message before it leaves the outbox, so that its bubble never disappears. */
 async function cacheAcceptedMessage(api: ApiClient, queryClient: QueryClient, message: Message) {
-  await queryClient.ensureInfiniteQueryData(getTimelineQueryOptions(api, message.threadId));
+  const timelineOptions = getTimelineQueryOptions(api, message.threadId);
+  // Without its timeline, a conversation shows the message as its thread's `lastMessage`.
+  await queryClient.ensureInfiniteQueryData(timelineOptions).catch(() => undefined);
   const { lastMessage, ...thread } = await queryClient.ensureQueryData(
     getThreadQueryOptions(api, queryClient, message.remoteNumber),
   );

@@ -134,6 +134,16 @@ describe('sending', () => {
     expect(screen.getByLabelText('You: On my way')).toBeOnTheScreen();
   });
 
+  test('an accepted text shows as sent when the timeline cannot be read', async () => {
+    app.server.rejectRoute('get', '/threads/{id}/timeline', 400, 'invalid_request');
+    await renderConversation(app);
+    await screen.findByText('Couldn’t load this conversation');
+
+    await sendMessage('On my way');
+
+    expect(await screen.findByText(/^Sent \d/)).toBeOnTheScreen();
+  });
+
   test('a queued text can be deleted offline', async () => {
     await renderConversation(app);
     await setOnline(app, false);
