@@ -8,32 +8,29 @@ import { CallProvider } from './calling/useCall';
 import { SessionGate } from './components/auth/SessionGate';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/useServices';
-import { createThemedStyles, useAppearanceStore, useTheme } from './theme';
+import { ThemeContext, useAppearanceStore, usePreferredTheme } from './theme';
 
 /** Everything that a screen needs above it, except the navigator. */
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
-  const styles = useStyles();
-  const { isDark } = useTheme();
+  const theme = usePreferredTheme();
   const appearance = useAppearanceStore((state) => state.appearance);
 
   useEffect(() => services.system.setAppearance(appearance), [services, appearance]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <StatusBar style={isDark ? 'light' : 'dark'} />
+          <StatusBar style={theme.isDark ? 'light' : 'dark'} />
           <ServicesContext value={services}>
-            <SessionGate>
-              <CallProvider>{children}</CallProvider>
-            </SessionGate>
+            <ThemeContext value={theme}>
+              <SessionGate>
+                <CallProvider>{children}</CallProvider>
+              </SessionGate>
+            </ThemeContext>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  root: { flex: 1, backgroundColor: colors.background },
-}));

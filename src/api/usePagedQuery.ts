@@ -27,7 +27,7 @@ export function usePagedQuery<Item>({
   keepPreviousItems,
   persist,
 }: PagedQueryOptions<Item>) {
-  const { data, error, isPending, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     // Null, unlike undefined, survives the JSON round trip through the offline cache.
@@ -37,6 +37,7 @@ export function usePagedQuery<Item>({
     enabled,
     meta: { persist },
   });
+  const { data, error, isPending, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
 
   function loadMore() {
@@ -51,7 +52,15 @@ export function usePagedQuery<Item>({
     });
   }
 
-  return { items, error, isPending, hasMore: hasNextPage, loadMore, refetch };
+  return {
+    items,
+    error,
+    isPending,
+    hasMore: hasNextPage,
+    isLoadingMore: isFetchingNextPage,
+    loadMore,
+    refetch,
+  };
 }
 
 export type PagedQuery<Item> = ReturnType<typeof usePagedQuery<Item>>;

@@ -37,7 +37,9 @@ export function formatDay(time: MomentInput, now: MomentInput = Date.now()): str
 
 /** The timestamp of a list row: the time for today, otherwise the day. */
 export function formatListTime(time: MomentInput, now: MomentInput = Date.now()): string {
-  return moment(time).isSame(now, 'day') ? formatTime(time) : formatDay(time, now);
+  // Date parses an ISO string natively, and moment with several regular expressions.
+  const date = typeof time === 'string' ? new Date(time) : time;
+  return moment(date).isSame(now, 'day') ? formatTime(date) : formatDay(date, now);
 }
 
 function splitDuration(totalSeconds: number) {

@@ -1,5 +1,7 @@
 import { createAccountStore } from '../lib/accountStore';
+import { countCodePoints } from '../lib/textLength';
 import type { LocalImage } from './localImages';
+import { MAX_BODY_LENGTH, MAX_IMAGE_COUNT } from './models';
 
 export interface Draft {
   body: string;
@@ -29,6 +31,16 @@ export function getDraft(key: string): Draft {
 
 export function hasContent({ body, images }: Draft): boolean {
   return body.trim() !== '' || images.length > 0;
+}
+
+export function measureDraft({ body, images }: Draft) {
+  const bodyLength = countCodePoints(body.trim());
+  return {
+    bodyLength,
+    isTooLong: bodyLength > MAX_BODY_LENGTH,
+    // New text adds its photos to the recipient's earlier draft.
+    hasTooManyImages: images.length > MAX_IMAGE_COUNT,
+  };
 }
 
 export function updateDraft(key: string, changes: Partial<Draft>): void {

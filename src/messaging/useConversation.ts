@@ -7,7 +7,7 @@ import { useOutboxTexts } from './outbox/store';
 import { useThread } from './useThread';
 import { useTimeline } from './useTimeline';
 
-/** Everything exchanged with one number: its thread, its timeline and its outbox texts. */
+/** Everything exchanged with one number: its timeline and its outbox texts. */
 export function useConversation(remoteNumber: string, aroundMessageId?: string) {
   const threadQuery = useThread(remoteNumber);
   const thread = threadQuery.data;
@@ -34,7 +34,6 @@ export function useConversation(remoteNumber: string, aroundMessageId?: string) 
 
   return {
     ...timeline,
-    thread,
     rows,
     error,
     isLoading,

@@ -8,13 +8,15 @@ import { usePagedQuery } from '../api/usePagedQuery';
 import { hasContent, NEW_TEXT_DRAFT_KEY, useDraftStore } from './drafts';
 import { NO_FILTER, type InboxFilter } from './inboxFilter';
 import type { Thread } from './models';
-import { useOutboxStore } from './outbox/store';
+import { useOutboxStore, type OutboxText } from './outbox/store';
 import { findCachedThread, getThreadListQueryKey } from './threadCache';
 
 export interface ThreadListItem {
   remoteNumber: string;
   /** Absent for a number that was first written to offline. */
   thread?: Thread;
+  /** The latest unsent text to the number. */
+  outboxText?: OutboxText;
 }
 
 export function useThreads(filter: InboxFilter) {
@@ -33,9 +35,7 @@ export function useThreads(filter: InboxFilter) {
 export function useThreadList(filter: InboxFilter) {
   const queryClient = useQueryClient();
   const query = useThreads(filter);
-  const outboxNumbers = useOutboxStore(
-    useShallow(({ texts }) => texts.map((text) => text.remoteNumber).reverse()),
-  );
+  const outboxTexts = useOutboxStore(({ texts }) => texts);
   const draftKeys = useDraftStore(
     useShallow(({ drafts }) => drafts.filter(hasContent).map((draft) => draft.key)),
   );
@@ -47,12 +47,15 @@ export function useThreadList(filter: InboxFilter) {
     const draftOnlyNumbers = draftKeys.filter(
       (key) => key !== NEW_TEXT_DRAFT_KEY && !findThread(key)?.lastMessage,
     );
+    const outboxNumbers = outboxTexts.map((text) => text.remoteNumber).reverse();
+    const latestTexts = new Map(outboxTexts.map((text) => [text.remoteNumber, text]));
     const localNumbers = filter === NO_FILTER ? [...outboxNumbers, ...draftOnlyNumbers] : [];
     return Array.from(new Set([...localNumbers, ...listedThreads.keys()]), (remoteNumber) => ({
       remoteNumber,
       thread: findThread(remoteNumber),
+      outboxText: latestTexts.get(remoteNumber),
     }));
-  }, [queryClient, query.items, filter, outboxNumbers, draftKeys]);
+  }, [queryClient, query.items, filter, outboxTexts, draftKeys]);
 
   return { ...query, items };
 }

@@ -36,6 +36,7 @@ export function useTimeline(threadId: string | undefined, aroundMessageId?: stri
     error,
     isFirstFetch: !query.isFetched,
     hasOlder: hasNextPage,
+    isLoadingOlder: isOlderRequested,
     hasNewer: hasPreviousPage,
     loadOlder: () => setRequest({ aroundMessageId, pageCount: pageCount + 1 }),
     loadNewer,

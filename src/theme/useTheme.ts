@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { useAppearanceStore } from './appearanceStore';
@@ -11,7 +12,14 @@ export interface Theme {
 const lightTheme: Theme = { colors: lightColors, isDark: false };
 const darkTheme: Theme = { colors: darkColors, isDark: true };
 
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** The value of `ThemeContext`: the owner's choice, or the system's scheme without one. */
+export function usePreferredTheme(): Theme {
   const systemScheme = useColorScheme();
   const appearance = useAppearanceStore((state) => state.appearance);
   const scheme = appearance === 'system' ? systemScheme : appearance;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useInboxFilterOptions } from '../../messaging/inboxFilter';
@@ -9,6 +10,9 @@ import { spacing } from '../../theme';
 import { LineStatusPill } from '../availability/LineStatusPill';
 import { ConnectionBanner } from '../system/ConnectionBanner';
 import { Banner, Chip, ChipRow, LargeTitle, SearchButton } from '../ui';
+
+/** The chips that fill a phone's width. Up to 50 labels follow after the first frame. */
+const FIRST_CHIP_COUNT = 6;
 
 export interface InboxHeaderProps {
   title: string;
@@ -36,9 +40,10 @@ export function InboxHeader({ title, offlineMessage, hasFilterChips = true }: In
 
 function FilterChips() {
   const { options, selectedOption, selectOption } = useInboxFilterOptions();
+  const chipCount = useDeferredValue(Infinity, FIRST_CHIP_COUNT);
   return (
     <ChipRow>
-      {options.map((option) => (
+      {options.slice(0, chipCount).map((option) => (
         <Chip
           key={option.id}
           variant="filter"

@@ -1,16 +1,21 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { startTransition, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorText } from '../../api/errorTexts';
 import type { PagedQuery } from '../../api/usePagedQuery';
 import { useInboxFilterOptions } from '../../messaging/inboxFilter';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { FreezeOnBlur } from '../system/FreezeOnBlur';
 import { usePullToRefresh } from '../system/usePullToRefresh';
 import { Button, EmptyState, ErrorState, ListSkeleton, Screen } from '../ui';
 import { InboxHeader, type InboxHeaderProps } from './InboxHeader';
+
+/** Rows within this distance of the viewport are rendered ahead of a scroll. */
+const DRAW_DISTANCE = 250;
+/** A screen of rows. With its default of 2, FlashList lays out the first screen five times. */
+const FIRST_BATCH_SIZE = 10;
 
 interface ItemListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -74,15 +79,19 @@ export function InboxList<Item>({
     return emptyState;
   }
 
+  // The button of an error or an empty filter must stay clear of the FAB.
+  const isAboveFab = Boolean(fab) && items.length === 0 && !isPending && !isTabEmpty;
   return (
-    <Screen
-      header={
-        <InboxHeader title={title} offlineMessage={offlineMessage} hasFilterChips={!isTabEmpty} />
-      }
-    >
-      <FreezeOnBlur>{renderContent()}</FreezeOnBlur>
-      {!isTabEmpty && fab}
-    </Screen>
+    <FreezeOnBlur>
+      <Screen
+        header={
+          <InboxHeader title={title} offlineMessage={offlineMessage} hasFilterChips={!isTabEmpty} />
+        }
+      >
+        <View style={[styles.fill, isAboveFab && styles.aboveFab]}>{renderContent()}</View>
+        {!isTabEmpty && fab}
+      </Screen>
+    </FreezeOnBlur>
   );
 }
 
@@ -90,31 +99,41 @@ function ItemList<Item>({ query, rowHeight, ...listProps }: ItemListProps<Item>)
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<Item>>(null);
   const pullToRefresh = usePullToRefresh(query.refetch);
+  const [isDrawn, setIsDrawn] = useState(false);
   useScrollToTop(listRef);
 
-  const nextPagePlaceholder = query.error ? (
-    <Button variant="text" icon="refresh" label="Load more" onPress={query.loadMore} />
-  ) : (
-    <ListSkeleton rowCount={1} rowHeight={rowHeight} />
-  );
+  function renderFooter() {
+    if (query.isLoadingMore) {
+      return <ListSkeleton rowCount={1} rowHeight={rowHeight} />;
+    }
+    return query.hasMore && query.error ? (
+      <Button variant="text" icon="refresh" label="Load more" onPress={query.loadMore} />
+    ) : null;
+  }
 
   return (
     <FlashList
       {...listProps}
       ref={listRef}
       data={query.items}
+      // Rows outside the viewport must not delay the first frame.
+      drawDistance={isDrawn ? DRAW_DISTANCE : 0}
+      onLoad={() => startTransition(() => setIsDrawn(true))}
+      overrideProps={{ initialDrawBatchSize: FIRST_BATCH_SIZE }}
       // Otherwise a new first row would be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       // A covered list can measure as empty, and then reports its end.
       onEndReached={() => navigation.isFocused() && query.loadMore()}
       onEndReachedThreshold={1}
       {...pullToRefresh}
-      ListFooterComponent={query.hasMore ? nextPagePlaceholder : null}
+      ListFooterComponent={renderFooter()}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  aboveFab: { paddingBottom: spacing.xxxl },
   content: { paddingBottom: sizes.listEndPadding },
 });

@@ -5,7 +5,7 @@ import { useIsOnline } from '../../api/connection';
 import { getErrorText } from '../../api/errorTexts';
 import { useToday } from '../../lib/useToday';
 import type { ConversationRow } from '../../messaging/conversationRows';
-import type { Conversation } from '../../messaging/useConversation';
+import { useConversation, type Conversation } from '../../messaging/useConversation';
 import { radii, shadows, spacing } from '../../theme';
 import {
   Banner,
@@ -30,22 +30,25 @@ const SKELETON_BUBBLE_WIDTHS = [220, 160, 240, 130, 200];
 export type ConversationListRef = FlatList<ConversationRow>;
 
 interface ConversationListProps {
-  conversation: Conversation;
+  remoteNumber: string;
   /** The message to open at. Without it the list opens at its end. */
   messageId?: string;
   listRef: RefObject<ConversationListRef | null>;
   onShowLatest: () => void;
 }
 
+type ListContentProps = ConversationListProps & { conversation: Conversation };
+
 export function ConversationList(props: ConversationListProps) {
+  const conversation = useConversation(props.remoteNumber, props.messageId);
   return (
     <View style={styles.container}>
-      <ListContent {...props} />
+      <ListContent {...props} conversation={conversation} />
     </View>
   );
 }
 
-function ListContent(props: ConversationListProps) {
+function ListContent(props: ListContentProps) {
   const { rows, isLoading, isLoaded, error, refetch } = props.conversation;
   if (rows.length > 0) {
     // A new key makes the list apply its initial position to the new rows.
@@ -80,7 +83,7 @@ function ListContent(props: ConversationListProps) {
  * The list is inverted, so its scroll offset is measured from the latest row. An older page, the
  * keyboard and a growing composer then need no correction of the offset.
  */
-function RowList({ conversation, messageId, listRef, onShowLatest }: ConversationListProps) {
+function RowList({ conversation, messageId, listRef, onShowLatest }: ListContentProps) {
   const { hasNewer, loadOlder, loadNewer } = conversation;
   const rows = useMemo(() => [...conversation.rows].reverse(), [conversation.rows]);
   const today = useToday();
@@ -114,7 +117,7 @@ function RowList({ conversation, messageId, listRef, onShowLatest }: Conversatio
           />
         )}
         initialNumToRender={initialIndex + SCREEN_ROW_COUNT}
-        windowSize={7}
+        windowSize={5}
         // The row is rendered but not measured yet.
         onScrollToIndexFailed={() => requestAnimationFrame(scrollToMessage)}
         maintainVisibleContentPosition={isAwayFromLatest ? { minIndexForVisible: 0 } : undefined}
@@ -150,7 +153,7 @@ function RowList({ conversation, messageId, listRef, onShowLatest }: Conversatio
 
 /** Stands in for the rows that are not loaded, and says why. */
 function EarlierRowsStatus({ conversation }: { conversation: Conversation }) {
-  const { isLoaded, hasOlder, error, refetch } = conversation;
+  const { isLoaded, hasOlder, isLoadingOlder, error, refetch } = conversation;
   const isOnline = useIsOnline();
   if (isLoaded && !hasOlder) {
     return <View style={styles.listStart} />;
@@ -171,7 +174,10 @@ function EarlierRowsStatus({ conversation }: { conversation: Conversation }) {
           style={styles.banner}
         />
       )}
-      {isOnline && !error && <BubbleSkeleton widths={SKELETON_BUBBLE_WIDTHS.slice(0, 1)} />}
+      {/* The footer is always mounted, and a skeleton animates on every frame. */}
+      {isOnline && !error && (isLoadingOlder || !isLoaded) && (
+        <BubbleSkeleton widths={SKELETON_BUBBLE_WIDTHS.slice(0, 1)} />
+      )}
     </View>
   );
 }

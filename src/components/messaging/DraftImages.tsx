@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { ScrollView, View } from 'react-native';
 
+import { useDraft } from '../../messaging/drafts';
 import type { LocalImage } from '../../messaging/localImages';
 import { useServices } from '../../services/useServices';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -9,15 +10,16 @@ import { IconButton, Skeleton, SkeletonBlock } from '../ui';
 const THUMBNAIL_SIZE = 72;
 
 interface DraftImagesProps {
-  images: LocalImage[];
+  draftKey: string;
   /** Adds a placeholder for an image that is being compressed. */
   isImporting: boolean;
   onRemove: (image: LocalImage) => void;
 }
 
-export function DraftImages({ images, isImporting, onRemove }: DraftImagesProps) {
+export function DraftImages({ draftKey, isImporting, onRemove }: DraftImagesProps) {
   const styles = useStyles();
   const { files } = useServices();
+  const { images } = useDraft(draftKey);
   if (images.length === 0 && !isImporting) {
     return null;
   }

@@ -6,24 +6,29 @@ import { getDisplayName } from '../../contacts/displayName';
 import { isDeepEqual } from '../../lib/isDeepEqual';
 import { formatListTime } from '../../lib/time';
 import { toDisplayedMessage } from '../../messaging/conversationRows';
-import { useOutboxTexts } from '../../messaging/outbox/store';
 import type { ThreadListItem } from '../../messaging/useThreadList';
 import { spacing } from '../../theme';
 import { ContactAvatar } from '../contacts/ContactAvatar';
 import { ContactTitle } from '../contacts/ContactTitle';
 import { Badge, ListRow, SwipeRow, Text } from '../ui';
+import { buildSwipeActions, type RunThreadAction } from './threadActions';
 import { ThreadPreview } from './ThreadPreview';
-import { useThreadActions } from './useThreadActions';
 
 interface ThreadRowProps extends ThreadListItem {
   /** From `useToday`. */
   today: number;
+  onAction: RunThreadAction;
 }
 
-export const ThreadRow = memo(function ThreadRow({ remoteNumber, thread, today }: ThreadRowProps) {
+export const ThreadRow = memo(function ThreadRow({
+  remoteNumber,
+  thread,
+  outboxText,
+  today,
+  onAction,
+}: ThreadRowProps) {
   const navigation = useNavigation();
-  const actions = useThreadActions(thread);
-  const outboxText = useOutboxTexts(remoteNumber).at(-1);
+  const actions = thread && buildSwipeActions(thread, onAction);
   const message = outboxText ? toDisplayedMessage(outboxText) : thread?.lastMessage;
   const unreadCount = thread?.unreadCount ?? 0;
   const isUnread = unreadCount > 0;

@@ -1,5 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { memo, type PropsWithChildren } from 'react';
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { memo, useEffect, useState, type PropsWithChildren } from 'react';
 
 const Freeze = memo(
   function Freeze({ children }: PropsWithChildren<{ isFrozen: boolean }>) {
@@ -8,7 +15,30 @@ const Freeze = memo(
   (_previousProps, nextProps) => nextProps.isFrozen,
 );
 
-/** Keeps its last children while the screen is covered, so that they never delay the top screen. */
+/** True while the stack uncovers this tab. A swipe back shows the tab before it gains focus. */
+function useIsTabAppearing(): boolean {
+  const navigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
+  const { key } = useRoute();
+  const [isAppearing, setIsAppearing] = useState(false);
+
+  useEffect(() => {
+    const stack = navigation.getParent<NativeStackNavigationProp<ParamListBase>>();
+    const unsubscribers = [
+      stack.addListener('transitionStart', ({ data }) => {
+        const { routes, index } = navigation.getState();
+        setIsAppearing(!data.closing && routes[index]?.key === key);
+      }),
+      stack.addListener('transitionEnd', () => setIsAppearing(false)),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [navigation, key]);
+
+  return isAppearing;
+}
+
+/** Keeps a tab's last children while it is hidden, so that they never delay the visible screen. */
 export function FreezeOnBlur({ children }: PropsWithChildren) {
-  return <Freeze isFrozen={!useIsFocused()}>{children}</Freeze>;
+  const isFocused = useIsFocused();
+  const isAppearing = useIsTabAppearing();
+  return <Freeze isFrozen={!isFocused && !isAppearing}>{children}</Freeze>;
 }

@@ -11,7 +11,7 @@ import {
 import { Banner, Screen } from '../../components/ui';
 import { useOpenThread } from '../../messaging/openThread';
 import { enqueueDraft } from '../../messaging/outbox/store';
-import { useConversation } from '../../messaging/useConversation';
+import { useThread } from '../../messaging/useThread';
 import { spacing } from '../../theme';
 
 type ConversationScreenProps = StaticScreenProps<{
@@ -33,8 +33,7 @@ function ConversationContent({
   isComposing,
 }: ConversationScreenProps['route']['params']) {
   const navigation = useNavigation();
-  const conversation = useConversation(remoteNumber, messageId);
-  const { thread } = conversation;
+  const { data: thread } = useThread(remoteNumber);
   const listRef = useRef<ConversationListRef>(null);
   useOpenThread(thread);
 
@@ -54,7 +53,7 @@ function ConversationContent({
   return (
     <Screen header={<ConversationHeader remoteNumber={remoteNumber} thread={thread} />}>
       <ConversationList
-        conversation={conversation}
+        remoteNumber={remoteNumber}
         messageId={messageId}
         listRef={listRef}
         onShowLatest={showLatest}

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { buildExpiredAccount } from '../../../dev/fakes/api/account';
 import { buildPage } from '../../../dev/fakes/api/InMemoryServer';
 import { buildAttachment, CUSTOMER_NUMBER } from '../../../dev/fakes/api/messaging';
+import { renderConversation, sendMessage } from '../../../dev/testing/conversation';
 import { pressButton, pressControl } from '../../../dev/testing/press';
 import { renderApp, renderTab, setOnline } from '../../../dev/testing/render';
 import { createTestApp } from '../../../dev/testing/testApp';
-import * as threadActions from '../../components/messaging/useThreadActions';
+import * as threadActions from '../../components/messaging/threadActions';
 import type { Message } from '../../messaging/models';
 
 const CUSTOMER_ROW = /\(415\) 555-0177/;
@@ -78,12 +80,24 @@ describe('rows', () => {
     }
     await renderTab(app, 'Messages');
     await screen.findByRole('button', { name: CUSTOMER_ROW });
-    const rowHook = jest.spyOn(threadActions, 'useThreadActions');
+    const rowRenders = jest.spyOn(threadActions, 'buildSwipeActions');
 
     await act(async () => app.records.addMessage({ body: 'Hello?', at: '2026-03-09T18:00:00Z' }));
     await screen.findByText('Hello?');
 
-    expect(rowHook.mock.calls.map(([thread]) => thread?.remoteNumber)).toEqual([CUSTOMER_NUMBER]);
+    expect(rowRenders.mock.calls.map(([thread]) => thread.remoteNumber)).toEqual([CUSTOMER_NUMBER]);
+  });
+
+  test('a swipe back shows the current rows before it ends', async () => {
+    const app = createTestApp();
+    await renderConversation(app);
+    await sendMessage('On my way');
+    await screen.findByText(/^Sent \d/);
+
+    const [tabsScreen] = screen.UNSAFE_getAllByType(ScreenStackItem);
+    act(() => tabsScreen?.props.onWillAppear());
+
+    expect(await screen.findByText('You: On my way', { includeHiddenElements: true })).toBeTruthy();
   });
 
   test('a new text updates the tab’s badge', async () => {
