@@ -20,6 +20,9 @@ pub struct Thread {
     /// Never a campaign text.
     #[schema(required)]
     pub last_message: Option<Message>,
+    /// The body of the newest unread text, when an auto-reply has followed it as `lastMessage`.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub unread_text: Option<String>,
 }
 
 #[derive(Deserialize, ToSchema)]

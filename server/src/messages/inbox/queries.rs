@@ -1,6 +1,6 @@
 use std::collections::HashMap;
 
-use diesel::prelude::*;
+use diesel::{dsl::not, prelude::*};
 use diesel_async::RunQueryDsl;
 
 use super::models::Thread;
@@ -32,6 +32,13 @@ struct ThreadRow {
     flags: Option<NumberFlags>,
     #[diesel(embed)]
     last_message: Option<MessageRow>,
+}
+
+impl ThreadRow {
+    fn is_unread_and_auto_replied(&self) -> bool {
+        let last_message = self.last_message.as_ref();
+        self.unread_count > 0 && last_message.is_some_and(|row| row.auto_reply_kind.is_some())
+    }
 }
 
 enum ThreadSelection<'a> {
@@ -111,6 +118,11 @@ async fn load_threads(
 }
 
 async fn build_threads(state: &AppState, mut rows: Vec<ThreadRow>) -> ApiResult<Vec<Thread>> {
+    let auto_replied_ids: Vec<ThreadId> = rows
+        .iter()
+        .filter(|row| row.is_unread_and_auto_replied())
+        .map(|row| row.id)
+        .collect();
     let message_rows = rows
         .iter_mut()
         .filter_map(|row| row.last_message.take())
@@ -120,6 +132,7 @@ async fn build_threads(state: &AppState, mut rows: Vec<ThreadRow>) -> ApiResult<
         .into_iter()
         .map(|message| (message.thread_id, message))
         .collect();
+    let mut unread_texts = load_unread_texts(state, &auto_replied_ids).await?;
     let threads = rows.into_iter().map(|row| {
         let flags = row.flags.unwrap_or_default();
         Thread {
@@ -135,7 +148,27 @@ async fn build_threads(state: &AppState, mut rows: Vec<ThreadRow>) -> ApiResult<
             blocked: flags.blocked,
             opted_out: flags.is_opted_out(),
             last_message: last_messages.remove(&row.id),
+            unread_text: unread_texts.remove(&row.id),
         }
     });
     Ok(threads.collect())
+}
+
+/// Returns the body of each thread's newest unread text.
+async fn load_unread_texts(
+    state: &AppState,
+    thread_ids: &[ThreadId],
+) -> ApiResult<HashMap<ThreadId, String>> {
+    if thread_ids.is_empty() {
+        return Ok(HashMap::new());
+    }
+    let rows: Vec<(ThreadId, String)> = messages::table
+        .filter(messages::thread_id.eq_any(thread_ids))
+        .filter(not(messages::is_read))
+        .distinct_on(messages::thread_id)
+        .order((messages::thread_id, messages::at.desc()))
+        .select((messages::thread_id, messages::body))
+        .load(&mut state.get_connection().await?)
+        .await?;
+    Ok(rows.into_iter().collect())
 }

@@ -39,6 +39,26 @@ async fn off_hours_text_gets_a_flagged_reply() {
 }
 
 #[tokio::test]
+async fn auto_replied_thread_carries_the_newest_unread_text() {
+    let line = spawn_closed_line().await;
+
+    line.receive_text(CUSTOMER, "Do you fix boilers?").await;
+
+    let thread = line.fetch_thread(CUSTOMER).await;
+    assert_eq!(thread["unreadText"], "Do you fix boilers?");
+}
+
+#[tokio::test]
+async fn read_thread_carries_no_unread_text() {
+    let line = spawn_closed_line().await;
+    line.receive_text(CUSTOMER, "Do you fix boilers?").await;
+
+    let thread = line.update_thread(CUSTOMER, json!({ "read": true })).await;
+
+    assert!(thread["unreadText"].is_null());
+}
+
+#[tokio::test]
 async fn concurrent_texts_on_two_instances_cause_one_reply() {
     let line = spawn_closed_line().await;
     let instances = [&line, &line.spawn_second_instance().await];
