@@ -32,7 +32,10 @@ const REQUEST_DRAIN_TIMEOUT_SECONDS: u64 = 5;
 /// Longer than proxies keep an idle connection. A request that crosses the server's close is lost.
 const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(150);
 
+/// Actix tests the path patterns one by one, so the busiest features come first.
 fn configure_routes(config: &mut ServiceConfig) {
+    crate::timeline::configure_routes(config);
+    crate::messages::configure_routes(config);
     crate::http::health::configure_routes(config);
     crate::auth::configure_routes(config);
     crate::businesses::configure_routes(config);
@@ -41,11 +44,9 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::subscriptions::configure_routes(config);
     crate::contacts::configure_routes(config);
     crate::availability::configure_routes(config);
-    crate::messages::configure_routes(config);
     crate::voicemails::configure_routes(config);
     crate::calls::configure_routes(config);
     crate::campaigns::configure_routes(config);
-    crate::timeline::configure_routes(config);
     crate::search::configure_routes(config);
     crate::accounts::configure_routes(config);
 }
@@ -119,8 +120,8 @@ pub async fn run_server(
         config.app_data(handler_data.clone());
         config.app_data(id_token_verifier.clone());
         config.app_data(engine_data.clone());
-        configure_routes(&mut ServiceConfig::Server(config));
         extra_routes(config);
+        configure_routes(&mut ServiceConfig::Server(config));
     })?;
     Ok(RunningServer {
         state,

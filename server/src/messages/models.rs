@@ -75,17 +75,22 @@ pub struct Message {
     /// The `url` of each attachment.
     pub media_urls: Vec<String>,
     pub status: MessageStatus,
+    #[serde(skip_serializing_if = "Option::is_none")]
     pub failure_reason: Option<FailureReason>,
     /// 1 for the first send. A retry names the next number.
     pub attempt: i32,
+    #[serde(skip_serializing_if = "Option::is_none")]
     pub campaign_id: Option<CampaignId>,
     pub auto_reply: bool,
+    #[serde(skip_serializing_if = "Option::is_none")]
     pub auto_reply_kind: Option<AutoReplyKind>,
     /// Set when the whole inbound text is a keyword.
+    #[serde(skip_serializing_if = "Option::is_none")]
     pub keyword: Option<Keyword>,
     pub read: bool,
     /// Server time. A retry moves it to the end of the thread.
     pub at: Timestamp,
+    #[serde(skip_serializing_if = "Option::is_none")]
     pub delivered_at: Option<Timestamp>,
 }
 
