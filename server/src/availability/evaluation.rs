@@ -25,7 +25,7 @@ pub async fn evaluate_request(
     let line = get_line(&mut connection, user_id, now).await?;
     let remote_number = RemoteAddress::from_carrier(&request.remote_number, line.country);
     let RoutingInput { rules, caller, .. } =
-        load_routing_input(&mut connection, &line, &remote_number).await?;
+        load_routing_input(&connection, &line, &remote_number).await?;
     let timestamp = request.timestamp.unwrap_or(now);
 
     Ok(match request.channel {

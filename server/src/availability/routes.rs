@@ -23,7 +23,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 async fn get_availability(state: AppState, owner: Owner) -> ApiResult<Json<Availability>> {
     let (mut connection, now) = (state.get_connection().await?, state.now());
     let line = get_line(&mut connection, owner.user_id, now).await?;
-    let settings = get_settings(&mut connection, owner.user_id).await?;
+    let settings = get_settings(&connection, owner.user_id).await?;
     Ok(Json(settings.into_availability(&line, now)))
 }
 

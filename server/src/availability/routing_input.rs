@@ -1,4 +1,5 @@
 use diesel::QueryResult;
+use futures_util::try_join;
 
 use super::settings::get_settings;
 use crate::{
@@ -18,13 +19,14 @@ pub struct RoutingInput {
 
 /// Loads what `route_call` and `route_message` need, for real traffic and for a rule test alike.
 pub async fn load_routing_input(
-    connection: &mut Connection,
+    connection: &Connection,
     line: &Line,
     remote_number: &RemoteAddress,
 ) -> QueryResult<RoutingInput> {
-    let settings = get_settings(connection, line.user_id).await?;
-    let RemoteParty { contact, flags } =
-        get_remote_party(connection, line.user_id, remote_number).await?;
+    let (settings, RemoteParty { contact, flags }) = try_join!(
+        get_settings(connection, line.user_id),
+        get_remote_party(connection, line.user_id, remote_number),
+    )?;
     let caller = Caller {
         is_saved_contact: contact.is_some(),
         is_vip: contact.as_ref().is_some_and(|contact| contact.vip),

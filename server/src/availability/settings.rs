@@ -139,11 +139,11 @@ impl Settings {
     }
 }
 
-pub async fn get_settings(connection: &mut Connection, user_id: UserId) -> QueryResult<Settings> {
+pub async fn get_settings(mut connection: &Connection, user_id: UserId) -> QueryResult<Settings> {
     let settings = availability_settings::table
         .find(user_id)
         .select(Settings::as_select())
-        .get_result(connection)
+        .get_result(&mut connection)
         .await;
     Ok(settings.optional()?.unwrap_or_default())
 }

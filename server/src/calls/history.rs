@@ -74,7 +74,7 @@ pub async fn list_call_page(
     if let Some(numbers) = filter.select_contact_numbers(user_id) {
         query = query.filter(check_per_row(calls::remote_number.eq_any(numbers)));
     }
-    let calls = load_calls(state, &mut *state.get_connection().await?, query).await?;
+    let calls = load_calls(state, &*state.get_connection().await?, query).await?;
     Ok(Page::from_rows(calls, page_query, |call| {
         (call.at, call.id)
     }))
@@ -82,12 +82,12 @@ pub async fn list_call_page(
 
 pub async fn load_live_calls(state: &AppState, user_id: UserId) -> ApiResult<Vec<Call>> {
     let query = query_calls(user_id).filter(calls::outcome.is_null());
-    Ok(load_calls(state, &mut *state.get_connection().await?, query).await?)
+    Ok(load_calls(state, &*state.get_connection().await?, query).await?)
 }
 
 pub async fn load_call(state: &AppState, user_id: UserId, call_id: CallId) -> ApiResult<Call> {
     let query = query_calls(user_id).filter(calls::id.eq(call_id));
-    load_calls(state, &mut *state.get_connection().await?, query)
+    load_calls(state, &*state.get_connection().await?, query)
         .await?
         .pop()
         .ok_or_else(|| ApiError::not_found("call"))
@@ -96,10 +96,13 @@ pub async fn load_call(state: &AppState, user_id: UserId, call_id: CallId) -> Ap
 /// `query` must be limited to one owner.
 pub async fn load_calls(
     state: &AppState,
-    connection: &mut Connection,
+    mut connection: &Connection,
     query: CallQuery<'_>,
 ) -> QueryResult<Vec<Call>> {
-    let rows = query.select(CallRow::as_select()).load(connection).await?;
+    let rows = query
+        .select(CallRow::as_select())
+        .load(&mut connection)
+        .await?;
     Ok(rows.into_iter().map(|row| row.into_call(state)).collect())
 }
 

@@ -28,7 +28,7 @@ pub async fn receive_call(engine: &CallEngine, call: InboundCall) -> ApiResult<(
         return Ok(());
     };
     let remote_number = RemoteAddress::from_carrier(&call.from, line.country);
-    let input = load_routing_input(&mut transaction, &line, &remote_number).await?;
+    let input = load_routing_input(&transaction, &line, &remote_number).await?;
     let decision = route_call(&input.caller, call.spam_score, &input.rules, now);
     let header = CallHeader {
         id: CallId::generate_id(),
@@ -61,7 +61,7 @@ pub async fn receive_call(engine: &CallEngine, call: InboundCall) -> ApiResult<(
         enqueue_auto_reply(state, &mut transaction, &line, &header.remote_number, reply).await?;
     }
     if input.contact.is_some() {
-        record_contact_activity(&mut transaction, line.user_id, &header.remote_number, now).await?;
+        record_contact_activity(&transaction, line.user_id, &header.remote_number, now).await?;
     }
     engine
         .commit_and_run_call(transaction, header, machine, FirstLeg::Carrier(leg))

@@ -57,7 +57,7 @@ pub async fn start_outbound_call(
         drop(transaction);
         return resume_repeated_call(engine, owner, request).await;
     }
-    record_contact_activity(&mut transaction, owner.user_id, &header.remote_number, now).await?;
+    record_contact_activity(&transaction, owner.user_id, &header.remote_number, now).await?;
     transaction.publish_event(owner.user_id, header.build_change_event());
     engine
         .commit_and_run_call(

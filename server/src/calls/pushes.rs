@@ -19,7 +19,7 @@ pub async fn send_ring_push(
     expires_at: Timestamp,
 ) -> ApiResult<()> {
     let caller = get_remote_party(
-        &mut *state.get_connection().await?,
+        &*state.get_connection().await?,
         header.user_id,
         &header.remote_number,
     )

@@ -82,7 +82,7 @@ pub async fn find_contact_summaries(
 
 /// Records a call or text at `time` for the contact that has `remote_number`, if there is one.
 pub async fn record_contact_activity(
-    connection: &mut Connection,
+    mut connection: &Connection,
     user_id: UserId,
     remote_number: &RemoteAddress,
     time: Timestamp,
@@ -95,7 +95,7 @@ pub async fn record_contact_activity(
     .bind::<Uuid>("user_id", user_id)
     .bind::<Text>("e164", remote_number)
     .bind::<Timestamptz>("time", time)
-    .execute(connection)
+    .execute(&mut connection)
     .await?;
     Ok(())
 }

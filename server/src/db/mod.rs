@@ -33,6 +33,7 @@ pub use self::{
 };
 use crate::error::{ApiError, ApiResult};
 
+/// A query that takes `&Connection` can be pipelined: `try_join!` sends several in one round trip.
 pub type Connection = AsyncPgConnection;
 pub type PooledConnection = Object<Connection>;
 /// A parsed `DATABASE_URL`.

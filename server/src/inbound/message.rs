@@ -55,7 +55,7 @@ pub async fn receive_message(state: &AppState, message: InboundMessage) -> ApiRe
         rules,
         caller,
         contact,
-    } = load_routing_input(&mut transaction, &line, &text.sender).await?;
+    } = load_routing_input(&transaction, &line, &text.sender).await?;
     let decision = route_message(&caller, &rules, now);
     let Some(stored) = store_text(&mut transaction, &line, &text, decision.action, now).await?
     else {
@@ -88,7 +88,7 @@ pub async fn receive_message(state: &AppState, message: InboundMessage) -> ApiRe
         enqueue_push(&mut transaction, line.user_id, notification).await?;
     }
     if contact.is_some() && decision.action != MessageAction::Hide {
-        record_contact_activity(&mut transaction, line.user_id, &text.sender, now).await?;
+        record_contact_activity(&transaction, line.user_id, &text.sender, now).await?;
     }
     transaction.commit().await
 }

@@ -15,7 +15,7 @@ const MAX_DAILY_TEXT_COUNT: i32 = 5000;
 
 /// Counts one outbound text. Returns false, and counts nothing, when the cap is reached.
 pub async fn try_count_text(
-    transaction: &mut Transaction,
+    transaction: &Transaction,
     line: &Line,
     now: Timestamp,
 ) -> ApiResult<bool> {
@@ -31,17 +31,13 @@ pub async fn try_count_text(
     .bind::<Timestamptz>("next_midnight", get_next_midnight(&line.timezone, now)?)
     .bind::<Timestamptz>("now", now)
     .bind::<Integer>("max_count", MAX_DAILY_TEXT_COUNT)
-    .execute(transaction)
+    .execute(&mut &**transaction)
     .await?;
     Ok(changed_row_count > 0)
 }
 
 /// Counts one outbound text, or fails with `daily_limit_reached`.
-pub async fn count_text(
-    transaction: &mut Transaction,
-    line: &Line,
-    now: Timestamp,
-) -> ApiResult<()> {
+pub async fn count_text(transaction: &Transaction, line: &Line, now: Timestamp) -> ApiResult<()> {
     if try_count_text(transaction, line, now).await? {
         return Ok(());
     }

@@ -63,7 +63,7 @@ pub async fn build_message(state: &AppState, row: MessageRow) -> ApiResult<Messa
 
 /// Stores a queued message. Fails with `NotFound` when its ID is taken.
 pub async fn insert_outbound_message(
-    connection: &mut Connection,
+    mut connection: &Connection,
     message: &NewMessage<'_>,
     origin: MessageOrigin,
 ) -> QueryResult<MessageRow> {
@@ -86,7 +86,7 @@ pub async fn insert_outbound_message(
         .on_conflict(messages::id)
         .do_nothing()
         .returning(MessageRow::as_returning())
-        .get_result(connection)
+        .get_result(&mut connection)
         .await
 }
 

@@ -57,7 +57,7 @@ pub async fn retry_message(
         // A concurrent retry or a late receipt came first. The transaction rolls back.
         return get_message_row(&mut transaction, user_id, message_id).await;
     };
-    count_text(&mut transaction, &line, now).await?;
+    count_text(&transaction, &line, now).await?;
     enqueue_delivery(&mut transaction, &queued_row).await?;
     transaction.commit().await?;
     Ok(queued_row)

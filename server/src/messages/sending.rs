@@ -1,5 +1,6 @@
 //! Texts that the owner writes.
 
+use futures_util::{TryFutureExt, try_join};
 use jiff::Timestamp;
 
 use super::{
@@ -72,10 +73,12 @@ async fn enqueue_new_message(
         attachment_ids: &request.attachment_ids,
         at,
     };
-    let row = insert_outbound_message(&mut transaction, &message, MessageOrigin::Manual).await?;
-    count_text(&mut transaction, &line, now).await?;
+    let (row, (), ()) = try_join!(
+        insert_outbound_message(&transaction, &message, MessageOrigin::Manual).err_into(),
+        count_text(&transaction, &line, now),
+        record_contact_activity(&transaction, user_id, &recipient, at).err_into(),
+    )?;
     enqueue_delivery(&mut transaction, &row).await?;
-    record_contact_activity(&mut transaction, user_id, &recipient, at).await?;
     transaction.commit().await?;
     Ok(row)
 }

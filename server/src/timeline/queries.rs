@@ -2,6 +2,7 @@ use std::cmp::Reverse;
 
 use diesel::{dsl::auto_type, prelude::*};
 use diesel_async::RunQueryDsl;
+use futures_util::try_join;
 use jiff::Timestamp;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
@@ -78,15 +79,19 @@ pub async fn load_items(
     range: ItemRange,
     limit: i64,
 ) -> ApiResult<Vec<TimelineItem>> {
-    let mut connection = state.get_connection().await?;
+    let connection = state.get_connection().await?;
     let (mut message_rows, mut calls) = (Vec::new(), Vec::new());
     // One query per thread reads its index in order. `= ANY` would sort the whole history.
     for &thread_id in thread_ids {
         let message_query = query_range!(messages::table, messages, user_id, thread_id, range)
             .select(MessageRow::as_select());
-        message_rows.extend(message_query.limit(limit).load(&mut connection).await?);
         let call_query = query_range!(join_call_tables(), calls, user_id, thread_id, range);
-        calls.extend(load_calls(state, &mut connection, call_query.limit(limit)).await?);
+        let (thread_message_rows, thread_calls) = try_join!(
+            message_query.limit(limit).load(&mut &*connection),
+            load_calls(state, &connection, call_query.limit(limit)),
+        )?;
+        message_rows.extend(thread_message_rows);
+        calls.extend(thread_calls);
     }
     drop(connection);
 

@@ -134,7 +134,7 @@ async fn store_demo_call(
     if age_minutes <= MAX_UNREAD_AGE {
         set_needs_reply(&mut transaction, user_id, header.thread_id, header.at).await?;
     }
-    record_contact_activity(&mut transaction, user_id, &header.remote_number, header.at).await?;
+    record_contact_activity(&transaction, user_id, &header.remote_number, header.at).await?;
     transaction.commit().await?;
     if let Screened(name, _) = kind {
         store_name(state, &header, &build_transcribable_audio(name)).await?;

@@ -150,7 +150,7 @@ pub async fn store_demo_text(state: &AppState, user_id: UserId, text: DemoText) 
     if matches!(kind, Unanswered) {
         set_needs_reply(&mut transaction, user_id, thread_id, at).await?;
     }
-    record_contact_activity(&mut transaction, user_id, remote_number, at).await?;
+    record_contact_activity(&transaction, user_id, remote_number, at).await?;
     transaction.commit().await
 }
 

@@ -40,7 +40,7 @@ pub async fn update_number_flags(
     let mut transaction = state.begin_transaction().await?;
     lock_user(&mut transaction, user_id).await?;
     let address = parse_remote_number(&mut transaction, user_id, &changes.remote_number).await?;
-    let party = get_remote_party(&mut transaction, user_id, &address).await?;
+    let party = get_remote_party(&transaction, user_id, &address).await?;
     let contact_phones = match party.contact {
         Some(contact) => {
             get_contact(&mut transaction, user_id, contact.id)
@@ -65,7 +65,7 @@ pub async fn update_number_flags(
             .execute(&mut transaction)
             .await?;
     }
-    let party = get_remote_party(&mut transaction, user_id, &address).await?;
+    let party = get_remote_party(&transaction, user_id, &address).await?;
     transaction.publish_event(user_id, Event::ContactsChanged);
     transaction.commit().await?;
     Ok(party)

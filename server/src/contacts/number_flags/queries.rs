@@ -17,7 +17,7 @@ use crate::{
 
 /// Reads the contact and the flags of `remote_number` in one query.
 pub async fn get_remote_party(
-    connection: &mut Connection,
+    mut connection: &Connection,
     user_id: UserId,
     remote_number: &RemoteAddress,
 ) -> QueryResult<RemoteParty> {
@@ -36,7 +36,7 @@ pub async fn get_remote_party(
             Option::<ContactSummary>::as_select(),
             Option::<NumberFlags>::as_select(),
         ))
-        .get_result(connection)
+        .get_result(&mut connection)
         .await?;
     Ok(RemoteParty {
         contact,

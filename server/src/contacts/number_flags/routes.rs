@@ -35,7 +35,7 @@ async fn get_number_flags(
 ) -> ApiResult<Json<RemoteParty>> {
     let mut connection = state.get_connection().await?;
     let address = parse_remote_number(&mut connection, owner.user_id, &query.remote_number).await?;
-    let party = get_remote_party(&mut connection, owner.user_id, &address).await?;
+    let party = get_remote_party(&connection, owner.user_id, &address).await?;
     Ok(Json(party))
 }
 

@@ -47,7 +47,7 @@ async fn activity_order_ends_with_contacts_that_have_no_activity() {
     let owner = create_owner_with_contacts(&app, &["Zoe", "Ana"]).await;
     let (zoe_number, now) = ("+14155550100".to_owned().into(), app.state.now());
     record_contact_activity(
-        &mut *app.get_connection().await,
+        &*app.get_connection().await,
         owner.user_id,
         &zoe_number,
         now,
