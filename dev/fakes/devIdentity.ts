@@ -3,7 +3,7 @@ import type { IdentityService } from '../../src/services/identity';
 export const DEMO_EMAIL = 'sam@example.com';
 
 /**
- * Gets ID tokens from the dev server's stand-in issuer. `selectEmail` replaces the provider's
+ * Gets credentials from the dev server's stand-in issuer. `selectEmail` replaces the provider's
  * account picker, and returns null to cancel.
  */
 export function createDevIdentityService(
@@ -13,7 +13,7 @@ export function createDevIdentityService(
   return {
     listProviders: () => ['apple', 'google'],
 
-    async requestIdToken(provider, nonce) {
+    async requestCredential(provider, nonce) {
       const email = selectEmail();
       if (email === null) {
         return null;
@@ -23,7 +23,7 @@ export function createDevIdentityService(
         headers: { 'Content-Type': 'application/json' },
         body: JSON.stringify({ provider, nonce, email }),
       });
-      return (await response.json()).idToken;
+      return response.json();
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../src/api/types';
-import type { IdentityProvider } from '../../src/services/identity';
+import type { IdentityCredential, IdentityProvider } from '../../src/services/identity';
 import type { Services } from '../../src/services/services';
 import { createInMemoryApi } from '../fakes/api';
 import { buildAccount, TEST_SESSION } from '../fakes/api/account';
@@ -32,7 +32,9 @@ export function createTestApp({ account, isSignedIn = true }: TestAppOptions = {
     tokenStorage: new FakeTokenStorage(isSignedIn ? { ...TEST_SESSION } : null),
     identity: {
       listProviders: jest.fn((): IdentityProvider[] => ['apple', 'google']),
-      requestIdToken: jest.fn(async (): Promise<string | null> => 'test-id-token'),
+      requestCredential: jest.fn(async (): Promise<IdentityCredential | null> => ({
+        idToken: 'test-id-token',
+      })),
     },
     push: new FakePushService(),
     createSubscriptionService: () => subscriptions,

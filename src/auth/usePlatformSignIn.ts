@@ -16,12 +16,14 @@ export function usePlatformSignIn(settings: SignInProviders) {
   return useMutation({
     async mutationFn(provider: IdentityProvider) {
       const { nonce } = await getData(api.POST('/auth/nonce'));
-      const idToken = await identity.requestIdToken(provider, nonce, settings);
-      if (idToken === null) {
+      const credential = await identity.requestCredential(provider, nonce, settings);
+      if (credential === null) {
         return;
       }
 
-      const result = await getData(api.POST('/auth/platform', { body: { provider, idToken } }));
+      const result = await getData(
+        api.POST('/auth/platform', { body: { provider, ...credential } }),
+      );
       if (result.status === 'signed_in') {
         await startSession(tokenStorage, { token: result.token, userId: result.userId });
       } else if (result.email) {

@@ -4,14 +4,20 @@ export type IdentityProvider = 'apple' | 'google';
 
 export type SignInProviders = Schemas['AppConfig']['signInProviders'];
 
+export interface IdentityCredential {
+  idToken: string;
+  /** Apple only. The server needs it to revoke the grant when the account is deleted. */
+  authorizationCode?: string | null;
+}
+
 /** Sign in with Apple or Google. */
 export interface IdentityService {
   /** Lists the providers that the operator has configured and that work on this phone. */
   listProviders(settings: SignInProviders): IdentityProvider[];
-  /** Resolves to an ID token that contains `nonce`, or to null when the owner cancels. */
-  requestIdToken(
+  /** The ID token contains `nonce`. Resolves to null when the owner cancels. */
+  requestCredential(
     provider: IdentityProvider,
     nonce: string,
     settings: SignInProviders,
-  ): Promise<string | null>;
+  ): Promise<IdentityCredential | null>;
 }

@@ -9,7 +9,7 @@ use shopbell::{
 };
 use url::Url;
 
-use crate::fakes::{identity, square};
+use crate::fakes::{apple_grants, identity, square};
 
 pub const DEFAULT_DATABASE_URL: &str = "postgres://localhost/shopbell_dev";
 const DEFAULT_STORAGE_URL: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/../.data/storage");
@@ -66,10 +66,13 @@ impl DevOptions {
             },
             identity: IdentityConfig {
                 apple_client_id: Some(identity::CLIENT_ID.into()),
-                apple_jwks_url: public_url.join("/dev/identity/keys")?,
+                apple_team_id: Some(apple_grants::TEAM_ID.into()),
+                apple_key_id: Some(apple_grants::KEY_ID.into()),
+                apple_key: Some(apple_grants::get_developer_key()?),
+                apple_url: public_url.join("/dev/identity")?,
                 google_ios_client_id: Some(identity::CLIENT_ID.into()),
                 google_android_client_id: Some(identity::CLIENT_ID.into()),
-                google_jwks_url: public_url.join("/dev/identity/keys")?,
+                google_jwks_url: public_url.join("/dev/identity/auth/keys")?,
             },
             calls: CallConfig {
                 media_public_ip: self.host,

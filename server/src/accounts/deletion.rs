@@ -9,15 +9,14 @@ use diesel_async::RunQueryDsl;
 use serde::{Deserialize, Serialize};
 
 use crate::{
-    auth::EmailAddress,
+    auth::{EmailAddress, unlink_identities},
     contacts::enqueue_square_revocation,
     db::{
         Connection,
         ids::UserId,
         rate_limit::delete_subject_windows,
         schema::{
-            calls, jobs, phone_numbers, platform_identities, sessions, sign_in_codes,
-            smpp_inbound_segments, users,
+            calls, jobs, phone_numbers, sessions, sign_in_codes, smpp_inbound_segments, users,
         },
     },
     error::ApiResult,
@@ -35,14 +34,12 @@ pub async fn close_account(state: &AppState, user_id: UserId) -> ApiResult<()> {
     diesel::delete(sessions::table.filter(sessions::user_id.eq(user_id)))
         .execute(&mut transaction)
         .await?;
-    diesel::delete(platform_identities::table.filter(platform_identities::user_id.eq(user_id)))
-        .execute(&mut transaction)
-        .await?;
     // Queued texts and campaigns advance only through their jobs.
     diesel::delete(jobs::table.filter(jobs::user_id.eq(user_id)))
         .execute(&mut transaction)
         .await?;
     release_number(&mut transaction, user_id, state.now()).await?;
+    unlink_identities(&mut transaction, user_id).await?;
     enqueue_square_revocation(&mut transaction, user_id).await?;
     transaction
         .enqueue_job(NewJob::new(user_id, &EraseAccount { user_id }))

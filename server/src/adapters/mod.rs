@@ -1,6 +1,5 @@
 //! Production implementations of the `providers` traits. An adapter imports no feature.
 
-mod http_client;
 pub mod inventory;
 pub mod messaging;
 pub mod mm7;

@@ -2,7 +2,7 @@
 
 mod client_limit;
 mod email_address;
-mod maintenance;
+mod jobs;
 mod models;
 mod platform;
 mod queries;
@@ -14,9 +14,11 @@ mod sign_up;
 pub use self::{
     client_limit::SignInLimiter,
     email_address::EmailAddress,
-    maintenance::register_jobs,
+    jobs::register_jobs,
     models::User,
-    platform::{IdTokenVerifier, IdentityConfig, IdentityProvider, SignInProviders},
+    platform::{
+        IdTokenVerifier, IdentityConfig, IdentityProvider, SignInProviders, unlink_identities,
+    },
     queries::{find_user_by_email, get_user, insert_user, lock_user, set_suspension},
     routes::configure_routes,
     sessions::{Owner, authenticate_token, create_session},

@@ -302,6 +302,7 @@ diesel::table! {
         issuer -> Text,
         subject -> Text,
         user_id -> Uuid,
+        encrypted_refresh_token -> Nullable<Bytea>,
     }
 }
 

@@ -1,5 +1,6 @@
 //! HTTP plumbing that every feature shares.
 
+pub mod client;
 pub mod client_address;
 pub mod extractor_errors;
 pub mod file_response;

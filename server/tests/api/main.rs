@@ -2,6 +2,7 @@
 
 mod account_deletion;
 mod adapters;
+mod apple_grants;
 mod auth;
 mod availability;
 mod businesses;

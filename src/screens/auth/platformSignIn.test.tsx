@@ -35,11 +35,21 @@ test('an ID token with the server’s nonce signs in', async () => {
   await continueWithApple();
 
   await screen.findByRole('tab', { name: 'Business' });
-  expect(app.services.identity.requestIdToken).toHaveBeenCalledWith(
+  expect(app.services.identity.requestCredential).toHaveBeenCalledWith(
     'apple',
     'test-nonce',
     expect.anything(),
   );
+});
+
+test('Apple’s authorization code is sent with the token', async () => {
+  const credential = { idToken: 'token', authorizationCode: 'code' };
+  app.services.identity.requestCredential.mockResolvedValue(credential);
+
+  await continueWithApple();
+
+  await screen.findByRole('tab', { name: 'Business' });
+  expect(app.server.getRequests('post', '/auth/platform')[0]?.body).toMatchObject(credential);
 });
 
 test('a provider that is not offered has no button', async () => {
@@ -52,11 +62,11 @@ test('a provider that is not offered has no button', async () => {
 });
 
 test('a cancelled sign-in sends no token', async () => {
-  app.services.identity.requestIdToken.mockResolvedValue(null);
+  app.services.identity.requestCredential.mockResolvedValue(null);
 
   await continueWithApple();
 
-  await waitFor(() => expect(app.services.identity.requestIdToken).toHaveBeenCalled());
+  await waitFor(() => expect(app.services.identity.requestCredential).toHaveBeenCalled());
   await screen.findByRole('button', { name: 'Continue with Apple', disabled: false });
   expect(app.server.getRequests('post', '/auth/platform')).toEqual([]);
 });

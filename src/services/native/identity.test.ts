@@ -30,32 +30,33 @@ test('providers that the operator has not configured are not offered', () => {
 describe('Apple', () => {
   const signInAsync = jest.mocked(AppleAuthentication.signInAsync);
 
-  test('the token is requested with the nonce', async () => {
+  test('a request with the nonce gives the token and its authorization code', async () => {
     signInAsync.mockImplementation(async (options) => ({
       identityToken: `token-with-${options?.nonce}`,
       user: 'apple-user',
       state: null,
       fullName: null,
       email: null,
-      authorizationCode: null,
+      authorizationCode: 'code',
       realUserStatus: AppleAuthentication.AppleAuthenticationUserDetectionStatus.UNKNOWN,
     }));
 
-    expect(await nativeIdentity.requestIdToken('apple', 'nonce', settings)).toBe(
-      'token-with-nonce',
-    );
+    expect(await nativeIdentity.requestCredential('apple', 'nonce', settings)).toEqual({
+      idToken: 'token-with-nonce',
+      authorizationCode: 'code',
+    });
   });
 
   test('cancelling gives no token', async () => {
     signInAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_REQUEST_CANCELED' }));
 
-    expect(await nativeIdentity.requestIdToken('apple', 'nonce', settings)).toBeNull();
+    expect(await nativeIdentity.requestCredential('apple', 'nonce', settings)).toBeNull();
   });
 
   test('any other failure is passed on', async () => {
     signInAsync.mockRejectedValue(new Error('not handled'));
 
-    await expect(nativeIdentity.requestIdToken('apple', 'nonce', settings)).rejects.toThrow(
+    await expect(nativeIdentity.requestCredential('apple', 'nonce', settings)).rejects.toThrow(
       'not handled',
     );
   });
@@ -76,13 +77,15 @@ describe('Google', () => {
         async ({ code }) => new TokenResponse({ accessToken: '', idToken: `token-for-${code}` }),
       );
 
-    expect(await nativeIdentity.requestIdToken('google', 'nonce', settings)).toBe('token-for-code');
+    expect(await nativeIdentity.requestCredential('google', 'nonce', settings)).toEqual({
+      idToken: 'token-for-code',
+    });
     expect(promptAsync.mock.contexts[0]).toMatchObject({ extraParams: { nonce: 'nonce' } });
   });
 
   test('closing the browser gives no token', async () => {
     jest.spyOn(AuthRequest.prototype, 'promptAsync').mockResolvedValue({ type: 'cancel' });
 
-    expect(await nativeIdentity.requestIdToken('google', 'nonce', settings)).toBeNull();
+    expect(await nativeIdentity.requestCredential('google', 'nonce', settings)).toBeNull();
   });
 });

@@ -3,7 +3,12 @@ import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import type { IdentityProvider, IdentityService, SignInProviders } from '../identity';
+import type {
+  IdentityCredential,
+  IdentityProvider,
+  IdentityService,
+  SignInProviders,
+} from '../identity';
 
 const GOOGLE_ENDPOINTS = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
@@ -14,10 +19,14 @@ function getGoogleClientId({ google }: SignInProviders) {
   return Platform.OS === 'ios' ? google?.iosClientId : google?.androidClientId;
 }
 
-async function requestAppleIdToken(nonce: string): Promise<string | null> {
+async function requestAppleCredential(nonce: string): Promise<IdentityCredential | null> {
   try {
     const requestedScopes = [AppleAuthentication.AppleAuthenticationScope.EMAIL];
-    return (await AppleAuthentication.signInAsync({ nonce, requestedScopes })).identityToken;
+    const { identityToken, authorizationCode } = await AppleAuthentication.signInAsync({
+      nonce,
+      requestedScopes,
+    });
+    return identityToken ? { idToken: identityToken, authorizationCode } : null;
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') {
       return null;
@@ -27,10 +36,10 @@ async function requestAppleIdToken(nonce: string): Promise<string | null> {
 }
 
 /** Runs the authorization code flow with PKCE, which needs no client secret. */
-async function requestGoogleIdToken(
+async function requestGoogleCredential(
   nonce: string,
   settings: SignInProviders,
-): Promise<string | null> {
+): Promise<IdentityCredential | null> {
   const clientId = getGoogleClientId(settings);
   if (!clientId) {
     throw new Error(`signInProviders has no Google client ID for ${Platform.OS}`);
@@ -61,7 +70,7 @@ async function requestGoogleIdToken(
     },
     GOOGLE_ENDPOINTS,
   );
-  return idToken ?? null;
+  return idToken ? { idToken } : null;
 }
 
 export const nativeIdentity: IdentityService = {
@@ -76,6 +85,6 @@ export const nativeIdentity: IdentityService = {
     return providers;
   },
 
-  requestIdToken: (provider, nonce, settings) =>
-    provider === 'apple' ? requestAppleIdToken(nonce) : requestGoogleIdToken(nonce, settings),
+  requestCredential: (provider, nonce, settings) =>
+    provider === 'apple' ? requestAppleCredential(nonce) : requestGoogleCredential(nonce, settings),
 };

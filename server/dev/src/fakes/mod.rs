@@ -1,5 +1,6 @@
 //! Stand-ins for every provider.
 
+pub mod apple_grants;
 pub mod clock;
 pub mod faults;
 pub mod identity;
@@ -21,6 +22,7 @@ pub struct Fakes {
     pub faults: faults::SharedFaults,
     pub clock: Arc<clock::FakeClock>,
     pub issuer: identity::FakeIssuer,
+    pub apple_grants: Mutex<apple_grants::FakeAppleGrants>,
     pub mail: Arc<mail::FakeMail>,
     pub messaging: Arc<messaging::FakeMessaging>,
     pub numbers: Arc<numbers::FakeNumbers>,
@@ -35,6 +37,7 @@ impl Fakes {
         let clock = Arc::<clock::FakeClock>::default();
         Self {
             issuer: identity::FakeIssuer::default(),
+            apple_grants: Mutex::default(),
             mail: Arc::default(),
             messaging: Arc::new(messaging::FakeMessaging::new(
                 database.clone(),

@@ -15,10 +15,10 @@ use crate::fakes::{Fakes, identity::CLIENT_ID};
 const TOKEN_LIFETIME_SECONDS: i64 = 300;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_signing_keys).service(create_id_token);
+    config.service(get_signing_keys).service(create_credential);
 }
 
-#[get("/dev/identity/keys")]
+#[get("/dev/identity/auth/keys")]
 async fn get_signing_keys(fakes: Data<Fakes>) -> HttpResponse {
     HttpResponse::Ok()
         .insert_header((CACHE_CONTROL, "public, max-age=600"))
@@ -26,7 +26,7 @@ async fn get_signing_keys(fakes: Data<Fakes>) -> HttpResponse {
 }
 
 #[derive(Deserialize)]
-struct IdTokenRequest {
+struct CredentialRequest {
     provider: IdentityProvider,
     email: Option<String>,
     /// `nonce`, and any claim to override.
@@ -35,10 +35,10 @@ struct IdTokenRequest {
 }
 
 #[post("/dev/identity/tokens")]
-async fn create_id_token(
+async fn create_credential(
     state: AppState,
     fakes: Data<Fakes>,
-    request: Json<IdTokenRequest>,
+    request: Json<CredentialRequest>,
 ) -> ApiResult<Json<Value>> {
     let email = request.email.as_deref();
     let mut claims = json!({
@@ -53,7 +53,10 @@ async fn create_id_token(
     for (name, value) in &request.claims {
         claims[name] = value.clone();
     }
-    Ok(Json(
-        json!({ "idToken": fakes.issuer.sign_token(&claims)? }),
-    ))
+    let mut credential = json!({ "idToken": fakes.issuer.sign_token(&claims)? });
+    if request.provider == IdentityProvider::Apple {
+        let code = fakes.apple_grants.lock().issue_authorization_code();
+        credential["authorizationCode"] = code.into();
+    }
+    Ok(Json(credential))
 }

@@ -18,5 +18,6 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     messages::configure_routes(config);
     identity::configure_routes(config);
     simulator::configure_routes(config);
+    crate::fakes::apple_grants::configure_routes(config);
     crate::fakes::square::configure_routes(config);
 }

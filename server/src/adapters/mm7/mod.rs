@@ -16,7 +16,7 @@ use secrecy::{ExposeSecret, SecretString};
 use url::Url;
 
 use self::{mime::MimeBody, route::RouteConfig};
-use super::http_client::build_http_client;
+use crate::http::client::build_http_client;
 use crate::{
     phone::Country,
     providers::messaging::{OutboundMessage, RejectionReason, SendError},

@@ -13,7 +13,7 @@ use serde_json::{Value, json};
 use url::Url;
 
 use self::payloads::PayloadBuilder;
-use super::http_client::{append_path, build_http_client};
+use crate::http::client::{append_path, build_http_client};
 use crate::providers::{
     clock::Clock,
     push::{DevicePlatform, PushDevice, PushError, PushNotification, PushProvider},

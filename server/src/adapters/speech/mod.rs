@@ -15,7 +15,7 @@ use serde::Deserialize;
 use serde_json::json;
 use url::Url;
 
-use super::http_client::{append_path, build_http_client};
+use crate::http::client::{append_path, build_http_client};
 use crate::{providers::speech::SpeechProvider, text::normalize_line};
 
 /// A server without a GPU can need as long as the voicemail lasts.

@@ -1,4 +1,5 @@
 use clap::Args;
+use jsonwebtoken::EncodingKey;
 use serde::{Deserialize, Serialize};
 use url::Url;
 use utoipa::ToSchema;
@@ -24,12 +25,24 @@ impl IdentityProvider {
 #[derive(Args, Clone, Debug)]
 pub struct IdentityConfig {
     /// The iOS app's bundle identifier. Enables Sign in with Apple.
-    #[arg(long, env)]
+    #[arg(long, env, requires_all = ["apple_team_id", "apple_key_id", "apple_key"])]
     pub apple_client_id: Option<String>,
 
-    /// Address of Apple's signing keys.
-    #[arg(long, env, default_value = "https://appleid.apple.com/auth/keys")]
-    pub apple_jwks_url: Url,
+    /// ID of the Apple developer team.
+    #[arg(long, env)]
+    pub apple_team_id: Option<String>,
+
+    /// ID of the key in APPLE_KEY_FILE.
+    #[arg(long, env)]
+    pub apple_key_id: Option<String>,
+
+    /// Path of the Sign in with Apple private key (.p8). Account deletion revokes grants with it.
+    #[arg(long = "apple-key-file", env = "APPLE_KEY_FILE", value_parser = read_private_key)]
+    pub apple_key: Option<EncodingKey>,
+
+    /// Address of the Sign in with Apple REST API.
+    #[arg(long, env, default_value = "https://appleid.apple.com")]
+    pub apple_url: Url,
 
     /// OAuth client ID of the iOS app. Enables Google sign-in on iOS.
     #[arg(long, env)]
@@ -46,6 +59,10 @@ pub struct IdentityConfig {
         default_value = "https://www.googleapis.com/oauth2/v3/certs"
     )]
     pub google_jwks_url: Url,
+}
+
+fn read_private_key(path: &str) -> anyhow::Result<EncodingKey> {
+    Ok(EncodingKey::from_ec_pem(&std::fs::read(path)?)?)
 }
 
 impl IdentityConfig {

@@ -10,6 +10,7 @@ use super::{IdentityConfig, IdentityProvider, identities::Identity, key_cache::K
 use crate::{
     auth::EmailAddress,
     error::{ApiError, ApiResult, ErrorCode},
+    http::client::append_path,
 };
 
 pub struct IdTokenVerifier {
@@ -54,7 +55,7 @@ impl Claims {
 impl IdTokenVerifier {
     pub fn new(config: &IdentityConfig) -> Self {
         Self {
-            apple_keys: KeyCache::new(config.apple_jwks_url.clone()),
+            apple_keys: KeyCache::new(append_path(&config.apple_url, "/auth/keys")),
             google_keys: KeyCache::new(config.google_jwks_url.clone()),
             config: config.clone(),
         }
@@ -82,6 +83,7 @@ impl IdTokenVerifier {
             identity: Identity {
                 issuer: provider.get_issuers()[0].to_owned(),
                 subject: claims.sub,
+                encrypted_refresh_token: None,
             },
         })
     }

@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use super::{
     IdTokenVerifier, IdentityProvider,
+    apple_grants::fetch_encrypted_refresh_token,
     nonces::issue_nonce,
     sign_in::{PlatformSignIn, sign_in_with_token},
 };
@@ -32,6 +33,8 @@ struct SignInNonce {
 struct PlatformSignInRequest {
     provider: IdentityProvider,
     id_token: String,
+    /// Apple only. Lets the server revoke the grant when the account is deleted.
+    authorization_code: Option<String>,
 }
 
 /// Issues the nonce that the app passes to Apple or Google. It works once, for 10 minutes.
@@ -54,8 +57,11 @@ async fn sign_in_with_platform(
     verifier: Data<IdTokenVerifier>,
     request: Json<PlatformSignInRequest>,
 ) -> ApiResult<Json<PlatformSignIn>> {
-    let token = verifier
+    let mut token = verifier
         .verify_token(request.provider, &request.id_token, state.now())
         .await?;
+    if let (IdentityProvider::Apple, Some(code)) = (request.provider, &request.authorization_code) {
+        token.identity.encrypted_refresh_token = fetch_encrypted_refresh_token(&state, code).await;
+    }
     Ok(Json(sign_in_with_token(&state, client, token).await?))
 }

@@ -3,7 +3,7 @@ use utoipa::ToSchema;
 
 use super::{
     id_token::VerifiedIdToken,
-    identities::{create_link_token, find_linked_user_id, link_identity},
+    identities::{create_link_token, find_linked_user_id, link_identity, update_refresh_token},
     nonces::consume_nonce,
 };
 use crate::{
@@ -64,6 +64,7 @@ async fn resolve_user(
 ) -> ApiResult<Option<UserId>> {
     let identity = &id_token.identity;
     if let Some(user_id) = find_linked_user_id(connection, identity).await? {
+        update_refresh_token(connection, identity).await?;
         return Ok(Some(user_id));
     }
     let Some(email) = id_token

@@ -16,6 +16,7 @@ use url::Url;
 use crate::{
     config::Config,
     error::{ApiError, ApiResult},
+    http::client::append_path,
 };
 
 const API_VERSION: &str = "2026-12-16";
@@ -119,7 +120,7 @@ impl<'a> SquareClient<'a> {
 
     /// Square redirects from this page to the URL that is registered for the application.
     pub fn build_authorization_url(&self, state: &str) -> Url {
-        let mut url = self.build_url("/oauth2/authorize");
+        let mut url = append_path(self.base_url, "/oauth2/authorize");
         url.query_pairs_mut().extend_pairs([
             ("client_id", self.application_id),
             ("scope", "CUSTOMERS_READ"),
@@ -180,15 +181,9 @@ impl<'a> SquareClient<'a> {
 
     fn build_request(&self, path: &str, body: &Value) -> RequestBuilder {
         HTTP_CLIENT
-            .post(self.build_url(path))
+            .post(append_path(self.base_url, path))
             .header("Square-Version", API_VERSION)
             .json(body)
-    }
-
-    fn build_url(&self, path: &str) -> Url {
-        let mut url = self.base_url.clone();
-        url.set_path(&[self.base_url.path().trim_end_matches('/'), path].concat());
-        url
     }
 }
 

@@ -1,6 +1,9 @@
 use serde::{Deserialize, Serialize};
 
-use super::{platform::delete_expired_nonces, sign_in_codes::delete_expired_codes};
+use super::{
+    platform::{RevokeAppleGrant, delete_expired_nonces},
+    sign_in_codes::delete_expired_codes,
+};
 use crate::{
     db::rate_limit::delete_ended_windows,
     jobs::{Job, JobRegistry},
@@ -9,6 +12,7 @@ use crate::{
 
 pub fn register_jobs(registry: &mut JobRegistry) {
     registry.register_maintenance(DeleteExpiredSignInData);
+    registry.register_job::<RevokeAppleGrant>();
 }
 
 #[derive(Serialize, Deserialize)]

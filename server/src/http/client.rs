@@ -1,3 +1,5 @@
+//! Outgoing HTTP requests.
+
 use std::time::Duration;
 
 use anyhow::ensure;

@@ -1,0 +1,1 @@
+ALTER TABLE platform_identities DROP COLUMN encrypted_refresh_token;

@@ -1,0 +1,2 @@
+-- Only Apple identities have one. Account deletion revokes it.
+ALTER TABLE platform_identities ADD COLUMN encrypted_refresh_token bytea;
