@@ -12,7 +12,7 @@ impl BlockingPool {
         Self(Arc::new(Semaphore::new(concurrency)))
     }
 
-    pub async fn run<T: Send + 'static>(
+    pub async fn run_task<T: Send + 'static>(
         &self,
         task: impl FnOnce() -> T + Send + 'static,
     ) -> anyhow::Result<T> {

@@ -89,7 +89,7 @@ impl JwtKey {
         })
     }
 
-    pub fn encode(&self, claims: &impl Serialize) -> anyhow::Result<String> {
+    pub fn encode_token(&self, claims: &impl Serialize) -> anyhow::Result<String> {
         Ok(jsonwebtoken::encode(
             &Header::new(Algorithm::HS256),
             claims,
@@ -97,7 +97,7 @@ impl JwtKey {
         )?)
     }
 
-    pub fn decode<Claims: DeserializeOwned>(&self, token: &str) -> Option<Claims> {
+    pub fn decode_token<Claims: DeserializeOwned>(&self, token: &str) -> Option<Claims> {
         let token_data = jsonwebtoken::decode(token, &self.decoding_key, &self.validation).ok()?;
         Some(token_data.claims)
     }
@@ -190,11 +190,12 @@ mod tests {
         let keys = build_keys("a");
         let token = keys
             .link_tokens
-            .encode(&serde_json::json!({ "sub": "1" }))
+            .encode_token(&serde_json::json!({ "sub": "1" }))
             .unwrap();
 
         assert_eq!(
-            keys.session_tokens.decode::<serde_json::Value>(&token),
+            keys.session_tokens
+                .decode_token::<serde_json::Value>(&token),
             None
         );
     }

@@ -17,8 +17,8 @@ pub fn normalize_identifier(input: &str) -> String {
 
 /// Collapses whitespace and control characters into single spaces, and trims.
 pub fn normalize_line(input: &str) -> String {
-    let words = input.split(|character: char| character.is_whitespace() || character.is_control());
-    words
+    input
+        .split(|character: char| character.is_whitespace() || character.is_control())
         .filter(|word| !word.is_empty())
         .collect::<Vec<_>>()
         .join(" ")

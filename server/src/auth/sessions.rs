@@ -47,7 +47,7 @@ pub async fn create_session(
     Ok(state
         .keys
         .session_tokens
-        .encode(&SessionClaims { sid: session_id })?)
+        .encode_token(&SessionClaims { sid: session_id })?)
 }
 
 pub async fn revoke_session(state: &AppState, owner: Owner) -> ApiResult<()> {
@@ -69,7 +69,7 @@ pub async fn authenticate_token(state: &AppState, token: Option<&str>) -> ApiRes
         )
     };
     let claims: SessionClaims = token
-        .and_then(|token| state.keys.session_tokens.decode(token.trim()))
+        .and_then(|token| state.keys.session_tokens.decode_token(token.trim()))
         .ok_or_else(build_error)?;
     let user_id = sessions::table
         .find(claims.sid)

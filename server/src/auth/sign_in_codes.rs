@@ -61,7 +61,7 @@ async fn store_code(state: &AppState, email: &EmailAddress, code: String) -> Api
                 .to_string(),
         )
     };
-    let code_hash = state.hashing_pool.run(hash_code).await??;
+    let code_hash = state.hashing_pool.run_task(hash_code).await??;
     let values = (
         sign_in_codes::code_hash.eq(&code_hash),
         sign_in_codes::expires_at.eq(state.now() + CODE_LIFETIME),
@@ -106,7 +106,7 @@ pub async fn consume_code(
             .verify_password(code.as_bytes(), &parsed_hash)
             .is_ok()
     };
-    if !state.hashing_pool.run(verify_code).await? {
+    if !state.hashing_pool.run_task(verify_code).await? {
         return Err(ApiError::new(ErrorCode::InvalidCode, "code does not match"));
     }
     let deleted_count = diesel::delete(sign_in_codes::table.find(email))

@@ -84,13 +84,6 @@ impl<T> Page<T> {
             next_cursor: None,
         }
     }
-
-    pub fn map<U>(self, convert_item: impl FnMut(T) -> U) -> Page<U> {
-        Page {
-            items: self.items.into_iter().map(convert_item).collect(),
-            next_cursor: self.next_cursor,
-        }
-    }
 }
 
 #[cfg(test)]

@@ -150,8 +150,9 @@ async fn list_accepted_messages(
         ))
         .load(&mut state.get_connection().await?)
         .await?;
-    let page =
-        Page::from_all(rows).map(|(carrier_ref, to, body, media_count, at)| AcceptedMessage {
+    let messages = rows
+        .into_iter()
+        .map(|(carrier_ref, to, body, media_count, at)| AcceptedMessage {
             media_urls: (0..media_count.unwrap_or(0))
                 .map(|index| format!("/dev/messages/{carrier_ref}/media/{index}"))
                 .collect(),
@@ -160,7 +161,7 @@ async fn list_accepted_messages(
             body,
             at,
         });
-    Ok(Json(page))
+    Ok(Json(Page::from_all(messages.collect())))
 }
 
 #[get("/dev/messages/{carrierRef}/media/{index}")]

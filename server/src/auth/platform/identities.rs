@@ -88,14 +88,14 @@ pub async fn unlink_identities(transaction: &mut Transaction, user_id: UserId) -
 
 /// Returns proof of a verified identity, which the app presents together with an e-mail code.
 pub fn create_link_token(state: &AppState, identity: Identity) -> anyhow::Result<String> {
-    state.keys.link_tokens.encode(&LinkClaims {
+    state.keys.link_tokens.encode_token(&LinkClaims {
         identity,
         expires_at: state.now() + LINK_TOKEN_LIFETIME,
     })
 }
 
 pub fn parse_link_token(state: &AppState, token: &str) -> ApiResult<Identity> {
-    let claims = state.keys.link_tokens.decode::<LinkClaims>(token);
+    let claims = state.keys.link_tokens.decode_token::<LinkClaims>(token);
     claims
         .filter(|claims| state.now() < claims.expires_at)
         .map(|claims| claims.identity)

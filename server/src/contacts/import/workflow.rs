@@ -92,5 +92,5 @@ async fn parse_records(
             .map(|record| parse_record(record, country))
             .collect()
     };
-    Ok(state.media_pool.run(parse_all).await?)
+    Ok(state.media_pool.run_task(parse_all).await?)
 }

@@ -17,7 +17,7 @@ pub async fn build_carrier_media(
         let needs_reduction = row.thumbnail_key.is_some() && content.len() > max_part_size;
         if needs_reduction {
             let reduction = move || reduce_image(&content, max_part_size);
-            content = state.media_pool.run(reduction).await??;
+            content = state.media_pool.run_task(reduction).await??;
         }
         let content_type = if needs_reduction || row.carrier_copy_key.is_some() {
             FileType::Jpeg.get_content_type().to_owned()

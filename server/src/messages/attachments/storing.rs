@@ -65,7 +65,7 @@ pub async fn store_inbound_media(
 async fn convert_image(state: &AppState, content: Bytes) -> ApiResult<ImageVariants> {
     let max_carrier_size = state.providers.messaging.get_max_media_size();
     let conversion = move || build_image_variants(&content, max_carrier_size);
-    state.media_pool.run(conversion).await?
+    state.media_pool.run_task(conversion).await?
 }
 
 fn build_image_attachment(

@@ -26,13 +26,17 @@ const SYNTHESIS_LIMIT: RateLimit = RateLimit {
 pub async fn decode_greeting(state: &AppState, file: Bytes) -> ApiResult<AudioClip> {
     let decoding =
         || decode_audio_file(file, MAX_GREETING_DURATION).map(|clip| clip.normalize_level());
-    let clip = state.media_pool.run(decoding).await?.map_err(|error| {
-        let code = match error {
-            DecodeError::Unsupported => ErrorCode::InvalidAudio,
-            DecodeError::TooLong(_) => ErrorCode::GreetingTooLong,
-        };
-        ApiError::new(code, error.to_string())
-    })?;
+    let clip = state
+        .media_pool
+        .run_task(decoding)
+        .await?
+        .map_err(|error| {
+            let code = match error {
+                DecodeError::Unsupported => ErrorCode::InvalidAudio,
+                DecodeError::TooLong(_) => ErrorCode::GreetingTooLong,
+            };
+            ApiError::new(code, error.to_string())
+        })?;
     if !clip.has_speech() {
         return Err(ApiError::new(
             ErrorCode::GreetingSilent,

@@ -26,7 +26,11 @@ async fn call_connects_while_sign_in_requests_are_queued() {
     let line = TestLine::spawn().await;
     // Takes the hashing pool until the sender is dropped, as an endless backlog would.
     let (_sender, receiver) = std::sync::mpsc::channel::<()>();
-    let backlog = line.app.state.hashing_pool.run(move || receiver.recv());
+    let backlog = line
+        .app
+        .state
+        .hashing_pool
+        .run_task(move || receiver.recv());
     let sign_ins = (0..SIGN_IN_COUNT).map(|index| {
         let request = json!({ "email": format!("{index}@example.com") });
         Box::pin(line.app.post("/auth/code", request))
