@@ -80,6 +80,19 @@ pub fn fold_for_search(input: &str) -> String {
         .collect()
 }
 
+/// Returns the digits of a `query` that is written like part of a phone number.
+pub fn extract_phone_digits(query: &str) -> Option<String> {
+    let digits: String = normalize_identifier(query)
+        .chars()
+        .filter(|character| !is_phone_separator(*character))
+        .collect();
+    (!digits.is_empty() && digits.bytes().all(|byte| byte.is_ascii_digit())).then_some(digits)
+}
+
+fn is_phone_separator(character: char) -> bool {
+    " +()./".contains(character) || character.general_category() == GeneralCategory::DashPunctuation
+}
+
 /// Returns a LIKE pattern that matches any text containing `substring` literally.
 pub fn build_contains_pattern(substring: &str) -> String {
     let escaped_substring = substring
@@ -119,6 +132,23 @@ mod tests {
     #[test]
     fn folding_ignores_case_accents_and_apostrophe_style() {
         assert_eq!(fold_for_search("José’s CAFÉ"), "jose's cafe");
+    }
+
+    #[test]
+    fn only_digits_and_separators_are_a_phone_query() {
+        for (query, expected_digits) in [
+            ("+1 (415) 555‑01", Some("141555501")),
+            ("$85", None),
+            ("20%", None),
+            ("unit 4", None),
+            ("()", None),
+        ] {
+            assert_eq!(
+                extract_phone_digits(query).as_deref(),
+                expected_digits,
+                "{query}"
+            );
+        }
     }
 
     #[test]

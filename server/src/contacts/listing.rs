@@ -22,7 +22,7 @@ use crate::{
     },
     error::ApiResult,
     http::pagination::{Page, PageQuery},
-    text::{build_contains_pattern, fold_for_search, remove_nul},
+    text::{build_contains_pattern, extract_phone_digits, fold_for_search, remove_nul},
 };
 
 type Condition = Box<dyn BoxableExpression<contacts::table, Pg, SqlType = Bool>>;
@@ -88,15 +88,14 @@ impl ContactFilter {
     }
 }
 
-/// A query without letters also matches by its digits, so `(415) 555` finds `+1415555…`.
+/// Part of a phone number also matches by its digits, so `(415) 555` finds `+1415555…`.
 fn build_search_condition(query: &str) -> Condition {
-    let text = fold_for_search(query);
-    let digits: String = text.chars().filter(char::is_ascii_digit).collect();
-    let contains_text = contacts::search_text.like(build_contains_pattern(&text));
-    if digits.is_empty() || text.chars().any(char::is_alphabetic) {
-        return Box::new(contains_text);
+    let contains = |text: &str| contacts::search_text.like(build_contains_pattern(text));
+    let contains_text = contains(&fold_for_search(query));
+    match extract_phone_digits(query) {
+        Some(digits) => Box::new(contains_text.or(contains(&digits))),
+        None => Box::new(contains_text),
     }
-    Box::new(contains_text.or(contacts::search_text.like(build_contains_pattern(&digits))))
 }
 
 impl ContactSort {

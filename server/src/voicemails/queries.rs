@@ -67,13 +67,17 @@ pub async fn search_voicemails(
     state: &AppState,
     connection: &mut Connection,
     user_id: UserId,
-    pattern: &str,
+    text_pattern: &str,
+    number_pattern: Option<&str>,
     limit: i64,
 ) -> QueryResult<Vec<Voicemail>> {
-    let query = voicemails::table
-        .filter(voicemails::search_text.like(pattern))
+    let mut query = voicemails::table
+        .filter(voicemails::search_text.like(text_pattern))
         .limit(limit)
         .into_boxed();
+    if let Some(number_pattern) = number_pattern {
+        query = query.or_filter(voicemails::remote_number.like(number_pattern));
+    }
     load_voicemails(state, connection, user_id, query).await
 }
 

@@ -1,6 +1,6 @@
 use serde_json::{Value, json};
 
-use super::{CUSTOMER, TestLine, collect_field};
+use super::{CUSTOMER, OTHER_CUSTOMER, TestLine, collect_field};
 use crate::{contacts::create_contact, support::ApiClient};
 
 async fn search_bodies(client: &ApiClient, encoded_query: &str) -> Vec<Value> {
@@ -108,4 +108,34 @@ async fn text_larger_than_an_index_entry_is_listed_in_time_order() {
         search_bodies(&line, "water").await,
         ["Any water?", &long_body, "No hot water"]
     );
+}
+
+#[tokio::test]
+async fn digits_of_a_number_find_its_last_text() {
+    let line = TestLine::spawn().await;
+    line.receive_text(CUSTOMER, "First").await;
+    line.receive_text(CUSTOMER, "Last").await;
+    line.receive_text(OTHER_CUSTOMER, "Other").await;
+
+    assert_eq!(search_bodies(&line, "555-0101").await, ["Last"]);
+}
+
+#[tokio::test]
+async fn digits_of_a_blocked_number_find_no_text() {
+    let line = TestLine::spawn().await;
+    line.receive_text(CUSTOMER, "Hello").await;
+
+    line.set_blocked(CUSTOMER, true).await;
+
+    assert!(search_bodies(&line, "0101").await.is_empty());
+}
+
+#[tokio::test]
+async fn price_does_not_match_the_digits_of_a_contact() {
+    let line = TestLine::spawn().await;
+    create_contact(&line, "Nina Waters", &[CUSTOMER]).await;
+
+    let results = line.get("/search?query=$55").await.expect_success();
+
+    assert_eq!(results["contacts"], json!([]));
 }

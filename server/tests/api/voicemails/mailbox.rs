@@ -75,6 +75,17 @@ async fn search_finds_a_transcript_regardless_of_case_and_accents() {
 }
 
 #[tokio::test]
+async fn search_finds_a_voicemail_by_the_digits_of_its_number() {
+    let (line, call) = spawn_line_with_two_voicemails().await;
+
+    let path = format!("/search?query={}", CUSTOMER_NUMBER.trim_start_matches('+'));
+    let results = line.owner.get(&path).await.expect_success();
+
+    assert_eq!(results["voicemails"].as_array().unwrap().len(), 1);
+    assert_eq!(results["voicemails"][0]["callId"], call["id"]);
+}
+
+#[tokio::test]
 async fn deletion_erases_the_audio_and_keeps_the_call() {
     let (line, call) = spawn_line_with_two_voicemails().await;
 
