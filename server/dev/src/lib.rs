@@ -34,6 +34,9 @@ pub async fn start_dev_server(options: DevOptions) -> anyhow::Result<DevServer> 
     let url: Url = format!("http://{}", listener.local_addr()?).parse()?;
 
     let fakes = Data::new(Fakes::new(&database));
+    if let Some(time) = options.frozen_time {
+        fakes.clock.freeze_at(time);
+    }
     let mut providers = fakes.to_providers();
     if !options.speech_enabled {
         providers.speech = None;

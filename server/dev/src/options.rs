@@ -1,6 +1,7 @@
 use std::{net::IpAddr, num::NonZeroUsize};
 
 use clap::{ArgAction, Args};
+use jiff::Timestamp;
 use shopbell::{
     auth::IdentityConfig,
     config::{BillingConfig, CallConfig, Config, HttpConfig, SquareConfig},
@@ -50,6 +51,10 @@ pub struct DevOptions {
     /// Creates the demo business if the database lacks it.
     #[arg(long, env, default_value_t = true, action = ArgAction::Set)]
     pub seed_demo: bool,
+
+    /// Starts with the clock stopped at this time, before any job or lease reads it.
+    #[arg(skip)]
+    pub frozen_time: Option<Timestamp>,
 }
 
 impl DevOptions {

@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use crate::support::TestApp;
+use crate::support::{TestApp, wait_until};
 
 #[tokio::test]
 async fn unknown_route_answers_in_the_error_format() {
@@ -31,15 +31,27 @@ async fn oversized_body_is_refused() {
 }
 
 #[tokio::test]
-async fn health_follows_the_database() {
+async fn health_fails_during_a_database_outage() {
     let app = TestApp::spawn().await;
 
     app.set_database_reachable(false).await;
-    let outage_response = app.get("/health").await;
+
+    app.get("/health")
+        .await
+        .assert_error(503, "service_unavailable");
+}
+
+#[tokio::test]
+async fn health_recovers_after_a_database_outage() {
+    let app = TestApp::spawn().await;
+    app.set_database_reachable(false).await;
+
     app.set_database_reachable(true).await;
 
-    outage_response.assert_error(503, "service_unavailable");
-    assert_eq!(app.get("/health").await.status, 200);
+    wait_until("health succeeds", async || {
+        app.get("/health").await.status == 200
+    })
+    .await;
 }
 
 #[tokio::test]

@@ -27,9 +27,8 @@ async fn post_as_owner_to_two_instances(
     path: &str,
     bodies: Vec<Value>,
 ) -> Vec<ApiResponse> {
-    let second_app = app.spawn_second_instance().await;
     app.advance_clock(SignedDuration::ZERO);
-    second_app.fakes.clock.freeze_at(app.state.now());
+    let second_app = app.spawn_second_instance().await;
     let clients = [owner, &owner.connect_to(&second_app)];
     let requests = clients.iter().cycle().zip(bodies);
     join_all(requests.map(|(client, body)| client.post(path, body))).await

@@ -22,6 +22,13 @@ impl FakeClock {
         *self.0.lock() = Mode::Frozen(time);
     }
 
+    pub fn get_frozen_time(&self) -> Option<Timestamp> {
+        match *self.0.lock() {
+            Mode::Frozen(time) => Some(time),
+            Mode::System | Mode::Offset(_) => None,
+        }
+    }
+
     pub fn reset(&self) {
         *self.0.lock() = Mode::System;
     }

@@ -112,7 +112,8 @@ impl<'a> Owner<'a> {
         }
         // With the notice in the body, the server appends nothing.
         let body = format!("Offer {index}. Reply STOP to opt out.");
-        let draft = json!({ "name": "", "labelIds": [label_id], "body": body });
+        let draft =
+            json!({ "id": Uuid::new_v4(), "name": "", "labelIds": [label_id], "body": body });
         let draft = self.send_request(Method::POST, "/campaigns", draft).await;
         let path = format!("/campaigns/{}/send", get_string(&draft, "id"));
         self.send_request(Method::POST, &path, json!({ "ignoreQuietHours": true }))

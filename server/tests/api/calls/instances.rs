@@ -14,7 +14,6 @@ use crate::support::{TestApp, wait_until};
 /// Returns another instance with the same clock, and `call` as seen through it.
 async fn spawn_peer(line: &TestLine, call: &TestCall) -> (TestApp, TestCall) {
     let peer = line.app.spawn_second_instance().await;
-    peer.fakes.clock.freeze_at(line.app.state.now());
     let client = peer.with_token(line.owner.token.as_ref().unwrap());
     (peer, call.with_client(client))
 }

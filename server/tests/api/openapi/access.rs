@@ -12,8 +12,6 @@ async fn spawn_two_owners() -> [(TestLine, Samples); 2] {
     let line = TestLine::spawn().await;
     let samples = Samples::create_for(&line).await;
     let second_app = line.app.spawn_second_instance().await;
-    // An instance whose clock is ahead would take the other's call for abandoned.
-    second_app.fakes.clock.freeze_at(line.app.state.now());
     let other_line = TestLine::create_on(second_app).await;
     let other_samples = Samples::create_for(&other_line).await;
     [(line, samples), (other_line, other_samples)]

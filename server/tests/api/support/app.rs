@@ -71,27 +71,29 @@ impl TestApp {
             trusted_proxy_count: 0,
             speech_enabled: true,
             seed_demo: false,
+            frozen_time: None,
         };
         configure_options(&mut options);
-        Self::spawn_on(Arc::new(TestData {
+        let data = Arc::new(TestData {
             options,
             storage_directory,
-        }))
-        .await
+        });
+        Self::spawn_on(data, None).await
     }
 
+    /// If this instance's clock is stopped, the second starts with its own stopped at that time.
     pub async fn spawn_second_instance(&self) -> Self {
-        Self::spawn_on(self.data.clone()).await
+        Self::spawn_on(self.data.clone(), self.fakes.clock.get_frozen_time()).await
     }
 
     /// Crashes this instance and starts another, with the system clock, on the same data.
     pub async fn restart(self) -> Self {
         let data = self.data.clone();
         drop(self);
-        Self::spawn_on(data).await
+        Self::spawn_on(data, None).await
     }
 
-    async fn spawn_on(data: Arc<TestData>) -> Self {
+    async fn spawn_on(data: Arc<TestData>, frozen_time: Option<Timestamp>) -> Self {
         let _ = tracing_subscriber::fmt()
             .with_env_filter("warn")
             .with_test_writer()
@@ -101,8 +103,12 @@ impl TestApp {
             .enable_all()
             .build()
             .unwrap();
+        let options = DevOptions {
+            frozen_time,
+            ..data.options.clone()
+        };
         let dev_server = runtime
-            .spawn(start_dev_server(data.options.clone()))
+            .spawn(start_dev_server(options))
             .await
             .unwrap()
             .unwrap();

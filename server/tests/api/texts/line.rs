@@ -21,7 +21,6 @@ pub const PUSH_TOKEN: &str = "owner-phone";
 pub struct TestLine {
     pub app: TestApp,
     pub owner: TestOwner,
-    /// Ahead of the system clock, so that no deadline passes while a new instance starts.
     start_date: Date,
 }
 
@@ -63,7 +62,6 @@ impl TestLine {
     /// Returns the same owner on another instance, whose clock is stopped at the same time.
     pub async fn spawn_second_instance(&self) -> Self {
         let app = self.app.spawn_second_instance().await;
-        app.fakes.clock.freeze_at(self.app.state.now());
         app.fakes
             .messaging
             .set_behavior(SubmitBehavior::AcceptWithoutReceipt);
