@@ -1,20 +1,9 @@
 //! Calls that are in progress when their account is suspended or deleted.
 
-use shopbell::{auth::set_suspension, providers::voice::LegStatus};
+use shopbell::providers::voice::LegStatus;
 use shopbell_dev::fakes::voice::FakeCallState;
 
 use super::fixtures::{CUSTOMER_NUMBER, TestLine, generate_tone};
-
-async fn suspend_account(line: &TestLine) {
-    let mut connection = line.app.get_connection().await;
-    set_suspension(
-        &mut connection,
-        line.owner.user_id,
-        Some(line.app.state.now()),
-    )
-    .await
-    .unwrap();
-}
 
 #[tokio::test]
 async fn suspension_ends_a_connected_call() {
@@ -23,7 +12,7 @@ async fn suspension_ends_a_connected_call() {
     call.report_customer_status(LegStatus::Connected);
     call.wait_for_state("connected").await;
 
-    suspend_account(&line).await;
+    line.app.suspend_owner(&line.owner).await;
 
     call.wait_for_customer_state(FakeCallState::Ended).await;
     assert_eq!(
@@ -37,7 +26,7 @@ async fn suspension_lets_a_ringing_caller_leave_a_voicemail() {
     let line = TestLine::spawn().await;
     let call = line.receive_call().await;
 
-    suspend_account(&line).await;
+    line.app.suspend_owner(&line.owner).await;
     call.wait_for_state("voicemail").await;
     line.speak_after_beep(&call, generate_tone(400.0, 2000))
         .await;

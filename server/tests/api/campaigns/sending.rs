@@ -215,6 +215,25 @@ async fn cancel_during_sending_stops_the_remaining_texts() {
 }
 
 #[tokio::test]
+async fn account_deletion_stops_the_remaining_texts() {
+    let (line, _campaign) = spawn_line_with_started_campaign(3).await;
+
+    line.delete("/account").await.expect_success();
+    run_for_seconds(&line, 3).await;
+
+    assert_eq!(fetch_texted_indexes(&line).await, [0]);
+}
+
+#[tokio::test]
+async fn search_omits_campaign_texts() {
+    let (line, _campaign) = spawn_line_with_started_campaign(1).await;
+
+    let results = line.get("/search?query=Hi").await.expect_success();
+
+    assert_eq!(results["messages"], json!([]));
+}
+
+#[tokio::test]
 async fn owner_is_notified_when_the_campaign_finishes() {
     let (line, campaign) = spawn_line_with_started_campaign(2).await;
 

@@ -3,6 +3,7 @@ use std::{net::Ipv4Addr, num::NonZeroUsize, ops::Deref, path::Path, sync::Arc};
 use jiff::{SignedDuration, Timestamp};
 use serde_json::json;
 use shopbell::{
+    auth::set_suspension,
     calls::CallEngine,
     db::{DatabaseAddress, PooledConnection, ids::UserId},
     jobs::{Queue, count_due_jobs, enqueue_maintenance_jobs},
@@ -139,6 +140,14 @@ impl TestApp {
             .await
             .expect_success();
         self.with_token(session["token"].as_str().unwrap())
+    }
+
+    /// Does what the operator's `suspend` command does.
+    pub async fn suspend_owner(&self, owner: &TestOwner) {
+        let mut connection = self.get_connection().await;
+        set_suspension(&mut connection, owner.user_id, Some(self.state.now()))
+            .await
+            .unwrap();
     }
 
     pub async fn get_connection(&self) -> PooledConnection {

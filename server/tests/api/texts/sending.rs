@@ -164,6 +164,28 @@ async fn expired_subscription_refuses_a_new_text() {
 }
 
 #[tokio::test]
+async fn text_is_sent_during_the_grace_period() {
+    let line = TestLine::spawn().await;
+    line.update_account(json!({ "subscriptionState": "grace" }))
+        .await;
+
+    let message = line.send_text(CUSTOMER, "Hi").await;
+
+    assert_eq!(line.fetch_message(&message).await["status"], "sent");
+}
+
+#[tokio::test]
+async fn suspended_account_refuses_a_new_text() {
+    let line = TestLine::spawn().await;
+
+    line.app.suspend_owner(&line.owner).await;
+
+    line.post_text(CUSTOMER, "Hi")
+        .await
+        .assert_error(403, "account_suspended");
+}
+
+#[tokio::test]
 async fn repeated_request_succeeds_after_the_subscription_expires() {
     let (line, request) = (TestLine::spawn().await, build_request());
     line.post("/messages", request.clone())

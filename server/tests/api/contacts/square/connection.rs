@@ -1,7 +1,7 @@
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use jiff::SignedDuration;
-use shopbell::{contacts::enqueue_square_revocation, db::schema::square_connections};
+use shopbell::db::schema::square_connections;
 
 use super::{assert_not_connected, create_connected_owner};
 use crate::support::TestApp;
@@ -100,15 +100,11 @@ async fn disconnecting_during_an_outage_can_be_repeated() {
 }
 
 #[tokio::test]
-async fn queued_revocation_revokes_the_access() {
+async fn account_deletion_revokes_the_access() {
     let app = TestApp::spawn().await;
     let owner = create_connected_owner(&app).await;
-    let mut transaction = app.state.begin_transaction().await.unwrap();
 
-    enqueue_square_revocation(&mut transaction, owner.user_id)
-        .await
-        .unwrap();
-    transaction.commit().await.unwrap();
+    owner.delete("/account").await.expect_success();
     app.run_due_jobs().await;
 
     assert!(app.fakes.square.lock().grants.is_empty());
