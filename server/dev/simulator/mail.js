@@ -3,9 +3,10 @@ import { createElement, pollValue, sendRequest } from './page.js';
 function renderMail({ to, subject, body }) {
   return createElement(
     'li',
-    { title: body },
+    {},
     createElement('strong', {}, subject),
     createElement('p', { className: 'muted' }, `To ${to}`),
+    createElement('p', { className: 'mail-body' }, body),
   );
 }
 

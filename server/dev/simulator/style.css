@@ -175,6 +175,10 @@ button:disabled {
   white-space: pre-wrap;
 }
 
+.mail-body {
+  white-space: pre-line;
+}
+
 #texts .log {
   height: 260px;
 }

@@ -13,7 +13,7 @@
         <p>Shopbell wants to read your customer directory.</p>
         <form>
           <button value="allow">Allow</button>
-          <button value="deny">Deny</button>
+          <button value="deny" class="secondary">Deny</button>
         </form>
       </section>
     </main>
