@@ -1,13 +1,23 @@
+use aws_lc_rs::signature::{ECDSA_P256_SHA256_FIXED_SIGNING, EcdsaKeyPair};
+use base64::{Engine, prelude::BASE64_STANDARD};
+use clap::Parser;
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use jiff::SignedDuration;
 use serde_json::{Value, json};
-use shopbell::db::schema::platform_identities;
+use shopbell::{auth::IdentityConfig, db::schema::platform_identities};
+use tempfile::NamedTempFile;
 
 use crate::{
     platform_sign_in::{sign_in, verify_link_code},
     support::TestApp,
 };
+
+#[derive(Parser, Debug)]
+struct Settings {
+    #[command(flatten)]
+    identity: IdentityConfig,
+}
 
 async fn sign_in_with_apple(app: &TestApp) -> Value {
     sign_in(app, "apple", json!({})).await.expect_success()
@@ -114,4 +124,29 @@ async fn later_sign_in_stores_a_missing_token() {
     delete_account(&app, &session).await;
 
     assert!(list_refresh_tokens(&app).is_empty());
+}
+
+#[test]
+fn client_id_without_a_key_is_refused() {
+    let error = Settings::try_parse_from(["shopbell", "--apple-client-id=app"]).unwrap_err();
+
+    assert!(error.to_string().contains("--apple-key-file"), "{error}");
+}
+
+#[test]
+fn key_is_read_from_a_pem_file() {
+    let key_pair = EcdsaKeyPair::generate(&ECDSA_P256_SHA256_FIXED_SIGNING).unwrap();
+    let der = key_pair.to_pkcs8v1().unwrap();
+    let file = NamedTempFile::new().unwrap();
+    let content = BASE64_STANDARD.encode(&der);
+    let pem = format!("-----BEGIN PRIVATE KEY-----\n{content}\n-----END PRIVATE KEY-----");
+    std::fs::write(&file, pem).unwrap();
+
+    let argument = format!("--apple-key-file={}", file.path().display());
+    let settings = Settings::try_parse_from(["shopbell", &argument]).unwrap();
+
+    assert_eq!(
+        settings.identity.apple_key.unwrap().as_bytes(),
+        der.as_ref()
+    );
 }

@@ -21,6 +21,7 @@ pub const PUSH_TOKEN: &str = "owner-phone";
 pub struct TestLine {
     pub app: TestApp,
     pub owner: TestOwner,
+    /// Ahead of the system clock, on which the owner is created.
     start_date: Date,
 }
 
