@@ -60,7 +60,7 @@ impl SignatureKey {
         Ok(Self::new(secret.as_bytes()))
     }
 
-    pub fn sign(&self, message: impl AsRef<[u8]>) -> String {
+    pub fn sign_message(&self, message: impl AsRef<[u8]>) -> String {
         hex::encode(hmac::sign(&self.0, message.as_ref()))
     }
 

@@ -94,8 +94,8 @@ impl ServeOptions {
             route_messaging.configure_routes(config)
         })
         .await?;
-        trunk.start(server.carrier_event_handler.clone())?;
-        messaging.start(server.carrier_event_handler.clone());
+        trunk.start_receiving(server.carrier_event_handler.clone())?;
+        messaging.start_receiving(server.carrier_event_handler.clone());
 
         tokio::select! {
             _ = termination.recv() => {}

@@ -13,7 +13,7 @@ pub fn sign_media_url(signature_key: &SignatureKey, key: &StorageKey, now: Times
     let unsigned_url = build_unsigned_url(key, expires);
     format!(
         "{unsigned_url}&signature={}",
-        signature_key.sign(&unsigned_url)
+        signature_key.sign_message(&unsigned_url)
     )
 }
 

@@ -45,7 +45,7 @@ pub fn build_billing_link(state: &AppState, user_id: UserId) -> Url {
             &state
                 .keys
                 .billing
-                .sign(build_link_message(user_id, expires)),
+                .sign_message(build_link_message(user_id, expires)),
         );
     url
 }

@@ -76,7 +76,7 @@ async fn send_webhook(state: &AppState, event: &Value) -> anyhow::Result<()> {
             state
                 .keys
                 .billing
-                .sign(build_webhook_message(&timestamp, body.as_bytes())),
+                .sign_message(build_webhook_message(&timestamp, body.as_bytes())),
         )
         .header(TIMESTAMP_HEADER, timestamp)
         .body(body)

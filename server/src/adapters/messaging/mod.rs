@@ -58,8 +58,8 @@ impl CarrierMessaging {
     }
 
     /// Binds to the message center in the background and passes its traffic to `handler`.
-    pub fn start(&self, handler: Arc<dyn CarrierEventHandler>) {
-        self.smpp.start(handler);
+    pub fn start_receiving(&self, handler: Arc<dyn CarrierEventHandler>) {
+        self.smpp.start_receiving(handler);
     }
 
     /// Unbinds. Call it after the last `send_message` has returned.

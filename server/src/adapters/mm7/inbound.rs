@@ -23,7 +23,7 @@ pub struct InboundRequest {
 }
 
 pub fn parse_request(body: &MimeBody, default_country: Country) -> anyhow::Result<InboundRequest> {
-    let body = body.unpack()?;
+    let body = body.unpack_parts()?;
     let document = Document::parse(&body.envelope).context("envelope is not valid XML")?;
     let operation = find_element(document.root(), "Body")
         .and_then(|soap_body| soap_body.first_element_child())

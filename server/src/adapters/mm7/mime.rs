@@ -48,7 +48,7 @@ impl MimeBody {
     }
 
     /// Accepts a multipart body or a bare envelope.
-    pub fn unpack(&self) -> anyhow::Result<UnpackedBody> {
+    pub fn unpack_parts(&self) -> anyhow::Result<UnpackedBody> {
         let header = format!("Content-Type: {}\r\n\r\n", self.content_type);
         let entity = [header.as_bytes(), &self.content].concat();
         let root = parse_mail(&entity).context("body is not valid MIME")?;

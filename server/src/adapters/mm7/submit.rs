@@ -65,7 +65,7 @@ pub fn parse_response(http_status: StatusCode, body: &MimeBody) -> Result<String
 }
 
 fn parse_status(body: &MimeBody) -> Option<SubmitStatus> {
-    let envelope = body.unpack().ok()?.envelope;
+    let envelope = body.unpack_parts().ok()?.envelope;
     let document = Document::parse(&envelope).ok()?;
     Some(SubmitStatus {
         code: find_text(document.root(), "StatusCode")?.parse().ok()?,

@@ -85,7 +85,7 @@ impl SipTrunk {
     }
 
     /// Registers, if configured, and starts passing inbound calls to `handler`.
-    pub fn start(&self, handler: Arc<dyn CarrierEventHandler>) -> anyhow::Result<()> {
+    pub fn start_receiving(&self, handler: Arc<dyn CarrierEventHandler>) -> anyhow::Result<()> {
         let trunk = self.0.clone();
         tokio::spawn(inbound::dispatch_requests(
             trunk.clone(),

@@ -69,7 +69,7 @@ impl SmppClient {
         })
     }
 
-    pub fn start(&self, handler: Arc<dyn CarrierEventHandler>) {
+    pub fn start_receiving(&self, handler: Arc<dyn CarrierEventHandler>) {
         let maintenance = self.inbound.clone().run_maintenance(handler.clone());
         self.tasks
             .spawn(self.shutdown.clone().run_until_cancelled_owned(maintenance));

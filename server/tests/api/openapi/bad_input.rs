@@ -85,9 +85,10 @@ fn build_signed_request(line: &TestLine, operation: &Operation, input: &Value) -
     }
     let timestamp = line.app.state.now().as_second().to_string();
     let message = build_webhook_message(&timestamp, input["body"].to_string().as_bytes());
-    request
-        .header(TIMESTAMP_HEADER, timestamp)
-        .header(SIGNATURE_HEADER, line.app.state.keys.billing.sign(message))
+    request.header(TIMESTAMP_HEADER, timestamp).header(
+        SIGNATURE_HEADER,
+        line.app.state.keys.billing.sign_message(message),
+    )
 }
 
 #[tokio::test]

@@ -37,7 +37,11 @@ fn sign_webhook(app: &TestApp, event: &Value) -> Webhook {
     let timestamp = app.state.now().as_second();
     Webhook {
         timestamp,
-        signature: app.state.keys.billing.sign(format!("{timestamp}.{event}")),
+        signature: app
+            .state
+            .keys
+            .billing
+            .sign_message(format!("{timestamp}.{event}")),
         body: event.to_string(),
     }
 }

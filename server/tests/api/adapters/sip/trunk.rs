@@ -82,7 +82,9 @@ impl ScriptedTrunk {
         change_args(&mut args);
         let adapter = SipTrunk::bind(&args, Country::US).await.unwrap();
         let (call_sender, calls) = mpsc::unbounded_channel();
-        adapter.start(Arc::new(CallCollector(call_sender))).unwrap();
+        adapter
+            .start_receiving(Arc::new(CallCollector(call_sender)))
+            .unwrap();
         Self {
             adapter,
             socket,

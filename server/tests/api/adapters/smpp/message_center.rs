@@ -58,7 +58,7 @@ impl MessageCenter {
         let state = &self.app.state;
         let (database, clock) = (state.database.clone(), state.providers.clock.clone());
         let client = CarrierMessaging::new(&args, database, clock, Country::US).unwrap();
-        client.start(self.handler.clone());
+        client.start_receiving(self.handler.clone());
         Arc::new(client)
     }
 
@@ -161,7 +161,7 @@ impl Connection {
     }
 
     /// Returns the status of the client's response.
-    pub async fn deliver(&mut self, pdu: DeliverSm) -> CommandStatus {
+    pub async fn send_delivery(&mut self, pdu: DeliverSm) -> CommandStatus {
         self.send_request(pdu).await;
         self.expect_command(CommandId::DeliverSmResp).await.status
     }

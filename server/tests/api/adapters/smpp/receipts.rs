@@ -39,8 +39,12 @@ async fn text_is_not_delivered_while_a_segment_has_no_receipt() {
     let mut connection = center.bind_client(&[]).await;
     send_two_segments(&mut connection).await;
 
-    connection.deliver(build_receipt("1A", "DELIVRD")).await;
-    connection.deliver(build_receipt("1A", "DELIVRD")).await;
+    connection
+        .send_delivery(build_receipt("1A", "DELIVRD"))
+        .await;
+    connection
+        .send_delivery(build_receipt("1A", "DELIVRD"))
+        .await;
 
     assert_eq!(center.handler.get_receipts(), []);
 }
@@ -53,10 +57,10 @@ async fn receipts_at_two_instances_deliver_the_text() {
     let mut second_connection = center.bind_client(&[]).await;
 
     first_connection
-        .deliver(build_receipt("1B", "DELIVRD"))
+        .send_delivery(build_receipt("1B", "DELIVRD"))
         .await;
     second_connection
-        .deliver(build_receipt("1A", "DELIVRD"))
+        .send_delivery(build_receipt("1A", "DELIVRD"))
         .await;
 
     assert_outcome(&center, carrier_ref, Delivered);
@@ -68,8 +72,12 @@ async fn one_failed_segment_fails_the_text() {
     let mut connection = center.bind_client(&[]).await;
     let carrier_ref = send_two_segments(&mut connection).await;
 
-    connection.deliver(build_receipt("1B", "UNDELIV")).await;
-    connection.deliver(build_receipt("1A", "DELIVRD")).await;
+    connection
+        .send_delivery(build_receipt("1B", "UNDELIV"))
+        .await;
+    connection
+        .send_delivery(build_receipt("1A", "DELIVRD"))
+        .await;
 
     assert_outcome(&center, carrier_ref, Failed);
 }
@@ -83,10 +91,10 @@ async fn decimal_receipts_match_hexadecimal_message_ids() {
     let carrier_ref = send_two_segments(&mut connection).await;
 
     connection
-        .deliver(build_receipt("0000000026", "DELIVRD"))
+        .send_delivery(build_receipt("0000000026", "DELIVRD"))
         .await;
     connection
-        .deliver(build_receipt("0000000027", "DELIVRD"))
+        .send_delivery(build_receipt("0000000027", "DELIVRD"))
         .await;
 
     assert_outcome(&center, carrier_ref, Delivered);
@@ -96,8 +104,12 @@ async fn decimal_receipts_match_hexadecimal_message_ids() {
 async fn receipts_that_precede_the_submit_responses_are_reported() {
     let center = MessageCenter::spawn().await;
     let mut connection = center.bind_client(&[]).await;
-    connection.deliver(build_receipt("1A", "DELIVRD")).await;
-    connection.deliver(build_receipt("1B", "DELIVRD")).await;
+    connection
+        .send_delivery(build_receipt("1A", "DELIVRD"))
+        .await;
+    connection
+        .send_delivery(build_receipt("1B", "DELIVRD"))
+        .await;
 
     let carrier_ref = send_two_segments(&mut connection).await;
 
@@ -113,10 +125,14 @@ async fn reused_message_id_does_not_inherit_a_receipt() {
     let center = MessageCenter::spawn().await;
     let mut connection = center.bind_client(&[]).await;
     send_two_segments(&mut connection).await;
-    connection.deliver(build_receipt("1A", "DELIVRD")).await;
+    connection
+        .send_delivery(build_receipt("1A", "DELIVRD"))
+        .await;
 
     send_two_segments(&mut connection).await;
-    connection.deliver(build_receipt("1B", "DELIVRD")).await;
+    connection
+        .send_delivery(build_receipt("1B", "DELIVRD"))
+        .await;
 
     assert_eq!(center.handler.get_receipts(), []);
 }
@@ -127,10 +143,14 @@ async fn uncommitted_receipt_is_reported_on_redelivery() {
     let mut connection = center.bind_client(&[]).await;
     let carrier_ref = send_two_segments(&mut connection).await;
     center.handler.set_failing(true);
-    let first_status = connection.deliver(build_receipt("1A", "EXPIRED")).await;
+    let first_status = connection
+        .send_delivery(build_receipt("1A", "EXPIRED"))
+        .await;
     center.handler.set_failing(false);
 
-    connection.deliver(build_receipt("1A", "EXPIRED")).await;
+    connection
+        .send_delivery(build_receipt("1A", "EXPIRED"))
+        .await;
 
     assert_eq!(first_status, CommandStatus::EsmeRxTAppn);
     assert_outcome(&center, carrier_ref, Failed);

@@ -36,7 +36,7 @@ async fn text_is_committed_before_its_acknowledgement() {
     let center = MessageCenter::spawn().await;
     let mut connection = center.bind_client(&[]).await;
 
-    let status = connection.deliver(build_delivery(0, b"Hello")).await;
+    let status = connection.send_delivery(build_delivery(0, b"Hello")).await;
 
     assert_eq!(status, CommandStatus::EsmeRok);
     assert_eq!(center.handler.get_bodies(), ["Hello"]);
@@ -50,7 +50,7 @@ async fn each_form_of_the_recipient_names_the_same_line() {
     for address in ["+14155550100", "14155550100", "4155550100"] {
         let mut delivery = build_delivery(0, b"Hello");
         delivery.destination_addr = address.parse().unwrap();
-        connection.deliver(delivery).await;
+        connection.send_delivery(delivery).await;
 
         let message = center.handler.messages.lock().pop().unwrap();
         assert_eq!(message.to.as_str(), "+14155550100");
@@ -63,7 +63,7 @@ async fn failed_commit_requests_a_redelivery() {
     let mut connection = center.bind_client(&[]).await;
     center.handler.set_failing(true);
 
-    let status = connection.deliver(build_delivery(0, b"Hello")).await;
+    let status = connection.send_delivery(build_delivery(0, b"Hello")).await;
 
     assert_eq!(status, CommandStatus::EsmeRxTAppn);
 }
@@ -74,7 +74,7 @@ async fn segment_is_not_acknowledged_while_the_database_is_down() {
     let mut connection = center.bind_client(&[]).await;
     center.app.set_database_reachable(false).await;
 
-    let status = connection.deliver(build_segment(1, 2, b"A")).await;
+    let status = connection.send_delivery(build_segment(1, 2, b"A")).await;
 
     assert_eq!(status, CommandStatus::EsmeRxTAppn);
 }
@@ -87,7 +87,7 @@ async fn undecodable_delivery_does_not_block_the_next() {
 
     connection.send_bytes(TRUNCATED_PDU).await;
     let response = connection.expect_command(CommandId::DeliverSmResp).await;
-    connection.deliver(build_delivery(0, b"Hello")).await;
+    connection.send_delivery(build_delivery(0, b"Hello")).await;
 
     assert_eq!(
         (response.sequence_number, response.status),
@@ -115,7 +115,9 @@ async fn reordered_and_repeated_segments_give_one_text() {
     let mut connection = center.bind_client(&[]).await;
 
     for (number, content) in [(3, b"C"), (1, b"A"), (1, b"A"), (2, b"B")] {
-        connection.deliver(build_segment(number, 3, content)).await;
+        connection
+            .send_delivery(build_segment(number, 3, content))
+            .await;
     }
 
     assert_eq!(center.handler.get_bodies(), ["ABC"]);
@@ -128,12 +130,12 @@ async fn segments_at_two_instances_are_joined() {
     center
         .bind_client(&[])
         .await
-        .deliver(build_segment(1, 2, b"A"))
+        .send_delivery(build_segment(1, 2, b"A"))
         .await;
     center
         .bind_client(&[])
         .await
-        .deliver(build_segment(2, 2, b"B"))
+        .send_delivery(build_segment(2, 2, b"B"))
         .await;
 
     assert_eq!(center.handler.get_bodies(), ["AB"]);
@@ -147,7 +149,7 @@ async fn surrogate_pair_across_two_segments_is_one_emoji() {
     for (number, content) in [(1, b"\xD8\x3D"), (2, b"\xDE\x00")] {
         let mut segment = build_segment(number, 2, content);
         segment.data_coding = 8.into();
-        connection.deliver(segment).await;
+        connection.send_delivery(segment).await;
     }
 
     assert_eq!(center.handler.get_bodies(), ["😀"]);
@@ -157,12 +159,12 @@ async fn surrogate_pair_across_two_segments_is_one_emoji() {
 async fn uncommitted_long_text_is_reported_when_its_last_segment_is_redelivered() {
     let center = MessageCenter::spawn().await;
     let mut connection = center.bind_client(&[]).await;
-    connection.deliver(build_segment(1, 2, b"A")).await;
+    connection.send_delivery(build_segment(1, 2, b"A")).await;
     center.handler.set_failing(true);
-    connection.deliver(build_segment(2, 2, b"B")).await;
+    connection.send_delivery(build_segment(2, 2, b"B")).await;
     center.handler.set_failing(false);
 
-    connection.deliver(build_segment(2, 2, b"B")).await;
+    connection.send_delivery(build_segment(2, 2, b"B")).await;
 
     assert_eq!(center.handler.get_bodies(), ["AB"]);
 }
@@ -173,7 +175,9 @@ async fn long_text_sent_twice_is_reported_twice() {
     let mut connection = center.bind_client(&[]).await;
 
     for number in [1, 2, 1, 2] {
-        connection.deliver(build_segment(number, 2, b"A")).await;
+        connection
+            .send_delivery(build_segment(number, 2, b"A"))
+            .await;
     }
 
     let messages = center.handler.messages.lock();
@@ -186,7 +190,9 @@ async fn reused_reference_starts_a_new_text() {
     let mut connection = center.bind_client(&[]).await;
 
     for (number, content) in [(1, b"A"), (1, b"X"), (2, b"Y")] {
-        connection.deliver(build_segment(number, 2, content)).await;
+        connection
+            .send_delivery(build_segment(number, 2, content))
+            .await;
     }
 
     assert_eq!(center.handler.get_bodies(), ["A…", "XY"]);
@@ -196,8 +202,8 @@ async fn reused_reference_starts_a_new_text() {
 async fn overdue_text_is_reported_with_its_gaps_marked() {
     let center = MessageCenter::spawn().await;
     let mut connection = center.bind_client(&[]).await;
-    connection.deliver(build_segment(1, 4, b"A")).await;
-    connection.deliver(build_segment(3, 4, b"C")).await;
+    connection.send_delivery(build_segment(1, 4, b"A")).await;
+    connection.send_delivery(build_segment(3, 4, b"C")).await;
 
     restart_after_reassembly_timeout(&center).await;
 
@@ -209,7 +215,9 @@ async fn segment_redelivered_after_its_text_is_discarded() {
     let center = MessageCenter::spawn().await;
     let mut connection = center.bind_client(&[]).await;
     for (number, content) in [(1, b"A"), (2, b"B"), (2, b"B")] {
-        connection.deliver(build_segment(number, 2, content)).await;
+        connection
+            .send_delivery(build_segment(number, 2, content))
+            .await;
     }
 
     restart_after_reassembly_timeout(&center).await;
