@@ -7,8 +7,14 @@ import {
   openDialer,
   pressKeys,
 } from '../calling/steps';
+import {
+  ARABIC_NAME_NUMBER,
+  createStressContacts,
+  LONG_NAME_NUMBER,
+  LONG_TEXT,
+} from '../calling/stressData';
 import { createApi } from '../support/fixtures';
-import { expect, test } from '../support/screenshots';
+import { expect, test, waitForSkeleton } from '../support/screenshots';
 
 const VIP_NUMBER = '+14155550118';
 
@@ -32,7 +38,7 @@ test('calls tab without data', async ({ page, openApp, simulator, saveScreenshot
   await page.route(isCallList, () => {});
   await openApp({ session: await simulator.createOwner() });
   await openCallsTab(page);
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCSS('opacity', '1');
+  await waitForSkeleton(page);
   await saveScreenshot('calls-loading');
 
   await page.route(isCallList, (route) =>
@@ -141,4 +147,37 @@ test('outbound call', async ({ page, openApp, simulator, saveScreenshot }) => {
   await simulator.sendRequest('POST', `/calls/${id}/busy`);
   await expect(getCurrentCall(page)).toContainText('Line busy');
   await saveScreenshot('call-busy');
+});
+
+test('unreachable number', async ({ page, openApp, simulator, saveScreenshot }) => {
+  await openApp({ session: await simulator.createOwner() });
+  await openDialer(page);
+  await pressKeys(page, [...'011442079460958', 'Call']);
+  await expect(getCurrentCall(page)).toContainText('Couldn’t connect the call');
+  await saveScreenshot('call-unreachable');
+});
+
+test('calls with long content', async ({ page, openApp, simulator, serverUrl, saveScreenshot }) => {
+  const owner = await simulator.createOwner();
+  await createStressContacts(createApi(serverUrl, owner.token));
+  await simulator.sendText({ from: LONG_NAME_NUMBER, to: owner.e164, body: LONG_TEXT });
+  await openApp({ session: owner });
+  await openCallsTab(page);
+  for (const from of ['anonymous', ARABIC_NAME_NUMBER]) {
+    const { id } = await simulator.startCall({ from, to: owner.e164 });
+    await expect(getIncomingCall(page)).toBeVisible();
+    await simulator.endCall(id);
+    await expect(getIncomingCall(page)).toBeHidden();
+  }
+  await simulator.startCall({ from: LONG_NAME_NUMBER, to: owner.e164 });
+  await expect(getIncomingCall(page)).toContainText('Your note');
+  await saveScreenshot('call-incoming-stress');
+
+  await answerCall(page);
+  await pressKeys(page, ['Minimize call']);
+  await saveScreenshot('calls-stress');
+
+  await pressKeys(page, ['Dial', ...'555016']);
+  await expect(page.getByText('2 matching contacts')).toBeVisible();
+  await saveScreenshot('dialer-stress');
 });

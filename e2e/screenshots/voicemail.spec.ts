@@ -1,10 +1,18 @@
-import { expect, test } from '../support/screenshots';
+import {
+  ARABIC_NAME_NUMBER,
+  createStressContacts,
+  LONG_NAME_NUMBER,
+  LONG_TEXT,
+} from '../calling/stressData';
+import { createApi } from '../support/fixtures';
+import { expect, test, waitForSkeleton } from '../support/screenshots';
 import {
   openGreeting,
   openVoicemail,
   openVoicemailTab,
   playVoicemail,
   recordForSeconds,
+  VOICEMAIL_TIMEOUT_MS,
 } from '../voicemail/steps';
 
 const PENDING_TRANSCRIPT = { transcript: null, transcriptStatus: 'pending' };
@@ -36,7 +44,7 @@ test('Voicemail tab while loading', async ({ page, openApp, saveScreenshot }) =>
   await page.route('**/voicemails', () => {});
   await openApp();
   await openVoicemailTab(page);
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCSS('opacity', '1');
+  await waitForSkeleton(page);
   await saveScreenshot('voicemail-loading');
 });
 
@@ -71,6 +79,64 @@ test('voicemail detail while transcribing', async ({ page, openApp, saveScreensh
   await openVoicemail(page, /^\(628\)/);
   await expect(page.getByRole('heading', { name: 'Transcribing…' })).toBeVisible();
   await saveScreenshot('voicemail-transcribing');
+});
+
+test('voicemail detail without its data', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openVoicemail(page, /^Tom Becker/);
+  await page.context().setOffline(true);
+  await expect(page.getByText('Reconnect to listen or call back.')).toBeVisible();
+  await saveScreenshot('voicemail-detail-offline');
+
+  await page.route('**/voicemails/*', (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found' } }),
+  );
+  await page.context().setOffline(false);
+  await expect(page.getByText('This voicemail was deleted')).toBeVisible();
+  await saveScreenshot('voicemail-deleted');
+});
+
+test('voicemail with long content', async ({
+  page,
+  openApp,
+  simulator,
+  serverUrl,
+  saveScreenshot,
+}) => {
+  const owner = await simulator.createOwner();
+  const api = createApi(serverUrl, owner.token);
+  await createStressContacts(api);
+  await api.PUT('/availability', { body: { dndOn: true } });
+  const transcripts = {
+    [LONG_NAME_NUMBER]: LONG_TEXT,
+    [ARABIC_NAME_NUMBER]: 'مرحباً، سخان الماء لا يعمل منذ الصباح. أرجو الاتصال بي في أقرب وقت ممكن.',
+  };
+  for (const [from, transcript] of Object.entries(transcripts)) {
+    await simulator.startCall({ from, to: owner.e164, transcript });
+  }
+  await openApp({ session: owner });
+  await openVoicemailTab(page);
+  await expect(page.getByRole('button', { name: /The boiler in|سخان الماء/ })).toHaveCount(2, {
+    timeout: VOICEMAIL_TIMEOUT_MS,
+  });
+  await saveScreenshot('voicemail-stress');
+
+  await openVoicemail(page, /^Maximiliana/);
+  await saveScreenshot('voicemail-detail-stress');
+});
+
+test('greeting without its data', async ({ page, openApp, saveScreenshot }) => {
+  await page.route('**/greeting', () => {});
+  await openApp();
+  await openGreeting(page);
+  await waitForSkeleton(page);
+  await saveScreenshot('greeting-loading');
+
+  await page.route('**/greeting', (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await openGreeting(page);
+  await expect(page.getByText('Couldn’t load your greeting')).toBeVisible();
+  await saveScreenshot('greeting-error');
 });
 
 test('greeting', async ({ page, openApp, saveScreenshot }) => {

@@ -116,6 +116,11 @@ export class CallSession {
     this.setCall({ ...this.call, ...changes });
   }
 
+  /** A ringing call stays on screen. */
+  minimizeCall(): void {
+    if (this.call.phase !== 'incoming') this.updateCall({ isMinimized: true });
+  }
+
   setMuted(isMuted: boolean): void {
     this.updateCall({ isMuted });
     ignoreFailure(this.dependencies.systemCalls.setMuted(this.call.id, isMuted));

@@ -16,7 +16,7 @@ const SYMBOLS = {
 } as const satisfies Record<string, { icon: string; color: ColorToken; tone: Tone }>;
 
 const ROUTING_REASON_TEXTS: Record<Schemas['RoutingReason'], string | null> = {
-  blocked: 'Blocked number',
+  blocked: 'On your blocked list',
   spam: 'Likely spam',
   suspended: 'Line paused',
   do_not_disturb: 'Do not disturb',
@@ -29,7 +29,7 @@ const ROUTING_REASON_TEXTS: Record<Schemas['RoutingReason'], string | null> = {
 
 /** Why a call ended before it connected. */
 const END_REASON_TEXTS: Partial<Record<Schemas['EndReason'], string>> = {
-  owner_hung_up: 'Cancelled',
+  owner_hung_up: 'Canceled',
   remote_hung_up: 'No answer',
   no_answer: 'No answer',
   declined: 'No message',
@@ -62,15 +62,6 @@ function buildDescription(
     summary: `${event} · ${detail}`,
     isMissed: kind === 'missed',
   };
-}
-
-/** Why a caller reached voicemail, such as "Outside hours". */
-export function describeRoutingReason({
-  routingReason,
-}: Partial<Pick<Call, 'routingReason'>>): string {
-  const ruleText =
-    routingReason && routingReason !== 'vip' ? ROUTING_REASON_TEXTS[routingReason] : null;
-  return ruleText ?? 'No answer';
 }
 
 function describeResult({ state, outcome, endReason, durationSec }: Call): string {
@@ -106,7 +97,10 @@ export function describeCall(call: Call): CallDescription {
 
   const reason = call.routingReason ?? 'available';
   const reasonText = ROUTING_REASON_TEXTS[reason];
-  if (endReason === 'line_busy') return buildDescription('missed', 'Missed', 'On another call');
+  if (endReason === 'line_busy') {
+    const voicemailText = outcome === 'voicemail' ? 'Voicemail' : null;
+    return buildDescription('missed', 'Missed', 'On another call', voicemailText);
+  }
 
   switch (reason) {
     case 'blocked':
@@ -134,4 +128,16 @@ export function describeCall(call: Call): CallDescription {
         : buildDescription('missed', 'Missed', ...details);
     }
   }
+}
+
+/** Why a caller reached voicemail. Null for a call that rang, until its `endReason` is known. */
+export function describeVoicemailReason(
+  routingReason: Call['routingReason'],
+  endReason?: Call['endReason'],
+): string | null {
+  if (endReason === 'declined') return 'Declined';
+  if (endReason === 'line_busy') return 'On another call';
+  if (endReason) return END_REASON_TEXTS[endReason] ?? 'Couldn’t connect';
+  const hasRung = !routingReason || routingReason === 'vip' || routingReason === 'muted';
+  return hasRung ? null : ROUTING_REASON_TEXTS[routingReason];
 }

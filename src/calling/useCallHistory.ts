@@ -1,16 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { getData } from '../api/client';
 import { useServerEvent } from '../api/events';
-import type { Schemas } from '../api/types';
 import { useApi } from '../api/useApi';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { formatDay } from '../lib/time';
 import { useToday } from '../lib/useToday';
-import { useInboxFilter } from '../messaging/inboxFilter';
-import { UNREAD_COUNTS_QUERY_KEY } from '../messaging/useUnreadCounts';
+import type { InboxFilter } from '../messaging/inboxFilter';
 import type { Call } from './activeCall';
 
 export const CALLS_QUERY_KEY = ['calls'];
@@ -31,11 +28,9 @@ function groupCallsByDay(calls: Call[], today: number): CallHistoryItem[] {
   }));
 }
 
-/** The Calls tab's list under its current filter. */
-export function useCallHistory() {
+export function useCallHistory(filter: InboxFilter) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const filter = useInboxFilter();
   const today = useToday();
   const { items: calls, ...query } = usePagedQuery<Call>({
     queryKey: [...CALLS_QUERY_KEY, filter],
@@ -53,32 +48,10 @@ export function useCallHistory() {
   return { ...query, items };
 }
 
-/** Marks missed calls as read when the owner leaves the screen or the app. They stand out until then. */
-export function useMarkCallsReadOnBlur(): void {
+export function useCallRecord(id: string) {
   const api = useApi();
-  const queryClient = useQueryClient();
-  const { mutate: markCallsRead } = useMutation({
-    mutationFn: () => api.POST('/calls/read', { body: {} }),
-    onSuccess: () => {
-      queryClient.invalidateQueries({ queryKey: CALLS_QUERY_KEY });
-      queryClient.invalidateQueries({ queryKey: UNREAD_COUNTS_QUERY_KEY });
-    },
+  return useQuery({
+    queryKey: [...CALLS_QUERY_KEY, 'detail', id],
+    queryFn: () => getData(api.GET('/calls/{id}', { params: { path: { id } } })),
   });
-
-  useFocusEffect(
-    useCallback(() => {
-      function handleBlur() {
-        if (queryClient.getQueryData<Schemas['UnreadCounts']>(UNREAD_COUNTS_QUERY_KEY)?.calls)
-          markCallsRead();
-      }
-
-      const unsubscribe = focusManager.subscribe((isAppActive) => {
-        if (!isAppActive) handleBlur();
-      });
-      return () => {
-        unsubscribe();
-        handleBlur();
-      };
-    }, [markCallsRead, queryClient]),
-  );
 }

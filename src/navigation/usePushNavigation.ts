@@ -2,6 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppStage } from '../account/appStage';
+import { useCallController } from '../calling/useCall';
 import { confirmLeavingSheets, hideActionSheet, resolveConfirmation } from '../components/ui';
 import type { PushData } from '../services/push';
 import { useServices } from '../services/useServices';
@@ -27,6 +28,7 @@ function openPushScreen(navigation: RootNavigation, data: PushData) {
 /** Opens the screen of each tapped notification. A tap that launched the app waits for the routes. */
 export function usePushNavigation(navigation: RootNavigation, isReady: boolean): void {
   const { push } = useServices();
+  const callController = useCallController();
   const hasMainRoutes = useAppStage() === 'main' && isReady;
 
   useEffect(() => {
@@ -38,8 +40,9 @@ export function usePushNavigation(navigation: RootNavigation, isReady: boolean):
       hideActionSheet();
       resolveConfirmation(false);
       if (await confirmLeavingSheets()) {
+        callController.session?.minimizeCall();
         openPushScreen(navigation, data);
       }
     });
-  }, [push, navigation, hasMainRoutes]);
+  }, [push, callController, navigation, hasMainRoutes]);
 }

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { buildRingingCall } from '../../dev/fakes/api/calls';
 import { buildCampaign } from '../../dev/fakes/api/campaigns';
 import { buildThread, CUSTOMER_NUMBER } from '../../dev/fakes/api/messaging';
 import { buildVoicemail } from '../../dev/fakes/api/voicemails';
@@ -146,6 +147,17 @@ describe('a tap', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('heading', { name: 'Messages' })).toBeOnTheScreen();
+  });
+
+  test('minimizes a call that would cover the new screen', async () => {
+    app.records.calls.push(buildRingingCall());
+    await renderApp(app);
+    await pressButton('Answer');
+    await screen.findByRole('timer');
+
+    await tapNotification(buildTextPush());
+
+    expect(await screen.findByRole('button', { name: /^Return to call/ })).toBeOnTheScreen();
   });
 
   test('declines a confirmation that was left open', async () => {

@@ -46,7 +46,7 @@ export function CallOverlay() {
   // Android's back button never declines or hangs up.
   function handleRequestClose() {
     if (end) controller.dismissEndedCall();
-    else if (call?.phase !== 'incoming') controller.session?.updateCall({ isMinimized: true });
+    else controller.session?.minimizeCall();
   }
 
   const presentation = getCallPresentation(call);

@@ -6,22 +6,23 @@ import { describeCall, type CallDescription } from '../../calling/describeCall';
 import { getDisplayName } from '../../contacts/displayName';
 import { isDeepEqual } from '../../lib/isDeepEqual';
 import { formatDay, formatTime } from '../../lib/time';
-import { spacing } from '../../theme';
+import { spacing, typography, useFontScale } from '../../theme';
 import { ContactAvatar } from '../contacts/ContactAvatar';
-import { ContactTitle } from '../contacts/ContactTitle';
+import { RowTitleLine } from '../inbox/RowTitleLine';
 import { Icon, IconTile, ListRow, showActionSheet, SwipeRow, Text } from '../ui';
 import { useCallActions } from './useCallActions';
 
-/** A press lists everything that can be done about the call. A swipe calls or texts. */
-export const CallRow = memo(function CallRow({
-  call,
-  hasDivider,
-}: {
+interface CallRowProps {
   call: Call;
   hasDivider: boolean;
-}) {
+  /** True in the "Needs reply" list. */
+  needsReply: boolean;
+}
+
+/** A press lists everything that can be done about the call. A swipe calls or texts. */
+export const CallRow = memo(function CallRow({ call, hasDivider, needsReply }: CallRowProps) {
   const { contact, remoteNumber, read: isRead } = call;
-  const { replyActions, otherActions } = useCallActions(call);
+  const { replyActions, otherActions } = useCallActions(call, needsReply);
   const description = describeCall(call);
 
   function showActions() {
@@ -48,21 +49,13 @@ export const CallRow = memo(function CallRow({
           )
         }
       >
-        <View style={styles.titleLine}>
-          <ContactTitle
-            contact={contact}
-            remoteNumber={remoteNumber}
-            weight={isRead ? 'medium' : 'semibold'}
-            color={description.isMissed ? 'danger' : 'text'}
-          />
-          <Text
-            variant="footnote"
-            weight={isRead ? 'regular' : 'semibold'}
-            color={isRead ? 'textMuted' : 'primaryText'}
-          >
-            {formatTime(call.at)}
-          </Text>
-        </View>
+        <RowTitleLine
+          contact={contact}
+          remoteNumber={remoteNumber}
+          time={formatTime(call.at)}
+          isUnread={!isRead}
+          color={description.isMissed ? 'danger' : 'text'}
+        />
         <View style={styles.summaryLine}>
           <CallSymbol {...description} />
           <Text
@@ -80,26 +73,25 @@ export const CallRow = memo(function CallRow({
 
 /** In a list of only calls, a diagonal arrow says more than the handset icon. */
 function CallSymbol({ kind, icon, color }: CallDescription) {
-  if (icon !== 'call') return <Icon name={icon} size={15} color={color} style={styles.symbol} />;
+  const isArrow = icon === 'call';
+  const arrowIcon = kind === 'outgoing' ? 'arrow-up' : 'arrow-down';
+  const height = typography.subhead.lineHeight * useFontScale();
   return (
-    <Icon
-      name={kind === 'outgoing' ? 'arrow-up' : 'arrow-down'}
-      size={15}
-      color={color}
-      style={[styles.symbol, styles.diagonal]}
-    />
+    <View style={[styles.symbol, { height }]}>
+      <Icon
+        isInline
+        name={isArrow ? arrowIcon : icon}
+        size={15}
+        color={color}
+        style={isArrow && styles.diagonal}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  titleLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   summaryLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.tight, marginTop: 1 },
   summary: { flex: 1 },
-  symbol: { marginTop: 2 },
+  symbol: { justifyContent: 'center' },
   diagonal: { transform: [{ rotate: '45deg' }] },
 });

@@ -1,5 +1,4 @@
 import moment from 'moment';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ActiveCall } from '../../calling/activeCall';
@@ -7,13 +6,10 @@ import { useContact } from '../../contacts/useContact';
 import { formatDay } from '../../lib/time';
 import { summarizeMessage } from '../../messaging/messageTexts';
 import { useThread } from '../../messaging/useThread';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { Icon, Text, type IconName } from '../ui';
+import { CallCard } from './CallCard';
 import { useIsShortWindow } from './useIsShortWindow';
-
-export function CallCard({ children }: { children: ReactNode }) {
-  return <View style={useStyles().card}>{children}</View>;
-}
 
 /** "just now", "9 min ago", "3 hr ago", then the day. */
 function formatMessageAge(time: string): string {
@@ -61,7 +57,7 @@ function ContextRow({ icon, title, text }: { icon: IconName; title: string; text
   const isShortWindow = useIsShortWindow();
   return (
     <View accessible style={styles.row}>
-      <Icon name={icon} size={18} color="onCallMuted" />
+      <Icon isInline name={icon} size={18} color="onCallMuted" />
       <View style={styles.rowText}>
         <Text variant="footnote" color="onCallMuted">
           {title}
@@ -75,12 +71,6 @@ function ContextRow({ icon, title, text }: { icon: IconName; title: string; text
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.callSurface,
-  },
   divider: { height: 1, backgroundColor: colors.callFill },
   row: { flexDirection: 'row', gap: spacing.md },
   rowText: { flex: 1, gap: 3 },

@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import type { ActiveCall } from '../../calling/activeCall';
 import { getDisplayName } from '../../contacts/displayName';
 import { useLabelsById } from '../../contacts/useLabels';
-import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  radii,
+  spacing,
+  useIsLargeText,
+} from '../../theme';
 import { ContactAvatar } from '../contacts/ContactAvatar';
 import { Icon, LabelDot, Text } from '../ui';
 import { RingPulse } from './RingPulse';
@@ -16,11 +22,12 @@ const MAX_LABEL_COUNT = 3;
 export function CallerIdentity({ call, children }: { call: ActiveCall; children: ReactNode }) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  const avatar = <ContactAvatar contact={call.contact} size={isShortWindow ? 56 : 100} />;
+  const hasSmallAvatar = useIsLargeText() || isShortWindow;
+  const avatar = <ContactAvatar contact={call.contact} size={hasSmallAvatar ? 56 : 100} />;
   return (
     <View style={styles.identity}>
       {call.phase === 'incoming' ? (
-        <RingPulse ringWidth={isShortWindow ? 8 : 17}>{avatar}</RingPulse>
+        <RingPulse ringWidth={hasSmallAvatar ? 8 : 17}>{avatar}</RingPulse>
       ) : (
         avatar
       )}
@@ -49,12 +56,16 @@ function CallerTags({ call: { contact, screening } }: { call: ActiveCall }) {
   return (
     <View style={styles.tags}>
       {contact?.vip && (
-        <CallerTag label="VIP" isGold symbol={<Icon name="star" size={13} color="callEnd" />} />
+        <CallerTag
+          label="VIP"
+          isGold
+          symbol={<Icon isInline name="star" size={13} color="callEnd" />}
+        />
       )}
       {screening && (
         <CallerTag
           label="Screened call"
-          symbol={<Icon name="shield-checkmark" size={14} color="onCall" />}
+          symbol={<Icon isInline name="shield-checkmark" size={14} color="onCall" />}
         />
       )}
       {labels.slice(0, MAX_LABEL_COUNT).map(({ id, name, color }) => (

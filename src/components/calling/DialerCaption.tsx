@@ -4,7 +4,10 @@ import { useBusinessCountry } from '../../account/useAccount';
 import { useIsOnline } from '../../api/connection';
 import { formatCount } from '../../lib/formatCount';
 import { parseEmergencyNumber, parsePhoneInput } from '../../lib/phone';
+import { useFontScale } from '../../theme';
 import { Text, TextLink, useAnnouncement } from '../ui';
+
+const MAX_NOTICE_WIDTH = 270;
 
 interface DialerCaptionProps {
   input: string;
@@ -23,7 +26,7 @@ export function DialerCaption({ input, error, matchCount }: DialerCaptionProps) 
     return (
       <Notice
         color="warning"
-        text={'This call opens your phone’s own dialer\nand uses your personal number.'}
+        text="This call opens your phone’s own dialer and uses your personal number."
       />
     );
   }
@@ -46,9 +49,17 @@ export function DialerCaption({ input, error, matchCount }: DialerCaptionProps) 
 }
 
 function Notice({ text, color }: { text: string; color: 'warning' | 'danger' | 'textMuted' }) {
+  const maxWidth = MAX_NOTICE_WIDTH * useFontScale();
   useAnnouncement(text);
   return (
-    <Text role="alert" variant="footnote" weight="medium" color={color} align="center">
+    <Text
+      role="alert"
+      variant="footnote"
+      weight="medium"
+      color={color}
+      align="center"
+      style={{ maxWidth }}
+    >
       {text}
     </Text>
   );

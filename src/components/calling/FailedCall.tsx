@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { hasErrorCode } from '../../api/errors';
 import type { ActiveCall, CallEnd } from '../../calling/activeCall';
 import { explainCallFailure } from '../../calling/callStatus';
 import { useCallController } from '../../calling/useCall';
 import { isFullNumber } from '../../lib/phone';
 import { Text, useAnnouncement } from '../ui';
+import { CallCard } from './CallCard';
 import { CallControl, CallControlRow } from './CallControl';
-import { CallCard } from './CallerContext';
 import { CallerIdentity } from './CallerIdentity';
 import { CallLayout } from './CallLayout';
 import { CallStatus } from './CallStatus';
@@ -19,6 +20,8 @@ export function FailedCall({ call, end }: { call: ActiveCall; end: CallEnd }) {
   const { remoteNumber, contact, direction } = call;
   const explanation = explainCallFailure(end, direction);
   const isUnansweredDial = direction === 'out' && end.lastPhase !== 'connected';
+  const isReachable =
+    isFullNumber(remoteNumber) && !hasErrorCode(end.error, 'destination_not_allowed');
   useAnnouncement(explanation);
 
   function openConversation() {
@@ -37,7 +40,7 @@ export function FailedCall({ call, end }: { call: ActiveCall; end: CallEnd }) {
       controls={
         <CallControlRow>
           <CallControl icon="close" label="Close" onPress={() => controller.dismissEndedCall()} />
-          {isFullNumber(remoteNumber) && (
+          {isReachable && (
             <>
               <CallControl icon="chatbubble" label="Text" onPress={openConversation} />
               <CallControl

@@ -10,10 +10,10 @@ import { CallControl, CallControlRow } from './CallControl';
 import { CallerContext } from './CallerContext';
 import { CallerIdentity } from './CallerIdentity';
 import { CallLayout } from './CallLayout';
+import { showOfflineCallToast } from './callToasts';
 import { ReplyWithTextSheet } from './ReplyWithTextSheet';
 import { ScreeningCard } from './ScreeningCard';
 import { useMicrophoneAccess } from './useMicrophoneAccess';
-import { showOfflineCallToast } from './usePlaceCall';
 
 function describeCaller({ contact, remoteNumber }: ActiveCall): string {
   if (contact) return contact.name ? formatPhoneNumber(remoteNumber) : 'In your contacts';

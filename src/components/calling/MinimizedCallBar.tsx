@@ -17,7 +17,7 @@ import {
 import { Icon, PressableScale, showToast, Text } from '../ui';
 import { hangUpIconStyle } from './CallControl';
 import { useCallStatusText } from './CallStatus';
-import { describeDivertedCall } from './OngoingCall';
+import { describeDivertedCall } from './describeDivertedCall';
 
 const BAR_HEIGHT = sizes.touchTarget;
 const HANG_UP_HEIGHT = 32;

@@ -1,31 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ActiveCall, Call } from '../../calling/activeCall';
+import type { ActiveCall } from '../../calling/activeCall';
 import { useCallController } from '../../calling/useCall';
 import { getDisplayName } from '../../contacts/displayName';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { showRequestError } from '../system/showRequestError';
-import { Banner, Text, type BannerProps } from '../ui';
+import { Banner, Text } from '../ui';
 import { CallControl, CallControlRow } from './CallControl';
 import { CallerContext } from './CallerContext';
 import { CallerIdentity } from './CallerIdentity';
 import { CallLayout } from './CallLayout';
 import { CallStatus } from './CallStatus';
+import { describeDivertedCall } from './describeDivertedCall';
 import { Keypad } from './Keypad';
 
 const MAX_VISIBLE_DIGIT_COUNT = 14;
-
-export function describeDivertedCall({
-  contact,
-  remoteNumber,
-}: Call): Pick<BannerProps, 'icon' | 'title' | 'message'> {
-  return {
-    icon: 'recording-outline',
-    title: `${getDisplayName(contact, remoteNumber)} called`,
-    message: 'Sent to voicemail during this call.',
-  };
-}
 
 export function OngoingCall({ call }: { call: ActiveCall }) {
   const controller = useCallController();
@@ -94,7 +84,7 @@ export function OngoingCall({ call }: { call: ActiveCall }) {
 
   return (
     <CallLayout
-      onMinimize={() => controller.session?.updateCall({ isMinimized: true })}
+      onMinimize={() => controller.session?.minimizeCall()}
       controls={isKeypadVisible ? keypadControls : mainControls}
     >
       {call.divertedCall && <Banner tone="neutral" {...describeDivertedCall(call.divertedCall)} />}

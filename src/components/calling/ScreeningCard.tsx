@@ -4,17 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useMediaSource } from '../../auth/useMediaSource';
 import { formatDuration } from '../../lib/time';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { IN_CALL_PLAYBACK_OPTIONS } from '../../voicemail/playback';
 import { Button, Text, Waveform } from '../ui';
 import { useAudioClip } from '../voicemail/useAudioClip';
-import { CallCard } from './CallerContext';
+import { CallCard } from './CallCard';
 
 const MAX_PEAK = 100;
 
 /** The name that a screened caller stated, as text and as a recording. */
 export function ScreeningCard({ screening }: { screening: Schemas['CallScreening'] }) {
   const { transcript, peaks, durationSec } = screening;
+  const isLargeText = useIsLargeText();
   const getMediaSource = useMediaSource();
   const { isPlaying, positionSec, togglePlayback } = useAudioClip(useId());
 
@@ -25,7 +26,7 @@ export function ScreeningCard({ screening }: { screening: Schemas['CallScreening
           {transcript ? 'The caller said' : 'The caller recorded their name'}
         </Text>
         {transcript ? (
-          <Text variant="title2" color="onCall" numberOfLines={3}>
+          <Text variant={isLargeText ? 'headline' : 'title2'} color="onCall" numberOfLines={3}>
             “{transcript}”
           </Text>
         ) : null}
@@ -59,7 +60,7 @@ export function ScreeningCard({ screening }: { screening: Schemas['CallScreening
 
 const styles = StyleSheet.create({
   statement: { gap: spacing.xs },
-  player: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  player: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   button: { minWidth: 116 },
-  waveform: { flex: 1 },
+  waveform: { flex: 1, minWidth: 56 },
 });

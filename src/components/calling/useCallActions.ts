@@ -8,19 +8,18 @@ import { isFullNumber } from '../../lib/phone';
 import { useBlockThread } from '../messaging/useBlockThread';
 import { showRequestError } from '../system/showRequestError';
 import { showToast, type SheetAction, type SwipeAction } from '../ui';
+import { useNoReplyNeededAction } from './useNoReplyNeededAction';
 import { usePlaceCall } from './usePlaceCall';
 
 /** The commands for one call in the history. A withheld number can't be called, texted or saved. */
-export function useCallActions({
-  remoteNumber,
-  contact,
-  direction,
-  routingReason,
-  voicemail,
-}: Call) {
+export function useCallActions(
+  { threadId, remoteNumber, contact, direction, routingReason, voicemail }: Call,
+  needsReply: boolean,
+) {
   const navigation = useNavigation();
   const placeCall = usePlaceCall();
   const blockThread = useBlockThread();
+  const noReplyNeededAction = useNoReplyNeededAction(threadId);
   const flagsMutation = useUpdateNumberFlags({ onError: showRequestError });
   const displayName = getDisplayName(contact, remoteNumber);
   const openConversation = () => navigation.navigate('Conversation', { remoteNumber });
@@ -32,28 +31,24 @@ export function useCallActions({
     flagsMutation.mutate({ remoteNumber, ...changes }, { onSuccess: () => showToast(successText) });
   }
 
-  function getFlagAction(): SheetAction {
-    if (routingReason === 'spam') {
-      return {
-        label: 'Not spam',
-        description: 'Let this number ring from now on',
-        icon: 'shield-checkmark',
-        onPress: () => updateFlags({ notSpam: true }, 'Marked as not spam'),
-      };
-    }
+  function listFlagActions(): SheetAction[] {
     if (routingReason === 'blocked') {
-      return {
-        label: 'Unblock',
-        icon: 'lock-open',
-        onPress: () => updateFlags({ blocked: false }, `${displayName} is unblocked`),
-      };
+      const unblockNumber = () => updateFlags({ blocked: false }, `${displayName} is unblocked`);
+      return [{ label: 'Unblock', icon: 'lock-open', onPress: unblockNumber }];
     }
-    return {
+    const notSpamAction: SheetAction = {
+      label: 'Not spam',
+      description: 'Stop treating this number as spam',
+      icon: 'shield-checkmark',
+      onPress: () => updateFlags({ notSpam: true }, 'Marked as not spam'),
+    };
+    const blockAction: SheetAction = {
       label: 'Block',
       icon: 'ban',
       isDestructive: true,
       onPress: () => blockThread({ contact, remoteNumber }),
     };
+    return routingReason === 'spam' ? [notSpamAction, blockAction] : [blockAction];
   }
 
   const voicemailActions: SheetAction[] = voicemail
@@ -84,6 +79,7 @@ export function useCallActions({
       onPress: () => placeCall(remoteNumber, contact),
     },
     { label: 'Text', icon: 'chatbubble', tone: 'primary', onPress: openConversation },
+    ...(needsReply ? [noReplyNeededAction] : []),
   ];
   const contactAction: SheetAction = contact
     ? {
@@ -98,5 +94,5 @@ export function useCallActions({
         tone: 'neutral',
         onPress: () => navigation.navigate('ContactForm', { phone: remoteNumber }),
       };
-  return { replyActions, otherActions: [...voicemailActions, contactAction, getFlagAction()] };
+  return { replyActions, otherActions: [...voicemailActions, contactAction, ...listFlagActions()] };
 }

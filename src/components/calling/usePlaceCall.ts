@@ -5,21 +5,14 @@ import type { Call } from '../../calling/activeCall';
 import { useCallController } from '../../calling/useCall';
 import { parseEmergencyNumber, parsePhoneInput } from '../../lib/phone';
 import { useServices } from '../../services/useServices';
-import { showErrorToast, showToast } from '../ui';
-import { showCallInProgressToast } from './showCallInProgressToast';
+import { showErrorToast } from '../ui';
+import { showCallInProgressToast, showOfflineCallToast } from './callToasts';
 import { useMicrophoneAccess } from './useMicrophoneAccess';
 
 interface PlaceCallOptions {
   onStart?: () => void;
   /** Defaults to a toast. */
   onInvalidNumber?: (error: string, hint?: string) => void;
-}
-
-export function showOfflineCallToast(): void {
-  showToast('No connection', {
-    icon: 'cloud-offline-outline',
-    message: 'Calls need Wi-Fi or mobile data.',
-  });
 }
 
 function showInvalidNumberToast(error: string, hint?: string) {

@@ -2,9 +2,8 @@ import moment from 'moment';
 
 import { useMediaSource } from '../../auth/useMediaSource';
 import { formatDuration } from '../../lib/time';
-import { GREETING_KIND_NAMES, useSaveGreeting, type Greeting } from '../../voicemail/useGreeting';
-import { showRequestError } from '../system/showRequestError';
-import { confirmAction, NavBarAction, SettingsGroup, SettingsRow, Tag } from '../ui';
+import { GREETING_KIND_NAMES, type Greeting } from '../../voicemail/useGreeting';
+import { SettingsGroup, SettingsRow, Tag } from '../ui';
 import { PlayTile } from './PlayTile';
 import { useAudioClip } from './useAudioClip';
 
@@ -40,32 +39,5 @@ export function CurrentGreeting({ greeting, isRecording }: CurrentGreetingProps)
         trailing={<Tag tone="success" label="In use" />}
       />
     </SettingsGroup>
-  );
-}
-
-/** The navigation bar's command that returns to the standard greeting. */
-export function ResetGreetingAction() {
-  const saveGreeting = useSaveGreeting();
-
-  async function confirmReset() {
-    const isConfirmed = await confirmAction({
-      icon: 'refresh',
-      title: 'Use the standard greeting?',
-      message: 'Your own greeting is erased.',
-      confirmLabel: 'Erase my greeting',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      saveGreeting.mutate({ kind: 'default' }, { onError: showRequestError });
-    }
-  }
-
-  return (
-    <NavBarAction
-      label="Reset"
-      accessibilityLabel="Reset to the standard greeting"
-      isDisabled={saveGreeting.isPending}
-      onPress={confirmReset}
-    />
   );
 }

@@ -4,7 +4,7 @@ import { useIsInCall } from '../../calling/useCall';
 import { formatDuration } from '../../lib/time';
 import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../theme';
 import type { GreetingRecorder } from '../../voicemail/useGreetingRecorder';
-import { showCallInProgressToast } from '../calling/showCallInProgressToast';
+import { showCallInProgressToast } from '../calling/callToasts';
 import { useMicrophoneAccess } from '../calling/useMicrophoneAccess';
 import { Button, ButtonRow, Card, PressableScale, Tag, Text, Waveform } from '../ui';
 import { useAudioClip } from './useAudioClip';

@@ -43,7 +43,7 @@ export function TranscriptPreview({
           style={styles.waveform}
         />
       ) : (
-        <Icon name="alert-circle-outline" size={16} color="textMuted" />
+        <Icon isInline name="alert-circle-outline" size={16} color="textMuted" />
       )}
       <Text variant={variant} color={isPending ? 'accent' : 'textMuted'} style={styles.label}>
         {isPending ? 'Transcribing…' : 'Transcript unavailable'}

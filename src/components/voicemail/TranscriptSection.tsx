@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import type { Voicemail } from '../../voicemail/voicemailCache';
+import { useIsShortWindow } from '../calling/useIsShortWindow';
 import { LinkedText } from '../messaging/LinkedText';
 import { Card, IconTile, Section, showToast, Text } from '../ui';
 
@@ -27,6 +28,7 @@ async function copyTranscript(transcript: string) {
 
 export function TranscriptSection({ voicemail }: { voicemail: Voicemail }) {
   const { transcript, transcriptStatus } = voicemail;
+  const isShortWindow = useIsShortWindow();
   if (transcript) {
     return (
       <Section
@@ -53,9 +55,14 @@ export function TranscriptSection({ voicemail }: { voicemail: Voicemail }) {
     transcriptStatus === 'pending' ? PENDING_NOTICE : FAILED_NOTICE;
   return (
     <Section title="Transcript">
-      <Card style={styles.notice}>
-        <IconTile icon={icon} tone={tone} size={56} />
-        <Text role="heading" variant="headline" align="center" style={styles.noticeTitle}>
+      <Card style={[styles.notice, !isShortWindow && styles.tallNotice]}>
+        {!isShortWindow && <IconTile icon={icon} tone={tone} size={56} />}
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          style={!isShortWindow && styles.titleBelowIcon}
+        >
           {title}
         </Text>
         <Text variant="subhead" color="textMuted" align="center">
@@ -69,6 +76,7 @@ export function TranscriptSection({ voicemail }: { voicemail: Voicemail }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   transcript: { lineHeight: 26 },
-  notice: { alignItems: 'center', gap: 2, paddingVertical: spacing.xxxl },
-  noticeTitle: { marginTop: spacing.md },
+  notice: { alignItems: 'center', gap: 2 },
+  tallNotice: { paddingVertical: spacing.xxxl },
+  titleBelowIcon: { marginTop: spacing.md },
 });

@@ -108,5 +108,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.fill,
   },
-  playButton: { ...centered, width: 64, height: 64, borderRadius: radii.sheet },
+  playButton: {
+    ...centered,
+    width: 64,
+    height: 64,
+    marginHorizontal: spacing.xs,
+    borderRadius: radii.sheet,
+  },
 }));

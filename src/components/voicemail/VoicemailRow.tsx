@@ -8,9 +8,10 @@ import { formatListTime } from '../../lib/time';
 import { spacing } from '../../theme';
 import { useSetVoicemailRead } from '../../voicemail/useVoicemails';
 import type { Voicemail } from '../../voicemail/voicemailCache';
-import { ContactTitle } from '../contacts/ContactTitle';
+import { useNoReplyNeededAction } from '../calling/useNoReplyNeededAction';
+import { RowTitleLine } from '../inbox/RowTitleLine';
 import { showRequestError } from '../system/showRequestError';
-import { ListRow, SwipeRow, Text, type SwipeAction } from '../ui';
+import { ListRow, SwipeRow, type SwipeAction } from '../ui';
 import { PLAY_TILE_WIDTH } from './PlayTile';
 import { TranscriptPreview } from './TranscriptPreview';
 import { useVoicemailActions } from './useVoicemailActions';
@@ -24,24 +25,29 @@ interface VoicemailRowProps {
   query?: string;
   /** From `useToday`, so that the time is relabelled at midnight. */
   today?: number;
+  /** True in the "Needs reply" list. */
+  needsReply?: boolean;
 }
 
 function useSwipeActions(
   voicemail: Voicemail,
+  needsReply: boolean,
 ): Record<'leftActions' | 'rightActions', SwipeAction[]> {
   const { canReply, callBack, openConversation, confirmDeletion } = useVoicemailActions(voicemail);
   const setRead = useSetVoicemailRead(showRequestError);
+  const noReplyNeededAction = useNoReplyNeededAction(voicemail.threadId);
   const { id, read } = voicemail;
   return {
     leftActions: canReply
       ? [
           { label: 'Call back', icon: 'call', tone: 'success', onPress: callBack },
           { label: 'Text', icon: 'chatbubble', tone: 'primary', onPress: openConversation },
+          ...(needsReply ? [noReplyNeededAction] : []),
         ]
       : [],
     rightActions: [
       {
-        label: read ? 'Unread' : 'Read',
+        label: read ? 'Mark as unread' : 'Mark as read',
         icon: read ? 'ellipse' : 'checkmark-circle',
         tone: 'primary',
         onPress: () => setRead.mutate({ id, read: !read }),
@@ -56,9 +62,10 @@ export const VoicemailRow = memo(function VoicemailRow({
   voicemail,
   query,
   today,
+  needsReply = false,
 }: VoicemailRowProps) {
   const navigation = useNavigation();
-  const swipeActions = useSwipeActions(voicemail);
+  const swipeActions = useSwipeActions(voicemail, needsReply);
   const { id, contact, remoteNumber, read } = voicemail;
   const callerName = getDisplayName(contact, remoteNumber);
 
@@ -71,18 +78,12 @@ export const VoicemailRow = memo(function VoicemailRow({
         onPress={() => navigation.navigate('VoicemailDetail', { voicemailId: id })}
       >
         <View style={styles.titleLine}>
-          <ContactTitle
+          <RowTitleLine
             contact={contact}
             remoteNumber={remoteNumber}
-            weight={read ? 'medium' : 'semibold'}
+            time={formatListTime(voicemail.at, today)}
+            isUnread={!read}
           />
-          <Text
-            variant="footnote"
-            weight={read ? 'regular' : 'semibold'}
-            color={read ? 'textMuted' : 'primaryText'}
-          >
-            {formatListTime(voicemail.at, today)}
-          </Text>
         </View>
         <TranscriptPreview
           voicemail={voicemail}
@@ -108,11 +109,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  titleLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    marginBottom: 2,
-  },
+  titleLine: { marginBottom: 2 },
 });

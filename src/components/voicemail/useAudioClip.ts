@@ -9,7 +9,7 @@ import {
   seekClip,
   usePlaybackStore,
 } from '../../voicemail/playback';
-import { showCallInProgressToast } from '../calling/showCallInProgressToast';
+import { showCallInProgressToast } from '../calling/callToasts';
 import { showErrorToast, showToast } from '../ui';
 
 function showPlaybackError() {

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 
 import { buildCall } from '../../../dev/fakes/api/calls';
@@ -60,6 +60,29 @@ test('Add contact opens the form with the number', async () => {
   await pressButton('Add contact');
 
   expect(await screen.findByDisplayValue('(415) 555-0118')).toBeOnTheScreen();
+});
+
+test('a caller can be taken out of "Needs reply"', async () => {
+  const call = buildCall({ outcome: 'missed' });
+  const { server } = await renderCalls(call);
+  fireEvent.press(await screen.findByText('Needs reply'));
+
+  await pressButton(/Missed/);
+  await pressButton('No reply needed');
+
+  await waitFor(() =>
+    expect(server.getRequests('patch', '/threads/{id}')).toMatchObject([
+      { path: { id: call.threadId }, body: { needsReply: false } },
+    ]),
+  );
+});
+
+test('likely spam can also be blocked', async () => {
+  await renderCalls(buildCall({ routingReason: 'spam', outcome: 'blocked' }));
+
+  await pressButton(/Likely spam/);
+
+  expect(screen.getByRole('button', { name: 'Block' })).toBeOnTheScreen();
 });
 
 test('a private number cannot be called back', async () => {

@@ -2,37 +2,40 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useOutboundGuard } from '../../account/useOutboundGuard';
-import {
-  useCallHistory,
-  useMarkCallsReadOnBlur,
-  type CallHistoryItem,
-} from '../../calling/useCallHistory';
+import { useCallHistory, type CallHistoryItem } from '../../calling/useCallHistory';
+import { useMarkCallsReadOnBlur } from '../../calling/useMarkCallsReadOnBlur';
 import { CallRow } from '../../components/calling/CallRow';
 import { InboxList } from '../../components/inbox/InboxList';
 import { Button, EmptyState, Fab, SectionHeader } from '../../components/ui';
+import { useInboxFilter } from '../../messaging/inboxFilter';
 import { spacing } from '../../theme';
-
-function renderItem({ item, index }: { item: CallHistoryItem; index: number }) {
-  return (
-    <>
-      {item.dayTitle ? (
-        <SectionHeader
-          title={item.dayTitle}
-          style={index === 0 ? styles.firstDay : styles.laterDay}
-        />
-      ) : null}
-      <CallRow call={item.call} hasDivider={!item.isLastOfDay} />
-    </>
-  );
-}
 
 export function CallsScreen() {
   const navigation = useNavigation();
   const guardOutbound = useOutboundGuard();
-  const history = useCallHistory();
+  const inboxFilter = useInboxFilter();
+  const history = useCallHistory(inboxFilter);
   useMarkCallsReadOnBlur();
 
   const openDialer = () => guardOutbound(() => navigation.navigate('Dialer'));
+
+  function renderItem({ item, index }: { item: CallHistoryItem; index: number }) {
+    return (
+      <>
+        {item.dayTitle ? (
+          <SectionHeader
+            title={item.dayTitle}
+            style={index === 0 ? styles.firstDay : styles.laterDay}
+          />
+        ) : null}
+        <CallRow
+          call={item.call}
+          hasDivider={!item.isLastOfDay}
+          needsReply={inboxFilter.filter === 'needs_reply'}
+        />
+      </>
+    );
+  }
 
   return (
     <InboxList

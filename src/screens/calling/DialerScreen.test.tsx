@@ -124,9 +124,25 @@ describe('when a call cannot be placed', () => {
 
     await pressButton('Call');
 
-    expect(
-      await screen.findByText('Your business line can’t reach this number.'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/can’t reach this number/)).toBeOnTheScreen();
+  });
+
+  test('a number that the line cannot reach is not offered again', async () => {
+    const app = createTestApp();
+    app.server.rejectRoute('post', '/calls', 400, 'destination_not_allowed');
+    await renderApp(app, 'Dialer', { number: '+442079460958' });
+
+    await pressButton('Call');
+    await screen.findByText('Couldn’t connect the call');
+
+    expect(screen.queryByRole('button', { name: 'Call again' })).toBeNull();
+  });
+
+  test('911 is not shown as a call from the business number', async () => {
+    await renderApp(createTestApp(), 'Dialer', { number: '911' });
+    await screen.findByText(/personal number/);
+
+    expect(screen.queryByText(/Calling from/)).toBeNull();
   });
 
   test('911 reaches the phone dialer while offline and expired', async () => {

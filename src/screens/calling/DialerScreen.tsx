@@ -36,6 +36,7 @@ function Dialer({ initialNumber }: { initialNumber: string }) {
   const [rejection, setRejection] = useState<{ input: string; error: string } | null>(null);
   const [isSearching, setIsSearching] = useState(false);
   const searchQuery = SEARCHABLE_INPUT_PATTERN.test(input) ? input : '';
+  const isEmergencyNumber = Boolean(parseEmergencyNumber(input));
   const search = useContactSearch(searchQuery);
   const matches = searchQuery ? search.matches : [];
 
@@ -58,7 +59,7 @@ function Dialer({ initialNumber }: { initialNumber: string }) {
   }
 
   return (
-    <Screen header={<DialerHeader />}>
+    <Screen header={<NavBar leading="dismiss">{!isEmergencyNumber && <LineStatus />}</NavBar>}>
       <View style={styles.display}>
         <DialedNumber input={input} onChange={setInput} onSearch={() => setIsSearching(true)} />
         <View style={styles.caption}>
@@ -81,7 +82,7 @@ function Dialer({ initialNumber }: { initialNumber: string }) {
         >
           <DialerActions
             hasInput={input !== ''}
-            isCallDisabled={!isOnline && !parseEmergencyNumber(input)}
+            isCallDisabled={!isOnline && !isEmergencyNumber}
             onText={openConversation}
             onCall={() =>
               placeCall(input, matches.find(({ phone }) => phone.endsWith(input))?.contact)
@@ -100,21 +101,17 @@ function Dialer({ initialNumber }: { initialNumber: string }) {
   );
 }
 
-function DialerHeader() {
+/** Says which number the customer sees, or that calling is unavailable. */
+function LineStatus() {
   const businessNumber = useBusinessNumber();
   const isOnline = useIsOnline();
   return (
-    <NavBar leading="dismiss">
-      <View style={styles.line}>
-        {!isOnline && <Pill tone="warning" icon="cloud-offline-outline" label="No connection" />}
-        {isOnline && businessNumber && (
-          <Pill
-            icon="storefront"
-            label={`Calling from ${formatPhoneNumber(businessNumber.e164)}`}
-          />
-        )}
-      </View>
-    </NavBar>
+    <View style={styles.line}>
+      {!isOnline && <Pill tone="warning" icon="cloud-offline-outline" label="No connection" />}
+      {isOnline && businessNumber && (
+        <Pill icon="storefront" label={`Calling from ${formatPhoneNumber(businessNumber.e164)}`} />
+      )}
+    </View>
   );
 }
 

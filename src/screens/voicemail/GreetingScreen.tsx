@@ -18,9 +18,10 @@ import {
   useDiscardGuard,
   type Segment,
 } from '../../components/ui';
-import { CurrentGreeting, ResetGreetingAction } from '../../components/voicemail/CurrentGreeting';
+import { CurrentGreeting } from '../../components/voicemail/CurrentGreeting';
 import { GreetingRecorderCard } from '../../components/voicemail/GreetingRecorderCard';
 import { GreetingTextCard } from '../../components/voicemail/GreetingTextCard';
+import { ResetGreetingAction } from '../../components/voicemail/ResetGreetingAction';
 import { pausePlayback } from '../../voicemail/playback';
 import {
   isGreetingTextTooLong,

@@ -9,7 +9,8 @@ import { useVoicemails } from '../../voicemail/useVoicemails';
 
 export function VoicemailScreen() {
   const navigation = useNavigation();
-  const voicemails = useVoicemails(useInboxFilter());
+  const inboxFilter = useInboxFilter();
+  const voicemails = useVoicemails(inboxFilter);
   const today = useToday();
 
   return (
@@ -18,7 +19,13 @@ export function VoicemailScreen() {
       offlineMessage="You can read your voicemail, but not play it."
       query={voicemails}
       keyExtractor={(voicemail) => voicemail.id}
-      renderItem={({ item }) => <VoicemailRow voicemail={item} today={today} />}
+      renderItem={({ item }) => (
+        <VoicemailRow
+          voicemail={item}
+          today={today}
+          needsReply={inboxFilter.filter === 'needs_reply'}
+        />
+      )}
       rowHeight={VOICEMAIL_ROW_HEIGHT}
       emptyState={
         <EmptyState

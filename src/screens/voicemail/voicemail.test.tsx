@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildCall } from '../../../dev/fakes/api/calls';
 import { buildPage } from '../../../dev/fakes/api/InMemoryServer';
 import { buildVoicemail } from '../../../dev/fakes/api/voicemails';
 import { pressButton, pressControl } from '../../../dev/testing/press';
@@ -134,6 +135,28 @@ describe('Voicemail detail', () => {
     await emitVoicemailChange();
 
     expect(await screen.findByText('This voicemail was deleted')).toBeOnTheScreen();
+  });
+
+  test('a declined call is named as the reason', async () => {
+    voicemail.routingReason = 'available';
+    app.records.calls.push(buildCall({ id: voicemail.callId, endReason: 'declined' }));
+
+    await renderDetail();
+
+    expect(await screen.findByText(/ · Declined$/)).toBeOnTheScreen();
+  });
+
+  test('an unknown caller can be blocked', async () => {
+    await renderDetail();
+
+    await pressButton('Block this number');
+    await pressButton('Block');
+
+    await waitFor(() =>
+      expect(app.server.getRequests('patch', '/number-flags')).toMatchObject([
+        { body: { remoteNumber: voicemail.remoteNumber, blocked: true } },
+      ]),
+    );
   });
 
   test('the speed applies while playing', async () => {
