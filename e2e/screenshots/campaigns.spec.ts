@@ -5,8 +5,9 @@ import {
   getBusinessTime,
   getClientNumber,
 } from '../campaigns/records';
+import { createMaximumLabels } from '../contacts/records';
 import { createApi } from '../support/fixtures';
-import { expect, test } from '../support/screenshots';
+import { expect, test, waitForSkeleton } from '../support/screenshots';
 
 let campaignsPage: CampaignsPage;
 
@@ -27,6 +28,11 @@ test('Campaigns and their details', async ({ page, openApp, saveScreenshot }) =>
 
   await campaignsPage.getText('The carrier couldn’t deliver it.').scrollIntoViewIfNeeded();
   await saveScreenshot('campaign-done-end');
+
+  await campaignsPage.getButton(/^See all \d+ replies/).click();
+  await expect(campaignsPage.getText('Replies')).toBeVisible();
+  await saveScreenshot('campaign-replies');
+  await campaignsPage.getButton('Back').click();
 
   await campaignsPage.getButton('Back').click();
   await campaignsPage.getButton(/Backflow test reminder/).click();
@@ -102,7 +108,7 @@ test('Campaigns while loading', async ({ page, openApp, saveScreenshot }) => {
   await page.route('**/campaigns', () => {});
   await openApp();
   await campaignsPage.openList();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCSS('opacity', '1');
+  await waitForSkeleton(page);
   await saveScreenshot('campaigns-loading');
 });
 
@@ -114,7 +120,7 @@ test('Campaigns after a failure', async ({ page, openApp, saveScreenshot }) => {
   await saveScreenshot('campaigns-error');
 });
 
-// The next two tests use a new owner, because sending would change the demo's conversations.
+// The next tests use a new owner, because sending would change the demo's conversations.
 
 test('a campaign in progress', async ({ simulator, serverUrl, openApp, saveScreenshot }) => {
   const session = await simulator.createOwner();
@@ -145,7 +151,7 @@ test('a campaign in progress', async ({ simulator, serverUrl, openApp, saveScree
   await campaignsPage.getButton('Back').click();
 
   await simulator.setClock(getBusinessTime(20));
-  await expect(campaignsPage.getText('Waiting')).toBeVisible();
+  await campaignsPage.getText('Waiting').scrollIntoViewIfNeeded();
   await saveScreenshot('campaign-waiting');
 
   await campaignsPage.getButton('Cancel campaign').click();
@@ -179,4 +185,37 @@ test('a campaign that cannot start', async ({ simulator, serverUrl, openApp, sav
   await campaignsPage.getButton('Edit').click();
   await expect(campaignsPage.getText('Registration is pending')).toBeVisible();
   await saveScreenshot('campaign-form-pending');
+});
+
+test('a campaign with extreme values', async ({
+  simulator,
+  serverUrl,
+  openApp,
+  saveScreenshot,
+}) => {
+  const session = await simulator.createOwner();
+  const api = createApi(serverUrl, session.token);
+  const labelIds = await createMaximumLabels(api);
+  await api.POST('/contacts', {
+    body: { name: 'ليلى الحداد', phones: ['+14155550101'], labelIds },
+  });
+  const name = 'Winter pipe insulation special for landlords and cafés ❄️';
+  const body = 'مرحبا {first_name}, we fix leaks 🔧 '.repeat(44);
+  await createCampaign(
+    api,
+    { name, labelIds, body },
+    { scheduledAt: getBusinessTime(15).toISOString() },
+  );
+  await openApp({ session });
+  await campaignsPage.openList();
+  await expect(campaignsPage.getText('+46 more')).toBeVisible();
+  await saveScreenshot('campaigns-extreme');
+
+  await campaignsPage.getButton(/Winter pipe/).click();
+  await expect(campaignsPage.getButton(/1 recipient/)).toBeVisible();
+  await saveScreenshot('campaign-extreme');
+
+  await campaignsPage.getButton('Edit').click();
+  await expect(campaignsPage.getButton('Send now')).toBeEnabled();
+  await saveScreenshot('campaign-form-extreme');
 });

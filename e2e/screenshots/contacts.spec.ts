@@ -1,7 +1,7 @@
-import { labelColors } from '../../src/theme/colors';
+import { createMaximumLabels } from '../contacts/records';
 import { openBlockedNumbers, openContact, openContactsTab } from '../contacts/steps';
 import { createApi } from '../support/fixtures';
-import { expect, test } from '../support/screenshots';
+import { expect, test, waitForSkeleton } from '../support/screenshots';
 
 test('contact list', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
@@ -42,7 +42,7 @@ test('contact list without contacts', async ({ page, openApp, simulator, saveScr
   await page.route('**/contacts/sections*', () => {});
   await openApp({ session: await simulator.createOwner() });
   await openContactsTab(page);
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCSS('opacity', '1');
+  await waitForSkeleton(page);
   await saveScreenshot('contacts-loading');
 
   await page.route('**/contacts/sections*', (route) => route.fulfill({ status: 500 }));
@@ -94,12 +94,7 @@ test('contact with extreme values', async ({
 }) => {
   const owner = await simulator.createOwner();
   const api = createApi(serverUrl, owner.token);
-  const labelIds = [];
-  for (let index = 0; index < 50; index++) {
-    const color = labelColors[index % labelColors.length]?.hex ?? '';
-    const name = `${index + 1} Annual maintenance contract`;
-    labelIds.push((await api.POST('/labels', { body: { name, color } })).data?.id ?? '');
-  }
+  const labelIds = await createMaximumLabels(api);
   const name = 'Wolfeschlegelstein-Bergerdorff Property Management 🏠';
   const flags = { vip: true, muted: true, blocked: true };
   await api.POST('/contacts', { body: { name, phones: ['+442079460958'], labelIds, ...flags } });
@@ -113,6 +108,45 @@ test('contact with extreme values', async ({
   await page.getByRole('button', { name }).click();
   await expect(page.getByText('No calls or texts yet')).toBeAttached();
   await saveScreenshot('contact-sheet-extreme');
+
+  await page.getByRole('button', { name: '47 more' }).click();
+  await saveScreenshot('label-picker-extreme');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Edit labels' }).click();
+  await expect(page.getByText('50 of 50')).toBeVisible();
+  await saveScreenshot('labels-extreme');
+});
+
+test('contact that another phone deletes', async ({
+  page,
+  openApp,
+  simulator,
+  serverUrl,
+  saveScreenshot,
+}) => {
+  const owner = await simulator.createOwner();
+  const api = createApi(serverUrl, owner.token);
+  const { data: contact } = await api.POST('/contacts', {
+    body: { name: 'Maria Alvarez', phones: ['+14155550118'] },
+  });
+  await openApp({ session: owner });
+  await openContact(page, 'Maria Alvarez');
+  await expect(page.getByText('No calls or texts yet')).toBeAttached();
+  await page.context().setOffline(true);
+  await expect(page.getByText('No connection').filter({ visible: true })).toBeVisible();
+  await saveScreenshot('contact-sheet-offline');
+
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await api.DELETE('/contacts/{id}', { params: { path: { id: contact?.id ?? '' } } });
+  await expect(page.getByText('Deleted on another phone')).toBeVisible();
+  await saveScreenshot('contact-form-deleted');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByText('This contact was deleted')).toBeVisible();
+  await saveScreenshot('contact-deleted');
 });
 
 test('labels', async ({ page, openApp, simulator, saveScreenshot }) => {
@@ -142,4 +176,24 @@ test('blocked numbers', async ({ page, openApp, simulator, saveScreenshot }) => 
   await openBlockedNumbers(page);
   await expect(page.getByText('No blocked numbers')).toBeVisible();
   await saveScreenshot('blocked-numbers-empty');
+
+  await page.getByRole('button', { name: 'Enter a number' }).click();
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('555-0177');
+  await page.getByRole('button', { name: 'Block number' }).click();
+  await expect(page.getByText('Include the area code')).toBeVisible();
+  await saveScreenshot('block-number');
+});
+
+test('labels and blocked numbers after a failure', async ({ page, openApp, saveScreenshot }) => {
+  await page.route(/\/(labels|blocked-numbers)$/, (route) => route.fulfill({ status: 500 }));
+  await openApp();
+  await openContactsTab(page);
+  await page.getByRole('button', { name: 'Edit labels' }).click();
+  await expect(page.getByText('Couldn’t load your labels')).toBeVisible();
+  await saveScreenshot('labels-error');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openBlockedNumbers(page);
+  await expect(page.getByText('Couldn’t load your blocked numbers')).toBeVisible();
+  await saveScreenshot('blocked-numbers-error');
 });

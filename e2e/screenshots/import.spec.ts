@@ -1,5 +1,5 @@
 import { answerSquareConsent, openImport } from '../contacts/steps';
-import { expect, test as base } from '../support/screenshots';
+import { expect, test as base, waitForSkeleton } from '../support/screenshots';
 
 /** An import changes its account, so these tests leave the demo business alone. */
 const test = base.extend({
@@ -15,6 +15,12 @@ test.beforeEach(async ({ api }) => {
 test('import from the phone', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openImport(page, 'phone');
+  await page.getByRole('searchbox', { name: 'Search 14 contacts' }).fill('Xavier');
+  await expect(page.getByText('Nobody matches “Xavier”')).toBeVisible();
+  await saveScreenshot('import-search-empty');
+
+  await page.getByRole('button', { name: 'Clear', exact: true }).click();
+  await expect(page.getByRole('checkbox', { name: 'Aunt June' })).toBeVisible();
   await page.getByRole('checkbox', { name: 'Select all' }).click();
   await page.getByRole('checkbox', { name: 'Aunt June' }).click();
   await page.getByRole('button', { name: 'Add label' }).click();
@@ -54,6 +60,21 @@ test('denied access to the phone’s contacts', async ({ page, openApp, saveScre
   await openImport(page, 'phone');
   await expect(page.getByText('Contacts access is off')).toBeVisible();
   await saveScreenshot('import-denied');
+});
+
+test('a phone without contacts', async ({ page, openApp, saveScreenshot }) => {
+  await openApp({ addressBook: { entryCount: 0 } });
+  await openImport(page, 'phone');
+  await expect(page.getByText('No contacts on this phone')).toBeVisible();
+  await saveScreenshot('import-empty');
+});
+
+test('Square while loading', async ({ page, openApp, saveScreenshot }) => {
+  await page.route('**/square/customers*', () => {});
+  await openApp();
+  await openImport(page, 'Square');
+  await waitForSkeleton(page);
+  await saveScreenshot('import-loading');
 });
 
 test('import from Square', async ({ page, openApp, simulator, saveScreenshot }) => {

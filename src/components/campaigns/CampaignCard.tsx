@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  BLOCKER_TEXTS,
-  describeCampaignTime,
-  describeWait,
-  getCampaignName,
-} from '../../campaigns/campaignTexts';
+import { BLOCKER_TEXTS, describeCampaignTime, describeWait } from '../../campaigns/campaignTexts';
 import type { Campaign } from '../../campaigns/models';
 import type { BusinessClock } from '../../campaigns/useBusinessClock';
 import { formatCount } from '../../lib/formatCount';
@@ -14,7 +9,7 @@ import { spacing, type ColorToken } from '../../theme';
 import { Card, Divider, Icon, Text, type IconName } from '../ui';
 import { CampaignImage } from './CampaignImage';
 import { CampaignLabels } from './CampaignLabels';
-import { CampaignStateTag } from './CampaignStateTag';
+import { CampaignTitle } from './CampaignTitle';
 import { COUNT_FIELDS } from './countFields';
 import { SendProgress } from './SendProgress';
 
@@ -37,12 +32,7 @@ export function CampaignCard({ campaign, clock }: CampaignCardProps) {
   return (
     <Card onPress={openCampaign} style={styles.card}>
       <View style={styles.heading}>
-        <View style={styles.line}>
-          <Text variant="headline" numberOfLines={2} style={styles.fill}>
-            {getCampaignName(campaign)}
-          </Text>
-          <CampaignStateTag campaign={campaign} />
-        </View>
+        <CampaignTitle campaign={campaign} variant="headline" numberOfLines={2} />
         <CampaignLabels labelIds={campaign.labelIds} />
       </View>
       {(campaign.state === 'sending' || !campaign.name) && <MessageExcerpt campaign={campaign} />}
@@ -114,7 +104,7 @@ interface CaptionProps {
 function Caption({ icon, text, color = 'textSecondary' }: CaptionProps) {
   return (
     <View style={styles.caption}>
-      <Icon name={icon} size={15} color={color} style={styles.captionIcon} />
+      <Icon isInline name={icon} size={15} color={color} style={styles.captionIcon} />
       <Text variant="footnote" color={color} style={styles.fill}>
         {text}
       </Text>
@@ -143,7 +133,6 @@ function Counts({ counts }: Pick<Campaign, 'counts'>) {
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: spacing.md },
   heading: { gap: 3 },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   fill: { flex: 1 },
   excerpt: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: 48, height: 48 },

@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import type { CampaignPreview } from '../../campaigns/models';
@@ -62,13 +63,12 @@ function RecipientLists({ preview }: { preview: CampaignPreview }) {
           {NOTES[listName]}
         </Text>
       </View>
-      <FlatList
+      <FlashList
         key={listName}
         tabIndex={0}
         data={preview[listName]}
         keyExtractor={(member) => member.contactId}
         renderItem={({ item }) => <MemberRow member={item} />}
-        initialNumToRender={14}
         ListEmptyComponent={
           <Text color="textMuted" align="center" style={styles.empty}>
             Nobody is on this list.

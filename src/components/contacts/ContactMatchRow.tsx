@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ContactMatch } from '../../contacts/contactMatches';
 import { getPhoneLabel } from '../../contacts/displayName';
 import { useLabelsById } from '../../contacts/useLabels';
+import { useIsLargeText } from '../../theme';
 import { LabelCaption, ListRow, Text } from '../ui';
 import { ContactAvatar } from './ContactAvatar';
 import { ContactTitle } from './ContactTitle';
@@ -38,8 +39,10 @@ export function ContactMatchRow({ match, query, trailing, ...rowProps }: Contact
 
 function FirstLabel({ labelIds }: { labelIds: string[] }) {
   const [label] = useLabelsById(labelIds);
+  const isLargeText = useIsLargeText();
   return (
-    label && (
+    label &&
+    !isLargeText && (
       <View style={styles.label}>
         <LabelCaption name={label.name} color={label.color} />
       </View>

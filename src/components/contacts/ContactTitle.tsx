@@ -39,9 +39,9 @@ export function ContactTitle({
         {...textProps}
         style={styles.name}
       />
-      {contact?.vip && <Icon name="star" label="VIP" size={iconSize} color="vip" />}
+      {contact?.vip && <Icon isInline name="star" label="VIP" size={iconSize} color="vip" />}
       {contact?.muted && (
-        <Icon name="notifications-off" label="Muted" size={iconSize} color="textMuted" />
+        <Icon isInline name="notifications-off" label="Muted" size={iconSize} color="textMuted" />
       )}
       {hasLabelDots && contact && <LabelDots labelIds={contact.labelIds} />}
     </View>

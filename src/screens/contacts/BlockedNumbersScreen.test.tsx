@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/render';
@@ -41,4 +41,30 @@ test('an empty list says how to block someone', async () => {
   await renderApp(createTestApp(), 'BlockedNumbers');
 
   expect(await screen.findByText(/To block someone/)).toBeOnTheScreen();
+});
+
+describe('blocking a typed number', () => {
+  async function submitNumber(text: string) {
+    const app = await renderBlockedNumber();
+    await pressButton('Block a number');
+    fireEvent.changeText(await screen.findByLabelText('Phone number'), text);
+    await pressButton('Block number');
+    return app;
+  }
+
+  test('a full number is sent in E.164 form', async () => {
+    const { server } = await submitNumber('415.555.0177');
+
+    await waitFor(() =>
+      expect(server.getRequests('patch', '/number-flags')).toMatchObject([
+        { body: { remoteNumber: '+14155550177', blocked: true } },
+      ]),
+    );
+  });
+
+  test('a seven-digit number asks for the area code', async () => {
+    await submitNumber('555-0177');
+
+    expect(await screen.findByText('Include the area code')).toBeOnTheScreen();
+  });
 });

@@ -1,12 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlockedNumberRow } from '../../components/contacts/BlockedNumberRow';
+import { BlockNumberSheet } from '../../components/contacts/BlockNumberSheet';
 import { CardSegment } from '../../components/contacts/CardSegment';
 import { NextPageFooter } from '../../components/contacts/NextPageFooter';
 import { ConnectionBanner } from '../../components/system/ConnectionBanner';
 import { PendingScreen } from '../../components/system/PendingScreen';
-import { EmptyState, NavBar, Screen, Text } from '../../components/ui';
+import { Button, EmptyState, IconButton, NavBar, Screen, Text } from '../../components/ui';
 import { useBlockedNumbers } from '../../contacts/useBlockedNumbers';
 import { spacing } from '../../theme';
 
@@ -15,6 +17,8 @@ const TITLE = 'Blocked numbers';
 export function BlockedNumbersScreen() {
   const query = useBlockedNumbers();
   const { items, isPending, error } = query;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => setIsSheetOpen(true);
 
   if (isPending || (error && items.length === 0)) {
     return (
@@ -27,13 +31,25 @@ export function BlockedNumbersScreen() {
     );
   }
   return (
-    <Screen background="grouped" header={<NavBar title={TITLE} />}>
+    <Screen
+      background="grouped"
+      header={
+        <NavBar
+          title={TITLE}
+          trailing={
+            <IconButton icon="add" iconSize={28} label="Block a number" onPress={openSheet} />
+          }
+        />
+      }
+    >
       {items.length === 0 ? (
         <EmptyState
           icon="ban"
           title="No blocked numbers"
           message="To block someone, swipe left on their conversation or open their contact."
-        />
+        >
+          <Button variant="soft" icon="keypad" label="Enter a number" onPress={openSheet} />
+        </EmptyState>
       ) : (
         <FlashList
           data={items}
@@ -57,6 +73,7 @@ export function BlockedNumbersScreen() {
           contentContainerStyle={styles.content}
         />
       )}
+      <BlockNumberSheet isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </Screen>
   );
 }

@@ -1,22 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeCampaignTime, getCampaignName } from '../../../campaigns/campaignTexts';
+import { describeCampaignTime } from '../../../campaigns/campaignTexts';
 import type { Campaign } from '../../../campaigns/models';
 import type { BusinessClock } from '../../../campaigns/useBusinessClock';
 import { spacing } from '../../../theme';
 import { Text } from '../../ui';
 import { CampaignLabels } from '../CampaignLabels';
-import { CampaignStateTag } from '../CampaignStateTag';
+import { CampaignTitle } from '../CampaignTitle';
+
+const MAX_LARGE_NAME_LENGTH = 30;
 
 export function CampaignHeading({ campaign, clock }: { campaign: Campaign; clock: BusinessClock }) {
   return (
     <View style={styles.heading}>
-      <View style={styles.titleLine}>
-        <Text role="heading" variant="title1" style={styles.title}>
-          {getCampaignName(campaign)}
-        </Text>
-        <CampaignStateTag campaign={campaign} />
-      </View>
+      <CampaignTitle
+        campaign={campaign}
+        role="heading"
+        variant={campaign.name.length > MAX_LARGE_NAME_LENGTH ? 'title2' : 'title1'}
+      />
       <View style={styles.details}>
         {campaign.state !== 'scheduled' && (
           <Text variant="footnote" color="textMuted">
@@ -31,13 +32,5 @@ export function CampaignHeading({ campaign, clock }: { campaign: Campaign; clock
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.tight, marginTop: -spacing.sm, paddingBottom: spacing.xs },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.tight,
-  },
-  title: { flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2 },
 });

@@ -38,7 +38,7 @@ export function ResultsCard({ campaign }: { campaign: Campaign }) {
               <Fragment key={name}>
                 {index > 0 && <Divider />}
                 <View accessible role="group" aria-label={`${label} ${count}`} style={styles.row}>
-                  <Icon name={icon} size={15} color={color} />
+                  <Icon isInline name={icon} size={15} color={color} />
                   <Text variant="subhead" color="textSecondary" style={styles.fill}>
                     {label}
                   </Text>

@@ -8,6 +8,8 @@ import { LabelPickerSheet } from '../../contacts/labels/LabelPickerSheet';
 import { Chip, ChipGroup, DetailRow } from '../../ui';
 import { ROW_LABEL_WIDTH } from './NameRow';
 
+const MAX_CHIP_COUNT = 4;
+
 interface LabelsRowProps {
   labelIds: string[];
   onChange: (labelIds: string[]) => void;
@@ -22,7 +24,7 @@ export function LabelsRow({ labelIds, onChange }: LabelsRowProps) {
     <>
       <DetailRow label="To" labelWidth={ROW_LABEL_WIDTH}>
         <ChipGroup style={styles.chips}>
-          {labels.map((label) => (
+          {labels.slice(0, MAX_CHIP_COUNT).map((label) => (
             <View key={label.id} style={styles.chip}>
               <Chip
                 variant="removable"
@@ -32,6 +34,9 @@ export function LabelsRow({ labelIds, onChange }: LabelsRowProps) {
               />
             </View>
           ))}
+          {labels.length > MAX_CHIP_COUNT && (
+            <Chip label={`${labels.length - MAX_CHIP_COUNT} more`} onPress={openPicker} />
+          )}
           <AddLabelButton label="Add labels" isCompact={labels.length > 0} onPress={openPicker} />
         </ChipGroup>
       </DetailRow>

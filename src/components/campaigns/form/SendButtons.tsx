@@ -30,7 +30,7 @@ export function SendButtons({
     <>
       {hint && (
         <View style={styles.hint}>
-          <Icon name="lock-closed" size={14} color="textSecondary" />
+          <Icon isInline name="lock-closed" size={14} color="textSecondary" />
           <Text variant="footnote" color="textSecondary" style={styles.hintText}>
             {hint}
           </Text>

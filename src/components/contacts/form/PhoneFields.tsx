@@ -11,7 +11,7 @@ import {
 import { getPhoneLabel } from '../../../contacts/displayName';
 import { useContactWithNumber } from '../../../contacts/useContact';
 import { parsePhoneInput } from '../../../lib/phone';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { Field, IconButton, Text, TextField, TextLink } from '../../ui';
 
 export function PhoneFields({ contactId }: { contactId: string | undefined }) {
@@ -53,6 +53,7 @@ function PhoneField({ index, contactId, onRemove }: PhoneFieldProps) {
     fieldState: { error },
   } = useController<ContactFormValues, `phones.${number}.value`>({ name: `phones.${index}.value` });
   const country = useBusinessCountry();
+  const isLargeText = useIsLargeText();
   const parsed = parsePhoneInput(value, country);
   const matchingContact = useContactWithNumber(parsed.isValid ? parsed.e164 : undefined);
   const otherContact = matchingContact?.id === contactId ? null : matchingContact;
@@ -84,9 +85,11 @@ function PhoneField({ index, contactId, onRemove }: PhoneFieldProps) {
         inputMode="tel"
         autoComplete="off"
         leading={
-          <Text aria-hidden variant="subhead" color="textMuted" style={styles.prefix}>
-            {getPhoneLabel(index)}
-          </Text>
+          !isLargeText && (
+            <Text aria-hidden variant="subhead" color="textMuted" style={styles.prefix}>
+              {getPhoneLabel(index)}
+            </Text>
+          )
         }
         trailing={
           onRemove && (

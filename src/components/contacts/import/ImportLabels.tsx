@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLabelsById } from '../../../contacts/useLabels';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { Chip, Text } from '../../ui';
 import { AddLabelButton } from '../labels/AddLabelButton';
 import type { LabelChoicesProps } from '../labels/LabelChoices';
@@ -11,10 +11,11 @@ import { LabelPickerSheet } from '../labels/LabelPickerSheet';
 export function ImportLabels({ labelIds, onChange }: LabelChoicesProps) {
   const labels = useLabelsById(labelIds);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <Text variant="subhead" weight="medium">
-        Label them as
+        {isLargeText ? 'Label' : 'Label them as'}
       </Text>
       <ScrollView
         horizontal

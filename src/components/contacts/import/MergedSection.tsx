@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 
 import type { ImportSummary } from '../../../contacts/import/useImportContacts';
 import { formatCount } from '../../../lib/formatCount';
@@ -28,11 +28,12 @@ export function MergedSection({ merged, labelIds }: Pick<ImportSummary, 'merged'
       </SettingsGroup>
       <BottomSheet
         title="Already saved"
+        isFullHeight
         isScrollable={false}
         isVisible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       >
-        <FlatList
+        <FlashList
           data={merged}
           keyExtractor={({ index }) => String(index)}
           renderItem={({ item: { contactId, name } }) => (

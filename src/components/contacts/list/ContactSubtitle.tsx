@@ -5,18 +5,18 @@ import { getMainPhone } from '../../../contacts/displayName';
 import type { Contact } from '../../../contacts/types';
 import { useLabelsById } from '../../../contacts/useLabels';
 import { matchesQuery } from '../../../lib/textMatching';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { buildExcerpt } from '../../search/excerpt';
 import { HighlightedText, LabelCaption, Text } from '../../ui';
 import { MatchedNumber } from '../MatchedNumber';
 
-const MAX_LABEL_COUNT = 2;
 const VISIBLE_NOTE_LENGTH = 24;
 const TEXT_PROPS = { variant: 'footnote', color: 'textMuted', numberOfLines: 1 } as const;
 
 /** The number or note that `query` matched. Otherwise the labels, or else the main number. */
 export function ContactSubtitle({ contact, query }: { contact: Contact; query: string }) {
   const labels = useLabelsById(contact.labelIds);
+  const maxLabelCount = useIsLargeText() ? 1 : 2;
   const digits = getQueryDigits(query);
   const matchedPhone = digits && contact.phones.find((phone) => phone.includes(digits));
   const { name, notes } = contact;
@@ -43,12 +43,12 @@ export function ContactSubtitle({ contact, query }: { contact: Contact; query: s
   }
   return (
     <View style={styles.labels}>
-      {labels.slice(0, MAX_LABEL_COUNT).map((label) => (
+      {labels.slice(0, maxLabelCount).map((label) => (
         <LabelCaption key={label.id} name={label.name} color={label.color} />
       ))}
-      {labels.length > MAX_LABEL_COUNT && (
+      {labels.length > maxLabelCount && (
         <Text {...TEXT_PROPS} style={styles.overflowCount}>
-          +{labels.length - MAX_LABEL_COUNT}
+          +{labels.length - maxLabelCount}
         </Text>
       )}
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getMainPhone } from '../../../contacts/displayName';
 import type { Contact } from '../../../contacts/types';
 import { useLabelsById } from '../../../contacts/useLabels';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { Chip, ChipGroup } from '../../ui';
 import { ContactAvatar } from '../ContactAvatar';
 import { ContactTitle } from '../ContactTitle';
@@ -23,14 +23,15 @@ export function ContactHeader({ contact, onLabelsChange }: ContactHeaderProps) {
   const labels = useLabelsById(contact.labelIds);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = () => setIsPickerOpen(true);
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isLargeText && styles.row]}>
       <ContactAvatar contact={contact} size={68} />
-      <View style={styles.identity}>
+      <View style={[styles.identity, !isLargeText && styles.fill]}>
         <ContactTitle
           role="heading"
-          variant={contact.name.length > MAX_LARGE_NAME_LENGTH ? 'title2' : 'title1'}
+          variant={isLargeText || contact.name.length > MAX_LARGE_NAME_LENGTH ? 'title2' : 'title1'}
           numberOfLines={4}
           iconSize={20}
           contact={contact}
@@ -60,7 +61,9 @@ export function ContactHeader({ contact, onLabelsChange }: ContactHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.xs },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  header: { gap: spacing.lg, marginBottom: spacing.xs },
   chip: { maxWidth: '100%' },
-  identity: { flex: 1, gap: spacing.xs },
+  identity: { gap: spacing.xs },
 });

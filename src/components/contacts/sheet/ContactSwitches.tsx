@@ -44,7 +44,7 @@ export function ContactSwitches({ contact, onChange }: ContactSwitchesProps) {
             style={styles.control}
           >
             <View style={styles.label}>
-              <Icon name={icon} size={15} color={color} />
+              <Icon isInline name={icon} size={15} color={color} />
               <Text variant="subhead" weight="medium">
                 {label}
               </Text>
@@ -62,5 +62,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   column: { flex: 1 },
   dividedColumn: { borderLeftWidth: 1, borderLeftColor: colors.border },
   control: { alignItems: 'center', gap: spacing.tight },
-  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 }));

@@ -7,12 +7,14 @@ import {
   type TimelineItem,
 } from '../../../contacts/timelineItems';
 import { formatListTime } from '../../../lib/time';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { IconTile, Row, Text } from '../../ui';
 import { TranscriptPreview } from '../../voicemail/TranscriptPreview';
 
 export function TimelineRow({ item, contactName }: { item: TimelineItem; contactName: string }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 2 : 1;
   const { icon, tone, title, detail } = describeTimelineItem(item, contactName);
   const { at, remoteNumber } = getTimelineRecord(item);
   const voicemail = item.type === 'call' ? item.call.voicemail : null;
@@ -31,8 +33,8 @@ export function TimelineRow({ item, contactName }: { item: TimelineItem; contact
     <Row onPress={openItem}>
       <IconTile icon={icon} tone={tone} shape="circle" />
       <View style={styles.fill}>
-        <View style={styles.titleLine}>
-          <Text variant="subhead" weight="semibold" numberOfLines={1} style={styles.fill}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text variant="subhead" weight="semibold" numberOfLines={lineCount} style={styles.title}>
             {title}
           </Text>
           <Text variant="footnote" color="textMuted">
@@ -40,7 +42,7 @@ export function TimelineRow({ item, contactName }: { item: TimelineItem; contact
           </Text>
         </View>
         {detail ? (
-          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+          <Text variant="footnote" color="textMuted" numberOfLines={lineCount}>
             {detail}
           </Text>
         ) : (
@@ -53,5 +55,6 @@ export function TimelineRow({ item, contactName }: { item: TimelineItem; contact
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
