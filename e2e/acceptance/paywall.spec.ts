@@ -12,5 +12,5 @@ test('acceptance 12: Dial opens the paywall when the subscription is expired', a
   await page.getByRole('button', { name: 'Dial', exact: true }).click();
 
   await expect(page.getByRole('heading', { name: 'Your line is paused' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Renew for $14.99/month' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Subscribe for $14.99/month' })).toBeVisible();
 });

@@ -4,10 +4,10 @@ import moment from 'moment';
 import { createApi, expect, test } from '../support/fixtures';
 import { generateEmail, openSettings, registerBusiness, reserveNumber } from './steps';
 
-async function renewSubscription(page: Page) {
+async function payForSubscription(page: Page) {
   await page.getByRole('button', { name: /^Subscription/ }).click();
   const billingPagePromise = page.context().waitForEvent('page');
-  await page.getByRole('button', { name: 'Renew for $14.99/month' }).click();
+  await page.getByRole('button', { name: 'Subscribe for $14.99/month' }).click();
   const billingPage = await billingPagePromise;
   await billingPage.waitForLoadState();
   await billingPage.getByRole('button', { name: 'Pay for 30 days' }).click();
@@ -15,20 +15,20 @@ async function renewSubscription(page: Page) {
   await billingPage.close();
 }
 
-test('a renewal restores a suspended number', async ({ page, openApp, simulator, owner }) => {
+test('a payment restores a suspended number', async ({ page, openApp, simulator, owner }) => {
   await simulator.updateOwner(owner, { subscriptionState: 'expired' });
   await openApp();
   await openSettings(page);
   await expect(page.getByText('Paused', { exact: true })).toBeVisible();
 
-  await renewSubscription(page);
+  await payForSubscription(page);
 
   await expect(page.getByText('You’re subscribed')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('Active', { exact: true })).toBeVisible();
 });
 
-test('a renewal after the release leads to a new number', async ({
+test('a payment after the release leads to a new number', async ({
   page,
   openApp,
   simulator,
@@ -40,7 +40,7 @@ test('a renewal after the release leads to a new number', async ({
   await openSettings(page);
   await expect(page.getByText('Released', { exact: true })).toBeVisible();
 
-  await renewSubscription(page);
+  await payForSubscription(page);
   await reserveNumber(page, 'Oakland');
   await page.getByRole('button', { name: /^Continue with \(510\)/ }).click();
 

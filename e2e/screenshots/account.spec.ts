@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 import { generateEmail, openSettings } from '../account/steps';
 import { createApi } from '../support/fixtures';
 import { expect, test, waitForSkeleton } from '../support/screenshots';
@@ -59,11 +61,21 @@ test('subscription states', async ({ page, openApp, simulator, owner, saveScreen
   }
 });
 
+test('end of the trial', async ({ page, openApp, api, saveScreenshot }) => {
+  const { data: account } = await api.GET('/account');
+  await page.clock.setSystemTime(
+    moment(account?.subscription.trialEndsAt).subtract(1, 'day').toDate(),
+  );
+  await openApp();
+  await expect(page.getByText('Trial ends tomorrow')).toBeVisible();
+  await saveScreenshot('trial-ending');
+});
+
 test('expired line', async ({ page, openApp, simulator, owner, saveScreenshot }) => {
   await simulator.updateOwner(owner, { subscriptionState: 'expired' });
   await openApp({ isPushDenied: true });
   await page.getByRole('button', { name: 'New text' }).click();
-  await expect(page.getByRole('button', { name: 'Renew for' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Subscribe for' })).toBeVisible();
   await saveScreenshot('paywall');
 
   await page.getByRole('button', { name: 'Close', exact: true }).click();
@@ -86,6 +98,15 @@ test('rejected registration', async ({ page, openApp, simulator, owner, saveScre
   await page.getByRole('button', { name: 'Edit and resubmit' }).click();
   await expect(page.getByText('What to fix')).toBeVisible();
   await saveScreenshot('edit-registration');
+});
+
+test('pending registration', async ({ page, openApp, simulator, owner, saveScreenshot }) => {
+  await simulator.updateOwner(owner, { registrationStatus: 'pending' });
+  await openApp();
+  await openSettings(page);
+  await page.getByRole('button', { name: SETTINGS_ROWS.registration }).click();
+  await expect(page.getByText('Registration in review')).toBeVisible();
+  await saveScreenshot('registration-pending');
 });
 
 test('account that does not load', async ({ page, openApp, saveScreenshot }) => {
@@ -136,7 +157,7 @@ test('business with a long name', async ({
       region: 'Newfoundland and Labrador',
     },
   });
-  await simulator.updateOwner(owner, { registrationStatus: 'pending' });
+  await simulator.updateOwner(owner, { registrationStatus: 'approved' });
   await openApp({ session: owner });
   await page.getByRole('tab', { name: 'Business' }).click();
   await saveScreenshot('business-extreme');

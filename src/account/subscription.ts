@@ -17,13 +17,19 @@ export function describeTrialEnd(trialEndsAt: MomentInput, now: number): string 
   return `Free trial ends ${dayCount === 0 ? 'today' : `in ${formatCount(dayCount, 'day')}`}`;
 }
 
+/** True when the line stopped, or will stop, at the end of the trial, with no payment after it. */
+export function isUnpaidTrial({ trialEndsAt, expiresAt }: Subscription): boolean {
+  return Boolean(trialEndsAt) && trialEndsAt === expiresAt;
+}
+
+/** What the owner of an expired line does next. Somebody who never paid has nothing to renew. */
+export function getPurchaseVerb(subscription: Subscription): 'Subscribe' | 'Renew' {
+  return isUnpaidTrial(subscription) ? 'Subscribe' : 'Renew';
+}
+
 /** One line for a settings row. */
-export function summarizeSubscription({
-  state,
-  trialEndsAt,
-  renewsAt,
-  expiresAt,
-}: Subscription): string {
+export function summarizeSubscription(subscription: Subscription): string {
+  const { state, trialEndsAt, renewsAt, expiresAt } = subscription;
   switch (state) {
     case 'none':
       return 'Not subscribed';
@@ -34,6 +40,6 @@ export function summarizeSubscription({
     case 'grace':
       return `Payment due by ${formatDate(expiresAt)}`;
     case 'expired':
-      return 'Expired · Renew now';
+      return `Expired · ${getPurchaseVerb(subscription)} now`;
   }
 }

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppStageContext, getAppStage } from '../../account/appStage';
 import { ACCOUNT_QUERY_KEY, getAccountQueryOptions } from '../../account/useAccount';
@@ -7,8 +8,9 @@ import { getErrorText } from '../../api/errorTexts';
 import { useEventConnection, useServerEvent } from '../../api/events';
 import { useApi } from '../../api/useApi';
 import type { Session } from '../../services/tokenStorage';
+import { spacing } from '../../theme';
 import { ConnectionBanner } from '../system/ConnectionBanner';
-import { CardSkeleton, ErrorState, Screen, ScrollScreen } from '../ui';
+import { ErrorState, LargeTitle, ListSkeleton, Screen } from '../ui';
 
 /** Keeps the account current, and renders `children` once it is known from the cache or the server. */
 export function AccountGate({ session, children }: PropsWithChildren<{ session: Session }>) {
@@ -38,9 +40,16 @@ export function AccountGate({ session, children }: PropsWithChildren<{ session: 
     );
   }
   return (
-    <ScrollScreen>
-      <ConnectionBanner offlineMessage="Your account will load when you’re back online." />
-      <CardSkeleton />
-    </ScrollScreen>
+    <Screen header={<LargeTitle title="Shopbell" />}>
+      <ConnectionBanner
+        offlineMessage="Your account will load when you’re back online."
+        style={styles.banner}
+      />
+      <ListSkeleton />
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

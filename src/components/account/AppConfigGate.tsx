@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppConfig } from '../../account/useAppConfig';
 import { getErrorText } from '../../api/errorTexts';
 import type { Schemas } from '../../api/types';
-import { CardSkeleton, ErrorState, Screen, ScrollScreen } from '../ui';
+import { radii, sizes, spacing } from '../../theme';
+import { ErrorState, Screen, ScrollScreen, Skeleton, SkeletonBlock } from '../ui';
+
+const SKELETON_FIELD_COUNT = 4;
 
 interface AppConfigGateProps {
   /** Shown above the loading and error states. */
@@ -29,8 +33,30 @@ export function AppConfigGate({ header, children }: AppConfigGateProps) {
     );
   }
   return (
-    <ScrollScreen header={header}>
-      <CardSkeleton />
+    <ScrollScreen header={header} margin={spacing.xl}>
+      <FormSkeleton />
     </ScrollScreen>
   );
 }
+
+function FormSkeleton() {
+  return (
+    <Skeleton style={styles.form}>
+      <View style={styles.group}>
+        <SkeletonBlock width="72%" height={26} radius={radii.tile} />
+        <SkeletonBlock width="92%" isFaint />
+      </View>
+      {Array.from({ length: SKELETON_FIELD_COUNT }, (_, index) => (
+        <View key={index} style={styles.group}>
+          <SkeletonBlock width="28%" />
+          <SkeletonBlock height={sizes.control} radius={radii.control} isFaint />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.xl },
+  group: { gap: spacing.md },
+});

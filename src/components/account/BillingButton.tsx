@@ -1,3 +1,4 @@
+import { getPurchaseVerb } from '../../account/subscription';
 import { useAccount } from '../../account/useAccount';
 import { useAppConfig } from '../../account/useAppConfig';
 import { useSubscriptionAction } from '../../account/useSubscriptionAction';
@@ -6,7 +7,7 @@ import { Button } from '../ui';
 
 /** Opens the operator's billing page. Its label names what the owner needs to do there. */
 export function BillingButton() {
-  const { state } = useAccount().subscription;
+  const { subscription } = useAccount();
   const price = useAppConfig().data?.price;
   const management = useSubscriptionAction('manage');
 
@@ -16,13 +17,17 @@ export function BillingButton() {
     trial: `Subscribe${priceSuffix}`,
     active: 'Manage subscription',
     grace: 'Update payment',
-    expired: `Renew${priceSuffix}`,
+    expired: `${getPurchaseVerb(subscription)}${priceSuffix}`,
   };
 
   return (
     <>
       <RequestError error={management.error} />
-      <Button label={labels[state]} isLoading={management.isPending} onPress={management.mutate} />
+      <Button
+        label={labels[subscription.state]}
+        isLoading={management.isPending}
+        onPress={management.mutate}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { countDaysUntil } from '../../account/subscription';
+import { countDaysUntil, getPurchaseVerb } from '../../account/subscription';
 import { useAccount, useBusinessNumber } from '../../account/useAccount';
 import { formatCount } from '../../lib/formatCount';
 import { formatPhoneNumber } from '../../lib/phone';
@@ -8,7 +8,9 @@ import { NoticeCard } from '../ui';
 
 /** When an expired line loses its number. Renders nothing in any other state. */
 export function ReleaseNotice() {
-  const { releasesAt } = useAccount().subscription;
+  const { subscription } = useAccount();
+  const { releasesAt } = subscription;
+  const verb = getPurchaseVerb(subscription);
   const number = useBusinessNumber();
   const now = useNow();
 
@@ -21,7 +23,7 @@ export function ReleaseNotice() {
         tone="warning"
         icon="call"
         title="Your number was released"
-        message="Renew to pick a new one. Your contacts and history are still here."
+        message={`${verb} to pick a new one. Your contacts and history are still here.`}
       />
     );
   }
@@ -31,7 +33,7 @@ export function ReleaseNotice() {
       tone="warning"
       icon="hourglass"
       title={`${dayCount === 0 ? 'Last day' : formatCount(dayCount, 'day')} to keep your number`}
-      message={`Renew by ${formatDate(releasesAt)}, or ${formatPhoneNumber(number.e164)} will be released.`}
+      message={`${verb} by ${formatDate(releasesAt)}, or ${formatPhoneNumber(number.e164)} will be released.`}
     />
   );
 }

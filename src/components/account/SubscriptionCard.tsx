@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { countDaysUntil, TRIAL_DAY_COUNT } from '../../account/subscription';
+import { countDaysUntil, getPurchaseVerb, TRIAL_DAY_COUNT } from '../../account/subscription';
 import { useAccount } from '../../account/useAccount';
 import { formatCount } from '../../lib/formatCount';
 import { formatDate } from '../../lib/time';
@@ -12,7 +12,8 @@ import { Card, NoticeCard, ProgressBar, Text, TextLink } from '../ui';
 /** The subscription on the Business tab. A paid one needs no attention, so it shows nothing. */
 export function SubscriptionCard() {
   const navigation = useNavigation();
-  const { state, trialEndsAt, expiresAt } = useAccount().subscription;
+  const { subscription } = useAccount();
+  const { state, trialEndsAt, expiresAt } = subscription;
   const now = useNow();
   const openSubscription = () => navigation.navigate('Subscription');
 
@@ -39,7 +40,7 @@ export function SubscriptionCard() {
           icon="pause-circle"
           title="Your line is paused"
           message="You need a subscription to call and text."
-          action={{ label: 'Renew', onPress: openSubscription }}
+          action={{ label: getPurchaseVerb(subscription), onPress: openSubscription }}
         />
       );
   }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { avatarColors, radii, useTheme } from '../../theme';
+import { useIsOnGroupedBackground } from './BackgroundContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -35,12 +36,13 @@ export function Avatar({ name, colorKey, size = 44 }: AvatarProps) {
   const initials = getInitials(name ?? '');
   const { tint, shade } = getAvatarColors(colorKey ?? initials);
   const [background, foreground] = isDark ? [shade, tint] : [tint, shade];
+  const emptyBackground = useIsOnGroupedBackground() ? colors.border : colors.fill;
   return (
     <View
       aria-hidden
       style={[
         styles.avatar,
-        { width: size, height: size, backgroundColor: initials ? background : colors.fill },
+        { width: size, height: size, backgroundColor: initials ? background : emptyBackground },
       ]}
     >
       {initials ? (

@@ -1,20 +1,21 @@
+import { use } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, useIsLargeText } from '../../theme';
-import { Text } from './Text';
+import { createThemedStyles, radii, useFontScale } from '../../theme';
+import { MaxFontScaleContext, Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 
 /** An unread count. Renders nothing when `count` is 0. */
 export function Badge({ count, size = 20 }: { count: number; size?: number }) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const diameter = size * Math.min(useFontScale(), use(MaxFontScaleContext));
   if (count === 0) return null;
   return (
     <View
       style={[
         styles.badge,
-        { minWidth: size, minHeight: size, paddingHorizontal: size / (isLargeText ? 3 : 4) },
+        { minWidth: diameter, minHeight: diameter, paddingHorizontal: diameter / 4 },
       ]}
     >
       <Text variant={size < 20 ? 'caption2' : 'caption'} weight="semibold" color="onPrimary">

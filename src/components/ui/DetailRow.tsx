@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   inlineValue: { flex: 1 },
   rightValue: { justifyContent: 'flex-end' },
-  valueText: { flexShrink: 1 },
+  valueText: { flexShrink: 1, minWidth: 0 },
 });

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { playHaptic } from '../../lib/haptics';
 import { CheckIndicator } from './Checkbox';
-import { Row, RowDetail, RowText } from './Row';
+import { Row, RowText } from './Row';
 
 /** The Divider inset that aligns with a RadioRow's title. */
 export const RADIO_ROW_DIVIDER_INSET = 52;
@@ -43,8 +43,12 @@ export function RadioRow({
       style={style}
     >
       <CheckIndicator shape="circle" isChecked={isSelected} isDisabled={isDisabled} />
-      <RowText title={title} subtitle={subtitle} titleWeight={isSelected ? 'semibold' : 'medium'}>
-        {detail ? <RowDetail>{detail}</RowDetail> : null}
+      <RowText
+        detail={detail}
+        title={title}
+        subtitle={subtitle}
+        titleWeight={isSelected ? 'semibold' : 'medium'}
+      >
         {trailing}
       </RowText>
     </Row>

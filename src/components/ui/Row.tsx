@@ -12,7 +12,7 @@ import {
 import { useSwipeRow } from './SwipeRow';
 import { Text } from './Text';
 
-/** With large text, a row's title keeps this width, which fits a word of 12 letters. */
+/** With large text, a row's title keeps this width, which fits a word such as "Notifications". */
 const MIN_LARGE_TITLE_WIDTH = 200;
 
 export interface RowProps extends ViewProps {
@@ -48,7 +48,9 @@ interface RowTextProps {
   titleColor?: ColorToken;
   titleWeight?: FontWeight;
   subtitleLineCount?: number;
-  /** A RowDetail or a control after the text. With large text it wraps below when it does not fit. */
+  /** Muted text at the end of the row, or below the subtitle with large text. */
+  detail?: string;
+  /** A Tag or a control after the text. With large text it wraps below when it does not fit. */
   children?: ReactNode;
 }
 
@@ -59,10 +61,12 @@ export function RowText({
   titleColor,
   titleWeight = 'medium',
   subtitleLineCount,
+  detail,
   children,
 }: RowTextProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const detailText = detail ? <RowDetail>{detail}</RowDetail> : null;
   return (
     <View style={[styles.content, isLargeText && styles.wrappingContent]}>
       <View style={isLargeText ? styles.largeText : styles.text}>
@@ -78,7 +82,9 @@ export function RowText({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && detailText}
       </View>
+      {!isLargeText && detailText}
       {children}
     </View>
   );

@@ -84,6 +84,9 @@ export function ScrollScreen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.floor(contentHeight) > Math.ceil(viewportHeight);
   const isLargeText = useIsLargeText();
   // Without a footer, the content scrolls under the home indicator.
   const scrollInset = footer ? 0 : bottomInset;
@@ -94,6 +97,10 @@ export function ScrollScreen({
         bottomOffset={footerHeight + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onLayout={
+          footer ? (event) => setViewportHeight(event.nativeEvent.layout.height) : undefined
+        }
+        onContentSizeChange={footer ? (_width, height) => setContentHeight(height) : undefined}
         // A hardware keyboard can then scroll content that has no controls.
         tabIndex={0}
         style={[styles.scrollView, { marginBottom: -scrollInset }]}
@@ -113,6 +120,7 @@ export function ScrollScreen({
           offset={{ opened: bottomInset }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
+          {isOverflowing && <View style={styles.footerEdge} />}
           <Footer footerVariant={footerVariant} margin={margin}>
             {footer}
             {!isLargeText && footerLinks}
@@ -175,5 +183,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flex: 1, ...noOutline },
   content: { flexGrow: 1, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: spacing.md },
+  footerEdge: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.border,
+  },
   footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
 }));

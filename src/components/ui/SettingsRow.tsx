@@ -5,7 +5,7 @@ import { playHaptic } from '../../lib/haptics';
 import { spacing, type ColorToken, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Row, RowDetail, RowText, type RowProps } from './Row';
+import { Row, RowText, type RowProps } from './Row';
 import { SwitchIndicator } from './Switch';
 
 interface SettingsRowProps extends Omit<RowProps, 'children' | 'disabled'> {
@@ -44,12 +44,12 @@ export function SettingsRow({
     <Row {...rowProps} disabled={isDisabled} onPress={onPress}>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <RowText
+        detail={detail}
         title={title}
         subtitle={subtitle}
         subtitleLineCount={subtitleLineCount}
         titleColor={isDisabled ? 'textMuted' : titleColor}
       >
-        {detail ? <RowDetail>{detail}</RowDetail> : null}
         {trailing}
       </RowText>
       {hasChevron && (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { isUnpaidTrial } from '../../account/subscription';
 import { useAccount, useBusinessNumber } from '../../account/useAccount';
 import { BillingButton } from '../../components/account/BillingButton';
 import { PlanCard } from '../../components/account/PlanCard';
@@ -25,7 +26,11 @@ const EMERGENCY_NUMBER = '911';
 export function PaywallScreen() {
   const navigation = useNavigation();
   const { system } = useServices();
-  const isExpired = useAccount().subscription.state === 'expired';
+  const { subscription } = useAccount();
+  const isExpired = subscription.state === 'expired';
+  const cause = isUnpaidTrial(subscription)
+    ? 'Your free trial has ended'
+    : 'Your subscription has expired';
   const hasNumber = useBusinessNumber() !== null;
 
   // The server can refuse an action, and so open this screen, before the cached state is expired.
@@ -80,8 +85,8 @@ export function PaywallScreen() {
         title="Your line is paused"
         message={
           hasNumber
-            ? 'Your subscription has expired. Calls go to voicemail, and you can’t call or text.'
-            : 'Your subscription has expired, so you can’t call or text.'
+            ? `${cause}. Calls go to voicemail, and you can’t call or text.`
+            : `${cause}, so you can’t call or text.`
         }
       />
       <ReleaseNotice />

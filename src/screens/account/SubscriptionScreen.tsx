@@ -11,7 +11,7 @@ import { ReleaseNotice } from '../../components/account/ReleaseNotice';
 import { ConnectionBanner } from '../../components/system/ConnectionBanner';
 import { showRequestError } from '../../components/system/showRequestError';
 import { NavBar, ScrollScreen, StatusHeading } from '../../components/ui';
-import { formatDate, formatLongDate } from '../../lib/time';
+import { formatDate, formatLongDate, formatShortTime } from '../../lib/time';
 import { useNow } from '../../lib/useNow';
 import type { Subscription } from '../../services/subscription';
 
@@ -25,7 +25,7 @@ function getHeading(
         icon: 'gift',
         tone: 'primary',
         title: describeTrialEnd(trialEndsAt, now),
-        message: `Subscribe by ${formatLongDate(trialEndsAt)} to keep your line on. Nothing is charged unless you do.`,
+        message: `Subscribe by ${formatShortTime(trialEndsAt)} on ${formatLongDate(trialEndsAt)} to keep your line on. Nothing is charged unless you do.`,
       };
     case 'active':
       return {

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import moment from 'moment';
 
 import { buildExpiredAccount } from '../../../dev/fakes/api/account';
 import { pressButton } from '../../../dev/testing/press';
-import { renderApp } from '../../../dev/testing/render';
+import { renderApp, renderTab } from '../../../dev/testing/render';
 import { rejectStalledResponses, stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp, type TestApp } from '../../../dev/testing/testApp';
 import { NetworkError } from '../../api/errors';
@@ -72,7 +73,37 @@ describe('Subscription', () => {
   });
 });
 
+describe('the Inbox', () => {
+  test('warns on the day before the trial ends', async () => {
+    const trialEndsAt = moment().add(1, 'day').startOf('day').hour(15).toISOString();
+    const app = createTestApp({ account: { subscription: { state: 'trial', trialEndsAt } } });
+
+    await renderTab(app, 'Messages');
+
+    expect(await screen.findByText('Your line pauses at 3 PM.')).toBeOnTheScreen();
+  });
+
+  test('has no warning at the start of the trial', async () => {
+    await renderTab(createTestApp(), 'Messages');
+
+    await screen.findByRole('heading', { name: 'Messages' });
+    expect(screen.queryByText(/^Trial ends/)).toBeNull();
+  });
+});
+
 describe('Paywall', () => {
+  test('after an unpaid trial it offers to subscribe, not to renew', async () => {
+    const app = createTestApp();
+    await app.subscriptions.startTrial();
+    app.subscriptions.advanceClock(8);
+
+    await renderApp(app, 'Paywall');
+
+    expect(
+      await screen.findByRole('button', { name: 'Subscribe for $14.99/month' }),
+    ).toBeOnTheScreen();
+  });
+
   test('it counts the days until the number is released', async () => {
     await renderApp(createTestApp({ account: buildExpiredAccount() }), 'Paywall');
 
