@@ -16,6 +16,7 @@ pub fn build_notice(milestone: Milestone, line: &Line, expires_at: Timestamp) ->
             .strftime("%A, %B %-d")
             .to_string()
     };
+    let expiry_time = line.timezone.to_datetime(expires_at).strftime("%-I:%M %p");
     let number = line.e164.format_for_display();
     let (expiry_date, release_date) = (
         format_date(expires_at),
@@ -24,11 +25,13 @@ pub fn build_notice(milestone: Milestone, line: &Line, expires_at: Timestamp) ->
     let (title, body) = match milestone {
         Milestone::TrialEnding => (
             format!("Your free trial ends on {expiry_date}"),
-            format!("Subscribe by then to keep {number} ringing."),
+            format!("Subscribe by {expiry_time} that day to keep {number} ringing."),
         ),
         Milestone::RenewalMissed => (
             "Your payment didn’t go through".to_owned(),
-            format!("Update your payment by {expiry_date} to keep {number} ringing."),
+            format!(
+                "Update your payment by {expiry_time} on {expiry_date} to keep {number} ringing."
+            ),
         ),
         Milestone::Expired => (
             "Your line is paused".to_owned(),

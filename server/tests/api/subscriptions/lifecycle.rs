@@ -79,6 +79,16 @@ async fn each_notice_is_mailed_once_at_its_time() {
 }
 
 #[tokio::test]
+async fn trial_reminder_names_the_local_time_of_the_end() {
+    let (app, _owner) = start_trial().await;
+
+    run_maintenance_at(&app, get_day(4)).await;
+
+    let body = &app.fakes.mail.list_mail(None)[0].body;
+    assert!(body.contains("by 12:00 PM that day"), "{body}");
+}
+
+#[tokio::test]
 async fn expiry_is_also_pushed() {
     let (app, owner) = start_trial().await;
     owner
