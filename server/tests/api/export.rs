@@ -1,6 +1,9 @@
 use serde_json::json;
 
-use crate::support::{ApiClient, TestApp, TestOwner, wait_until};
+use crate::{
+    calls::fixtures::{CUSTOMER_NUMBER, TestLine},
+    support::{ApiClient, TestApp, TestOwner, wait_until},
+};
 
 async fn export_rows(client: &ApiClient, kind: &str) -> Vec<Vec<String>> {
     let response = client.get(&format!("/export/{kind}")).await;
@@ -62,7 +65,7 @@ async fn formula_in_a_message_stays_text() {
 }
 
 #[tokio::test]
-async fn call_row_names_its_outcome() {
+async fn call_row_names_its_outcome_and_rule() {
     let app = TestApp::spawn().await;
     let owner = create_owner_with_contact(&app).await;
     app.post(
@@ -84,7 +87,7 @@ async fn call_row_names_its_outcome() {
 
     assert_eq!(
         rows[0].join("|"),
-        "2027-03-05 12:00:00|(415) 555-0199||in|blocked|0 s|"
+        "2027-03-05 12:00:00|(415) 555-0199||in|blocked|spam|0 s|"
     );
 }
 
@@ -129,4 +132,15 @@ async fn file_starts_with_a_byte_order_mark_and_a_header() {
             .bytes
             .starts_with("\u{feff}\"Time\",\"Number\"".as_bytes())
     );
+}
+
+#[tokio::test]
+async fn voicemail_row_holds_its_rule_and_the_duration_of_the_recording() {
+    let line = TestLine::spawn_with_rules(json!({ "dndOn": true })).await;
+    let call = line.receive_voicemail(CUSTOMER_NUMBER, "Call me").await;
+
+    let rows = export_rows(&line.owner, "calls").await;
+
+    let duration = format!("{} s", call["voicemail"]["durationSec"]);
+    assert_eq!(rows[0][4..7], ["voicemail", "do_not_disturb", &duration]);
 }

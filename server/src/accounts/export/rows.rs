@@ -53,7 +53,8 @@ const MESSAGES_SQL: &str = "
 
 const CALLS_SQL: &str = "
     SELECT calls.at, calls.id, ARRAY[calls.remote_number],
-        ARRAY[contacts.name, direction, outcome, calls.duration_seconds || ' s', transcript]
+        ARRAY[contacts.name, direction, outcome, calls.routing_reason,
+            coalesce(voicemails.duration_seconds, calls.duration_seconds) || ' s', transcript]
     FROM calls
     LEFT JOIN voicemails ON call_id = calls.id
     LEFT JOIN contact_phones ON contact_phones.user_id = calls.user_id AND e164 = calls.remote_number
@@ -82,7 +83,9 @@ impl ExportKind {
         let names = match self {
             Self::Contacts => "Created,Phones,Name,E-mail,Notes,Labels,VIP,Muted,Blocked,Opted out",
             Self::Messages => "Time,Number,Contact,Direction,Status,Message,Has attachments",
-            Self::Calls => "Time,Number,Contact,Direction,Outcome,Duration,Voicemail transcript",
+            Self::Calls => {
+                "Time,Number,Contact,Direction,Outcome,Rule,Duration,Voicemail transcript"
+            }
         };
         names.split(',')
     }
