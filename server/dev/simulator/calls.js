@@ -112,6 +112,14 @@ function renderCalls(calls) {
   log.replaceChildren(...listedCalls.map(renderCall));
 }
 
+/** A live call of another line stays listed, so that it can be answered and ended. */
+async function loadCalls() {
+  const { items } = await sendRequest('GET', '/dev/calls');
+  return items.filter(
+    (call) => isLive(call) || audioClosers.has(call.id) || call.line === getSelectedLine()?.e164,
+  );
+}
+
 async function loadClipOptions() {
   const { items } = await sendRequest('GET', '/dev/speech-clips');
   voiceSelect.prepend(...items.map(({ transcript }) => createElement('option', {}, transcript)));
@@ -120,4 +128,4 @@ async function loadClipOptions() {
 
 addHandler(form, 'submit', callLine);
 loadClipOptions().catch(showError);
-pollValue(async () => (await sendRequest('GET', '/dev/calls')).items, renderCalls);
+pollValue(loadCalls, renderCalls);

@@ -71,7 +71,7 @@
         <h2>Account</h2>
         <form id="subscription-form" class="row">
           <label>
-            Subscription
+            New subscription state
             <select name="subscriptionState">
               <option>trial</option>
               <option>active</option>
@@ -83,7 +83,7 @@
         </form>
         <form id="registration-form" class="row">
           <label>
-            Registration
+            New registration status
             <select name="registrationStatus">
               <option>approved</option>
               <option>pending</option>

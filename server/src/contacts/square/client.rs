@@ -43,7 +43,7 @@ pub enum SquareError {
     #[error("Square refused the credentials")]
     Unauthorized,
     /// A timeout, a rate limit or a server error.
-    #[error("Square is unavailable: {0:#}")]
+    #[error("{0:#}")]
     Transient(anyhow::Error),
     #[error("Square rejected the request with status {0}")]
     Rejected(StatusCode),
