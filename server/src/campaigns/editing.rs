@@ -38,13 +38,13 @@ struct EditedColumns {
     updated_at: Timestamp,
 }
 
-/// Edits the campaign instead when the owner has one with `campaign_id`.
-pub async fn create_draft(
+/// Creates a draft, unless the owner already has a campaign with `request.id`.
+pub async fn save_campaign(
     state: &AppState,
     user_id: UserId,
-    campaign_id: CampaignId,
     request: &CampaignRequest,
-) -> ApiResult<()> {
+) -> ApiResult<CampaignId> {
+    let campaign_id = request.id.unwrap_or_else(CampaignId::generate_id);
     let (mut transaction, now) = (state.begin_transaction().await?, state.now());
     let columns = validate_request(&mut transaction, user_id, request, now).await?;
     diesel::insert_into(campaigns::table)
@@ -57,19 +57,8 @@ pub async fn create_draft(
         .execute(&mut transaction)
         .await?;
     replace_content(&mut transaction, user_id, campaign_id, request, columns).await?;
-    transaction.commit().await
-}
-
-pub async fn edit_campaign(
-    state: &AppState,
-    user_id: UserId,
-    campaign_id: CampaignId,
-    request: &CampaignRequest,
-) -> ApiResult<()> {
-    let (mut transaction, now) = (state.begin_transaction().await?, state.now());
-    let columns = validate_request(&mut transaction, user_id, request, now).await?;
-    replace_content(&mut transaction, user_id, campaign_id, request, columns).await?;
-    transaction.commit().await
+    transaction.commit().await?;
+    Ok(campaign_id)
 }
 
 /// A scheduled campaign stays scheduled, so its new content must be complete.

@@ -16,7 +16,7 @@ mod sender;
 mod starting;
 
 pub use self::{
-    editing::create_draft,
+    editing::save_campaign,
     models::{CampaignRequest, CampaignState, SendRequest},
     personalization::personalize_body,
     recipients::load_audience,

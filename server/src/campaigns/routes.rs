@@ -1,12 +1,12 @@
 use actix_web::{
-    HttpResponse, delete, get, post, put,
+    HttpResponse, delete, get, post,
     web::{Json, Path, Query},
 };
 
 use super::{
     cancellation,
-    editing::{create_draft, delete_unsent_campaign, edit_campaign},
-    models::{Campaign, CampaignRequest, NewCampaignRequest, SendRequest},
+    editing::{self, delete_unsent_campaign},
+    models::{Campaign, CampaignRequest, SendRequest},
     preview::{CampaignPreview, CampaignPreviewRequest, build_preview},
     queries::{load_campaign, load_campaign_page},
     results::{load_failure_page, load_reply_page},
@@ -27,10 +27,9 @@ use crate::{
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(list_campaigns)
-        .service(create_campaign)
+        .service(save_campaign)
         .service(preview_campaign)
         .service(get_campaign)
-        .service(update_campaign)
         .service(delete_campaign)
         .service(send_campaign)
         .service(cancel_campaign)
@@ -51,16 +50,15 @@ async fn list_campaigns(
     ))
 }
 
-/// Saves a draft.
+/// Saves a new draft, or replaces the content of the draft or scheduled campaign that has `id`.
 #[utoipa::path(responses((status = OK, body = Campaign)))]
 #[post("/campaigns")]
-async fn create_campaign(
+async fn save_campaign(
     state: AppState,
     owner: Owner,
-    request: Json<NewCampaignRequest>,
+    request: Json<CampaignRequest>,
 ) -> ApiResult<Json<Campaign>> {
-    let id = request.id.unwrap_or_else(CampaignId::generate_id);
-    create_draft(&state, owner.user_id, id, &request.content).await?;
+    let id = editing::save_campaign(&state, owner.user_id, &request).await?;
     Ok(Json(load_campaign(&state, owner.user_id, id).await?))
 }
 
@@ -82,19 +80,6 @@ async fn get_campaign(
     owner: Owner,
     id: Path<CampaignId>,
 ) -> ApiResult<Json<Campaign>> {
-    Ok(Json(load_campaign(&state, owner.user_id, *id).await?))
-}
-
-/// Replaces the content of a draft or a scheduled campaign, which keeps its state.
-#[utoipa::path(params(("id" = CampaignId, Path)), responses((status = OK, body = Campaign)))]
-#[put("/campaigns/{id}")]
-async fn update_campaign(
-    state: AppState,
-    owner: Owner,
-    id: Path<CampaignId>,
-    request: Json<CampaignRequest>,
-) -> ApiResult<Json<Campaign>> {
-    edit_campaign(&state, owner.user_id, *id, &request).await?;
     Ok(Json(load_campaign(&state, owner.user_id, *id).await?))
 }
 

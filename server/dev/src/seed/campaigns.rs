@@ -5,8 +5,8 @@ use diesel_async::RunQueryDsl;
 use jiff::{SignedDuration, Timestamp};
 use shopbell::{
     campaigns::{
-        CampaignRequest, CampaignState, SendRequest, create_draft, load_audience, personalize_body,
-        send_campaign,
+        CampaignRequest, CampaignState, SendRequest, load_audience, personalize_body,
+        save_campaign, send_campaign,
     },
     db::{
         ids::{CampaignId, MessageId, UserId},
@@ -66,7 +66,7 @@ const REPLIES: &[DemoText] = &[
 pub async fn seed_campaigns(state: &AppState, user_id: UserId) -> anyhow::Result<()> {
     seed_done_campaign(state, user_id).await?;
     let request = build_request(state, user_id, TEXT_DRAFT).await?;
-    save_draft(state, user_id, &request).await?;
+    save_campaign(state, user_id, &request).await?;
 
     let request = build_request(state, user_id, SCHEDULED_CAMPAIGN).await?;
     let date = (state.now() + SignedDuration::from_mins(2 * DAY))
@@ -79,7 +79,7 @@ pub async fn seed_campaigns(state: &AppState, user_id: UserId) -> anyhow::Result
     send_campaign(
         state,
         user_id,
-        save_draft(state, user_id, &request).await?,
+        save_campaign(state, user_id, &request).await?,
         &schedule,
     )
     .await?;
@@ -92,18 +92,8 @@ pub async fn seed_campaigns(state: &AppState, user_id: UserId) -> anyhow::Result
         ),
         ..build_request(state, user_id, IMAGE_DRAFT).await?
     };
-    save_draft(state, user_id, &request).await?;
+    save_campaign(state, user_id, &request).await?;
     Ok(())
-}
-
-async fn save_draft(
-    state: &AppState,
-    user_id: UserId,
-    request: &CampaignRequest,
-) -> anyhow::Result<CampaignId> {
-    let campaign_id = CampaignId::generate_id();
-    create_draft(state, user_id, campaign_id, request).await?;
-    Ok(campaign_id)
 }
 
 async fn build_request(
@@ -119,6 +109,7 @@ async fn build_request(
         .load(&mut state.get_connection().await?)
         .await?;
     Ok(CampaignRequest {
+        id: None,
         name: name.into(),
         label_ids,
         body: body.into(),
@@ -128,7 +119,7 @@ async fn build_request(
 
 async fn seed_done_campaign(state: &AppState, user_id: UserId) -> anyhow::Result<()> {
     let request = build_request(state, user_id, DONE_CAMPAIGN).await?;
-    let campaign_id = save_draft(state, user_id, &request).await?;
+    let campaign_id = save_campaign(state, user_id, &request).await?;
     let started_at = state.now() - SignedDuration::from_mins(DONE_AGE_MINUTES);
     store_results(state, user_id, campaign_id, &request, started_at).await?;
     for &reply in REPLIES {

@@ -1,8 +1,8 @@
 use serde_json::{Value, json};
 
 use super::{
-    cancel_campaign, fetch_campaign, fetch_texted_indexes, get_path, get_recipient_number,
-    post_send, run_for_seconds, spawn_line_with_draft,
+    cancel_campaign, fetch_campaign, fetch_texted_indexes, get_recipient_number, post_send,
+    run_for_seconds, spawn_line_with_draft,
 };
 use crate::texts::{TestLine, collect_field};
 
@@ -59,9 +59,7 @@ async fn edited_campaign_stays_scheduled() {
     let (line, mut campaign) = spawn_line_with_scheduled_campaign().await;
 
     campaign["body"] = json!("Edited");
-    line.put(&get_path(&campaign), campaign)
-        .await
-        .expect_success();
+    line.post("/campaigns", campaign).await.expect_success();
     line.set_local_time(1, "10:00");
 
     assert_eq!(

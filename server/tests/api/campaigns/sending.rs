@@ -269,7 +269,7 @@ async fn campaign_text_is_in_the_timeline_but_leaves_the_inbox_unchanged() {
 async fn campaign_image_reaches_the_carrier() {
     let (line, mut campaign) = spawn_line_with_draft(1).await;
     campaign["attachmentId"] = upload_sample_image(&line).await["id"].take();
-    line.put(&get_path(&campaign), campaign.clone())
+    line.post("/campaigns", campaign.clone())
         .await
         .expect_success();
 
