@@ -4,11 +4,12 @@ import type { Route } from '@playwright/test';
 
 import { createApi } from '../support/fixtures';
 import { MessagesPage } from '../support/messaging';
-import { test as base, expect } from '../support/screenshots';
+import { test as base, expect, waitForSkeleton } from '../support/screenshots';
 
 const MARIA_NUMBER = '+14155550118';
 const THREADS_URL = /\/threads(\?|$)/;
 const TIMELINE_URL = /\/timeline/;
+const SAVED_REPLIES_URL = /\/saved-replies$/;
 
 const test = base.extend<{ messagesPage: MessagesPage }>({
   messagesPage: ({ page }, use) => use(new MessagesPage(page)),
@@ -78,6 +79,11 @@ test('New text', async ({ page, openApp, messagesPage, saveScreenshot }) => {
   await messagesPage.sendText('Hi, it’s Sam from Harbor Plumbing.');
   await expect(page.getByText('No contact matches')).toBeVisible();
   await saveScreenshot('new-text-invalid');
+
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: 'To' }).fill('415 555 0199');
+  await expect(messagesPage.getButton('Text (415) 555-0199')).toBeVisible();
+  await saveScreenshot('new-text-offline');
 });
 
 test('loading and errors', async ({ page, openApp, messagesPage, saveScreenshot }) => {
@@ -86,7 +92,7 @@ test('loading and errors', async ({ page, openApp, messagesPage, saveScreenshot 
     const rejectRoute = (route: Route) => route.fulfill({ status: 500 });
     await page.route(url, (route) => pendingRoutes.push(route));
     await startLoad();
-    await expect(page.getByRole('progressbar')).toHaveCSS('opacity', '1');
+    await waitForSkeleton(page);
     await saveScreenshot(`${name}-loading`);
 
     await page.route(url, rejectRoute);
@@ -101,6 +107,11 @@ test('loading and errors', async ({ page, openApp, messagesPage, saveScreenshot 
   await saveFailingLoad(TIMELINE_URL, 'conversation', () =>
     messagesPage.getRow('Priya Nair').click(),
   );
+  await saveFailingLoad(SAVED_REPLIES_URL, 'saved-replies', async () => {
+    await openApp();
+    await page.getByRole('tab', { name: 'Business' }).click();
+    await messagesPage.getRow('Saved replies').click();
+  });
 });
 
 test('a new line with unusual texts', async ({
@@ -153,4 +164,50 @@ test('a new line with unusual texts', async ({
   await page.getByRole('radio', { name: 'Unread' }).click();
   await expect(messagesPage.getButton('Clear filter')).toBeVisible();
   await saveScreenshot('messages-empty-filter');
+});
+
+test('long names, 50 labels and the longest text', async ({
+  simulator,
+  serverUrl,
+  openApp,
+  messagesPage,
+  saveScreenshot,
+}) => {
+  const session = await simulator.createOwner();
+  const api = createApi(serverUrl, session.token);
+  const labelIds: string[] = [];
+  for (let index = 0; index < 50; index++) {
+    const body = { name: `Annual maintenance plan, no ${index}`, color: '#0E9888' };
+    const { data: label } = await api.POST('/labels', { body });
+    labelIds.push(label!.id);
+  }
+  const customers = [
+    {
+      name: 'عبد الرحمن بن محمد الهاشمي',
+      body: 'هل يمكنك الحضور اليوم؟ السخان يسرّب الماء منذ الصباح.',
+    },
+    { name: '🌸 Zoë’s Flowers 🌷', body: '🙏🔧💧' },
+    {
+      name: 'Maximiliana Featherstonehaugh-Cholmondeley',
+      body: 'The heater knocks. '.repeat(85).slice(0, 1600),
+    },
+  ];
+  for (const [index, { name, body }] of customers.entries()) {
+    const from = `+1415555012${index}`;
+    await api.POST('/contacts', {
+      body: { name, phones: [from], vip: true, muted: true, labelIds },
+    });
+    await simulator.sendText({ from, to: session.e164, body });
+  }
+  await openApp({ session });
+  await expect(messagesPage.getRow('Maximiliana')).toBeVisible();
+  await saveScreenshot('messages-long-content');
+
+  await messagesPage.getRow('Maximiliana').click();
+  await expect(messagesPage.getBubble('The heater knocks.')).toBeVisible();
+  await saveScreenshot('conversation-long-content');
+
+  await messagesPage.getButton('Saved replies').click();
+  await expect(messagesPage.getText(/^Save the answers/)).toBeVisible();
+  await saveScreenshot('saved-replies-sheet-empty');
 });

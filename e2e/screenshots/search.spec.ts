@@ -1,5 +1,5 @@
 import { openSearch } from '../search/steps';
-import { expect, test } from '../support/screenshots';
+import { expect, test, waitForSkeleton } from '../support/screenshots';
 
 test('Search', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
@@ -34,7 +34,7 @@ test('Search without a response', async ({ page, openApp, saveScreenshot }) => {
   const searchField = await openSearch(page);
 
   await searchField.fill('water');
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCSS('opacity', '1');
+  await waitForSkeleton(page);
   await saveScreenshot('search-loading');
 
   await searchField.fill('heater');

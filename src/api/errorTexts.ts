@@ -29,7 +29,7 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   invalid_number: 'Enter a valid number',
   missing_area_code: 'Enter a valid number. Include the area code.',
   emergency_number: 'Use your phone’s own dialer for emergency numbers.',
-  destination_not_allowed: 'Your business line can’t reach this number.',
+  destination_not_allowed: 'Your line can’t reach this number. It’s abroad or premium rate.',
 
   // Calls and greetings
   call_in_progress: 'Your business line is already on a call.',

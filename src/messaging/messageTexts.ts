@@ -48,11 +48,15 @@ function formatAttachmentCount(count: number, singular: string): string {
   return count === 1 ? singular : `${count} ${singular.toLowerCase()}s`;
 }
 
+export function joinLines(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
 function summarizeContent(body: string, imageCount: number, fileCount = 0): string {
   return [
     formatAttachmentCount(imageCount, 'Photo'),
     formatAttachmentCount(fileCount, 'File'),
-    body.trim().replace(/\s+/g, ' '),
+    joinLines(body),
   ]
     .filter(Boolean)
     .join(' · ');

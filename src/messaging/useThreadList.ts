@@ -8,16 +8,9 @@ import { usePagedQuery } from '../api/usePagedQuery';
 import { hasContent, NEW_TEXT_DRAFT_KEY, useDraftStore } from './drafts';
 import { NO_FILTER, type InboxFilter } from './inboxFilter';
 import type { Thread } from './models';
-import { useOutboxStore, type OutboxText } from './outbox/store';
+import { useOutboxStore } from './outbox/store';
 import { findCachedThread, getThreadListQueryKey } from './threadCache';
-
-export interface ThreadListItem {
-  remoteNumber: string;
-  /** Absent for a number that was first written to offline. */
-  thread?: Thread;
-  /** The latest unsent text to the number. */
-  outboxText?: OutboxText;
-}
+import { buildThreadListItem, sortNewestFirst } from './threadListItems';
 
 export function useThreads(filter: InboxFilter) {
   const api = useApi();
@@ -29,8 +22,8 @@ export function useThreads(filter: InboxFilter) {
 }
 
 /**
- * The rows of the Messages tab. Without a filter, numbers with an unsent text come first, then
- * drafts to numbers that the server does not list, then the server's threads.
+ * The rows of the Messages tab. Without a filter, numbers with a queued text come first, then
+ * drafts to numbers that the server does not list, then all others by their latest text.
  */
 export function useThreadList(filter: InboxFilter) {
   const queryClient = useQueryClient();
@@ -40,7 +33,7 @@ export function useThreadList(filter: InboxFilter) {
     useShallow(({ drafts }) => drafts.filter(hasContent).map((draft) => draft.key)),
   );
 
-  const items = useMemo((): ThreadListItem[] => {
+  const items = useMemo(() => {
     const listedThreads = new Map(query.items.map((thread) => [thread.remoteNumber, thread]));
     const findThread = (remoteNumber: string) =>
       listedThreads.get(remoteNumber) ?? findCachedThread(queryClient, remoteNumber);
@@ -48,13 +41,11 @@ export function useThreadList(filter: InboxFilter) {
       (key) => key !== NEW_TEXT_DRAFT_KEY && !findThread(key)?.lastMessage,
     );
     const outboxNumbers = outboxTexts.map((text) => text.remoteNumber).reverse();
-    const latestTexts = new Map(outboxTexts.map((text) => [text.remoteNumber, text]));
     const localNumbers = filter === NO_FILTER ? [...outboxNumbers, ...draftOnlyNumbers] : [];
-    return Array.from(new Set([...localNumbers, ...listedThreads.keys()]), (remoteNumber) => ({
-      remoteNumber,
-      thread: findThread(remoteNumber),
-      outboxText: latestTexts.get(remoteNumber),
-    }));
+    const rows = Array.from(new Set([...localNumbers, ...listedThreads.keys()]), (remoteNumber) =>
+      buildThreadListItem(remoteNumber, findThread(remoteNumber), outboxTexts),
+    );
+    return localNumbers.length > 0 ? sortNewestFirst(rows) : rows;
   }, [queryClient, query.items, filter, outboxTexts, draftKeys]);
 
   return { ...query, items };

@@ -19,7 +19,7 @@ export function CallEntry({ call }: { call: Schemas['Call'] }) {
   return (
     <View style={styles.entry}>
       <View accessible style={styles.summary}>
-        <Icon name={icon} size={14} color={color} />
+        <Icon isInline name={icon} size={14} color={color} />
         <Text variant="footnote" color="textMuted" style={styles.summaryText}>
           <Text weight="semibold" color={isMissed ? 'danger' : 'textSecondary'}>
             {title}

@@ -5,7 +5,13 @@ import { View } from 'react-native';
 import { useUpdateNumberFlags } from '../../contacts/useUpdateNumberFlags';
 import { formatPhoneNumber, isFullNumber } from '../../lib/phone';
 import type { Thread } from '../../messaging/models';
-import { COMPACT_FONT_SCALE, createThemedStyles, sizes, spacing } from '../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  sizes,
+  spacing,
+  useIsLargeText,
+} from '../../theme';
 import { usePlaceCall } from '../calling/usePlaceCall';
 import { ContactAvatar } from '../contacts/ContactAvatar';
 import { ContactTitle } from '../contacts/ContactTitle';
@@ -133,10 +139,15 @@ function BlockedBar({ remoteNumber }: { remoteNumber: string }) {
 }
 
 function ActionBar({ text, children }: PropsWithChildren<{ text: string }>) {
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <Text variant="footnote" color="textSecondary" style={styles.barText}>
+      <Text
+        variant="footnote"
+        color="textSecondary"
+        style={isLargeText ? styles.stackedBarText : styles.barText}
+      >
         {text}
       </Text>
       {children}
@@ -164,5 +175,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   barText: { flexGrow: 1, flexBasis: 56 },
+  stackedBarText: { flexBasis: '100%' },
   banner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 }));

@@ -61,7 +61,7 @@ export function MessageCaption({ message }: { message: DisplayedMessage }) {
     >
       {icon && (
         <>
-          <Icon name={icon} size={12} color={color} style={styles.icon} />{' '}
+          <Icon isInline name={icon} size={12} color={color} style={styles.icon} />{' '}
         </>
       )}
       {title ? (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { formatListTime } from '../../lib/time';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { ContactAvatar } from '../contacts/ContactAvatar';
 import { ContactTitle } from '../contacts/ContactTitle';
 import { HighlightedText, ListRow, Text } from '../ui';
@@ -30,6 +30,7 @@ export function MessageResultRow({
   hasLabelDots,
 }: MessageResultRowProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { id: messageId, contact, remoteNumber } = message;
   return (
     <ListRow
@@ -39,12 +40,12 @@ export function MessageResultRow({
       onPress={() => navigation.navigate('Conversation', { remoteNumber, messageId })}
     >
       <View style={styles.content}>
-        <View style={styles.heading}>
+        <View style={isLargeText ? styles.stackedHeading : styles.heading}>
           <ContactTitle
             contact={contact}
             remoteNumber={remoteNumber}
             hasLabelDots={hasLabelDots}
-            style={styles.title}
+            style={isLargeText ? styles.stackedTitle : styles.title}
           />
           {tag || (
             <Text variant="footnote" color="textMuted">
@@ -67,5 +68,7 @@ export function MessageResultRow({
 const styles = StyleSheet.create({
   content: { gap: 2, paddingVertical: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedHeading: { alignItems: 'flex-start', gap: 2 },
+  stackedTitle: { maxWidth: '100%' },
   title: { flex: 1 },
 });

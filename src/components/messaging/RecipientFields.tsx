@@ -25,15 +25,16 @@ export function RecipientFields({ onSubmit, error, hint, ...inputProps }: Recipi
     <>
       <View style={styles.field}>
         <FieldLine label="From">
-          <Text
-            color="textSecondary"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            style={styles.sender}
-          >
-            {business?.displayName}
-            {businessNumber && ` · ${formatPhoneNumber(businessNumber.e164)}`}
-          </Text>
+          <View accessible style={styles.sender}>
+            <Text color="textSecondary" numberOfLines={1} style={styles.senderName}>
+              {business?.displayName}
+            </Text>
+            {businessNumber && (
+              <Text color="textSecondary" numberOfLines={1} style={styles.senderNumber}>
+                {`\u00a0· ${formatPhoneNumber(businessNumber.e164)}`}
+              </Text>
+            )}
+          </View>
         </FieldLine>
       </View>
       <View style={styles.field}>
@@ -89,7 +90,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   field: { paddingHorizontal: spacing.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 44 },
   label: { minWidth: 44 },
-  sender: { flex: 1 },
+  sender: { flex: 1, flexDirection: 'row' },
+  senderName: { flexShrink: 1 },
+  senderNumber: { flexShrink: 0 },
   input: { flex: 1, minHeight: sizes.control },
   error: { gap: spacing.xs, paddingBottom: spacing.sm },
 }));

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../api/connection';
 import { useContactSearch } from '../../contacts/useContactSearch';
 import { formatCount } from '../../lib/formatCount';
 import { formatPhoneNumber } from '../../lib/phone';
@@ -17,13 +18,15 @@ interface RecipientSuggestionsProps {
 
 export function RecipientSuggestions({ query, typedNumber, onSelect }: RecipientSuggestionsProps) {
   const { matches, isLoading } = useContactSearch(query);
+  // Offline, only the cached contacts were searched.
+  const isSearchComplete = useIsOnline() && query.trim() !== '';
   const isNewNumber = typedNumber && !matches.some(({ phone }) => phone === typedNumber);
   const isEmpty = matches.length === 0 && !typedNumber;
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <ConnectionBanner
-        offlineMessage="Enter a number. Your text will send when you’re back online."
+        offlineMessage="Your text will send when you’re back online."
         style={styles.banner}
       />
       {isNewNumber ? (
@@ -53,7 +56,7 @@ export function RecipientSuggestions({ query, typedNumber, onSelect }: Recipient
       {isEmpty && isLoading && <ListSkeleton rowCount={3} rowHeight={60} avatarSize={40} />}
       {isEmpty && !isLoading && (
         <Text variant="subhead" color="textMuted" align="center" style={styles.note}>
-          {query.trim() && 'No contact matches. '}
+          {isSearchComplete && 'No contact matches. '}
           Enter a full number to text someone new.
         </Text>
       )}

@@ -1,13 +1,12 @@
 import { Image } from 'expo-image';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useMediaSource } from '../../auth/useMediaSource';
 import { isImage } from '../../messaging/attachments';
 import type { DisplayedMessage } from '../../messaging/conversationRows';
 import { hasContent, useDraft } from '../../messaging/drafts';
-import { summarizeDraft, summarizeMessage } from '../../messaging/messageTexts';
-import { createThemedStyles, spacing, type ColorToken } from '../../theme';
+import { joinLines, summarizeDraft, summarizeMessage } from '../../messaging/messageTexts';
+import { createThemedStyles, useIsLargeText, type ColorToken } from '../../theme';
 import { Icon, Text } from '../ui';
 
 const ICON_SIZE = 16;
@@ -16,16 +15,18 @@ interface ThreadPreviewProps {
   remoteNumber: string;
   message: DisplayedMessage | null | undefined;
   isUnread: boolean;
+  /** The customer's unread text, when `message` is the auto-reply to it. */
+  unreadText?: string | null;
 }
 
-/** The second line of a row in Messages. A draft hides neither a failed nor an unread text. */
-export function ThreadPreview({ remoteNumber, message, isUnread }: ThreadPreviewProps) {
+/** Fills the second line of a row in Messages. A draft hides neither a failed nor an unread text. */
+export function ThreadPreview({ remoteNumber, message, isUnread, unreadText }: ThreadPreviewProps) {
   const draft = useDraft(remoteNumber);
 
   if (message?.status === 'failed') {
     return (
       <PreviewLine
-        leading={<Icon name="alert-circle" size={ICON_SIZE} color="danger" />}
+        leading={<Icon isInline name="alert-circle" size={ICON_SIZE} color="danger" />}
         label={message.failureReason === 'outcome_unknown' ? 'Not confirmed' : 'Not sent'}
         labelColor="danger"
         text={summarizeMessage(message)}
@@ -36,17 +37,27 @@ export function ThreadPreview({ remoteNumber, message, isUnread }: ThreadPreview
     return <PreviewLine label="Draft" labelColor="warning" text={summarizeDraft(draft)} />;
   }
   if (message.autoReply) {
+    const customerText = isUnread ? joinLines(unreadText ?? '') : '';
     return (
       <PreviewLine
-        leading={<Icon name="flash" size={ICON_SIZE} color="accent" />}
-        text="Auto-reply sent"
+        leading={
+          <Icon
+            isInline
+            name="flash"
+            label={customerText ? 'Auto-reply sent' : undefined}
+            size={ICON_SIZE}
+            color="accent"
+          />
+        }
+        text={customerText || 'Auto-reply sent'}
+        isUnread={customerText !== ''}
       />
     );
   }
   if (message.status === 'queued') {
     return (
       <PreviewLine
-        leading={<Icon name="time-outline" size={ICON_SIZE} color="textSecondary" />}
+        leading={<Icon isInline name="time-outline" size={ICON_SIZE} color="textSecondary" />}
         label="Queued"
         labelColor="textSecondary"
         text={summarizeMessage(message)}
@@ -72,15 +83,16 @@ interface PreviewLineProps {
 }
 
 function PreviewLine({ leading, label, labelColor, text, isUnread }: PreviewLineProps) {
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   return (
-    <View style={styles.line}>
+    <>
       {leading}
       <Text
         variant="subhead"
         weight={isUnread ? 'medium' : 'regular'}
         color={isUnread ? 'text' : 'textMuted'}
-        numberOfLines={1}
+        numberOfLines={isLargeText ? 2 : 1}
         style={styles.text}
       >
         {label ? (
@@ -93,7 +105,7 @@ function PreviewLine({ leading, label, labelColor, text, isUnread }: PreviewLine
         ) : null}
         {text}
       </Text>
-    </View>
+    </>
   );
 }
 
@@ -112,7 +124,6 @@ function Thumbnail({ path }: { path: string }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
   thumbnail: {
     width: 22,

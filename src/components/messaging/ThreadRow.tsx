@@ -6,11 +6,11 @@ import { getDisplayName } from '../../contacts/displayName';
 import { isDeepEqual } from '../../lib/isDeepEqual';
 import { formatListTime } from '../../lib/time';
 import { toDisplayedMessage } from '../../messaging/conversationRows';
-import type { ThreadListItem } from '../../messaging/useThreadList';
+import type { ThreadListItem } from '../../messaging/threadListItems';
 import { spacing } from '../../theme';
 import { ContactAvatar } from '../contacts/ContactAvatar';
-import { ContactTitle } from '../contacts/ContactTitle';
-import { Badge, ListRow, SwipeRow, Text } from '../ui';
+import { RowTitleLine } from '../inbox/RowTitleLine';
+import { Badge, ListRow, SwipeRow } from '../ui';
 import { buildSwipeActions, type RunThreadAction } from './threadActions';
 import { ThreadPreview } from './ThreadPreview';
 
@@ -44,26 +44,21 @@ export const ThreadRow = memo(function ThreadRow({
         leading={<ContactAvatar contact={thread?.contact} />}
         onPress={() => navigation.navigate('Conversation', { remoteNumber })}
       >
+        <RowTitleLine
+          contact={thread?.contact}
+          remoteNumber={remoteNumber}
+          time={message ? formatListTime(message.at, today) : ''}
+          isUnread={isUnread}
+        />
         <View style={styles.line}>
-          <ContactTitle
-            contact={thread?.contact}
+          <ThreadPreview
             remoteNumber={remoteNumber}
-            weight={isUnread ? 'semibold' : 'medium'}
+            message={message}
+            isUnread={isUnread}
+            unreadText={thread?.unreadText}
           />
-          {message && (
-            <Text
-              variant="footnote"
-              weight={isUnread ? 'semibold' : 'regular'}
-              color={isUnread ? 'primaryText' : 'textMuted'}
-            >
-              {formatListTime(message.at, today)}
-            </Text>
-          )}
-        </View>
-        <View style={styles.line}>
-          <ThreadPreview remoteNumber={remoteNumber} message={message} isUnread={isUnread} />
           {isUnread && (
-            <View role="img" aria-label={`${unreadCount} unread`}>
+            <View role="img" aria-label={`${unreadCount} unread`} style={styles.badge}>
               <Badge count={unreadCount} />
             </View>
           )}
@@ -74,11 +69,11 @@ export const ThreadRow = memo(function ThreadRow({
 }, isDeepEqual);
 
 const styles = StyleSheet.create({
+  badge: { marginLeft: spacing.xs },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    minHeight: 23,
+    gap: spacing.xs,
+    minHeight: 24,
   },
 });

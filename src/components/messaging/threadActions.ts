@@ -57,6 +57,7 @@ export function buildSwipeActions(thread: Thread, runAction: RunThreadAction) {
       },
       {
         label: isUnread ? 'Read' : 'Unread',
+        menuLabel: isUnread ? 'Mark as read' : 'Mark as unread',
         icon: isUnread ? 'chatbubble' : 'chatbubble-ellipses',
         tone: 'primary',
         onPress: () => runAction('toggleRead', thread),

@@ -19,7 +19,8 @@ export function useMessageActions(message: DisplayedMessage) {
   const deleting = useDeleteMessage();
   // The server neither retries nor deletes a campaign text.
   const isEditable = ['queued', 'failed'].includes(message.status) && !message.campaignId;
-  const canRetry = isEditable && message.status === 'failed';
+  const isUnreachable = message.outboxText?.errorCode === 'destination_not_allowed';
+  const canRetry = isEditable && message.status === 'failed' && !isUnreachable;
 
   function retryMessage() {
     guardOutbound(() => retrying.mutate(message, { onError: showRequestError }));
@@ -42,7 +43,7 @@ export function useMessageActions(message: DisplayedMessage) {
         actions.push({ label: text, icon, onPress: () => openLink(target) });
       }
     }
-    if (canRetry || message.outboxText) {
+    if (canRetry || message.outboxText?.errorCode === null) {
       actions.push({ label: 'Retry', icon: 'refresh', onPress: retryMessage });
     }
     if (isEditable) {

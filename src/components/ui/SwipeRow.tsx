@@ -14,6 +14,8 @@ const ACTION_WIDTH = 72;
 
 export interface SwipeAction {
   label: string;
+  /** Replaces `label` in the long-press sheet and for screen readers, where more words fit. */
+  menuLabel?: string;
   icon: IconName;
   tone: Exclude<Tone, 'solid'>;
   onPress: () => void;
@@ -63,10 +65,16 @@ export function SwipeRow({
     isOpen,
     showActions: () => {
       playHaptic('light');
-      showActionSheet({ title, actions });
+      showActionSheet({
+        title,
+        actions: actions.map((action) => ({ ...action, label: action.menuLabel ?? action.label })),
+      });
     },
     accessibilityProps: {
-      accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+      accessibilityActions: actions.map(({ label, menuLabel = label }) => ({
+        name: label,
+        label: menuLabel,
+      })),
       onAccessibilityAction: ({ nativeEvent }) =>
         actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
     },

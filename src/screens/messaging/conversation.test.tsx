@@ -164,6 +164,16 @@ describe('sending', () => {
     expect(screen.queryByText('Not sent')).toBeNull();
   });
 
+  test('a text to a destination that is not allowed offers no Retry', async () => {
+    app.server.rejectRoute('post', '/messages', 400, 'destination_not_allowed');
+    await renderConversation(app);
+
+    await sendMessage('On my way');
+
+    await screen.findByText(/can’t reach this number/);
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   test('with an expired subscription, Send opens the paywall and keeps the draft', async () => {
     await renderConversation(createTestApp({ account: buildExpiredAccount() }));
 

@@ -64,6 +64,18 @@ describe('rows', () => {
     expect(await screen.findByText(expectedPreview)).toBeVisible();
   });
 
+  test('an unread row previews the customer’s text instead of the auto-reply to it', async () => {
+    const app = createTestApp();
+    app.records.addMessage(
+      { status: 'sent', autoReplyKind: 'dnd' },
+      { unreadCount: 1, unreadText: 'Free today?' },
+    );
+
+    await renderTab(app, 'Messages');
+
+    expect(await screen.findByText('Free today?')).toBeVisible();
+  });
+
   test('a draft to a number without texts has a row', async () => {
     await renderApp(createTestApp(), 'Conversation', { remoteNumber: CUSTOMER_NUMBER });
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildContact } from '../../../dev/fakes/api/contacts';
 import { sendMessage, typeMessage } from '../../../dev/testing/conversation';
-import { pressButton } from '../../../dev/testing/press';
-import { renderApp } from '../../../dev/testing/render';
+import { pressButton, pressControl } from '../../../dev/testing/press';
+import { renderApp, renderTab, setOnline } from '../../../dev/testing/render';
 import { createTestApp } from '../../../dev/testing/testApp';
 
 async function renderNewText(recipient: string) {
@@ -45,4 +46,19 @@ test('Cancel discards a typed text only after a confirmation', async () => {
   await pressButton('New text');
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('offline, a cached contact is suggested', async () => {
+  const app = createTestApp();
+  app.records.contacts.push(buildContact({ name: 'Abby Lindgren' }));
+  await renderTab(app, 'Contacts');
+  await screen.findByText('Abby Lindgren');
+  await pressControl('tab', 'Messages');
+  await screen.findByText('No conversations yet');
+  await setOnline(app, false);
+  await pressButton('New text');
+
+  fireEvent.changeText(await screen.findByLabelText('To'), 'abby');
+
+  expect(await screen.findByText('1 match')).toBeOnTheScreen();
 });
