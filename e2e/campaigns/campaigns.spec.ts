@@ -34,7 +34,7 @@ test.describe('with two clients', () => {
 
     await campaignsPage.getButton('Don’t send').click();
     await campaignsPage.getSheetButton('Cancel campaign').click();
-    await expect(campaignsPage.getText('Cancelled')).toBeVisible();
+    await expect(campaignsPage.getText('Canceled')).toBeVisible();
 
     // A campaign that starts and finishes after the cancelled time shows that the sender has run.
     await simulator.setClock(getBusinessTime(11, 1));
@@ -142,5 +142,5 @@ test('a sending campaign stops when it is cancelled', async ({ api, openApp, cam
   await campaignsPage.getButton('Cancel campaign').click();
   await campaignsPage.getSheetButton('Stop sending').click();
 
-  await expect(campaignsPage.getText(/Cancelled after sending \d+ of 500 texts/)).toBeVisible();
+  await expect(campaignsPage.getText(/Canceled after sending \d+ of 500 texts/)).toBeVisible();
 });

@@ -157,7 +157,7 @@ test('a campaign in progress', async ({ simulator, serverUrl, openApp, saveScree
   await campaignsPage.getButton('Cancel campaign').click();
   await saveScreenshot('campaign-cancel');
   await campaignsPage.getSheetButton('Stop sending').click();
-  await expect(campaignsPage.getText('Cancelled')).toBeVisible();
+  await expect(campaignsPage.getText('Canceled')).toBeVisible();
   await saveScreenshot('campaign-cancelled');
 });
 

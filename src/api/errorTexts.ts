@@ -65,7 +65,7 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   no_recipients: 'Nobody with these labels can get this campaign.',
   too_many_recipients: 'A campaign can go to at most 1,000 people.',
   invalid_schedule: 'Pick a time within the next year.',
-  campaign_not_editable: 'This campaign has already gone out or was cancelled.',
+  campaign_not_editable: 'This campaign has already gone out or was canceled.',
 };
 
 export function getErrorCodeText(code: ErrorCode): string {

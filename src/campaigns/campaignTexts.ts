@@ -86,7 +86,7 @@ export function describeCampaignTime(campaign: Campaign, clock: BusinessClock): 
     /^(Today|Yesterday)/,
     (day) => day.toLowerCase(),
   );
-  return `${state === 'cancelled' ? 'Cancelled' : 'Edited'} ${time}`;
+  return `${state === 'cancelled' ? 'Canceled' : 'Edited'} ${time}`;
 }
 
 /** "Under a minute" or "About 3 minutes". */

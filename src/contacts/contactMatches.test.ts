@@ -18,3 +18,7 @@ test('digits match only the numbers that contain them', () => {
 test('digits also match a name that contains them', () => {
   expect(listContactMatches([buildContact({ name: '24 Hour Tile' })], '24')).toHaveLength(1);
 });
+
+test('a price is not matched against numbers', () => {
+  expect(listMatchedPhones('$83')).toEqual(CONTACT.phones);
+});

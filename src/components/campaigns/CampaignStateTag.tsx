@@ -10,7 +10,7 @@ const TAGS: Record<CampaignState | 'waiting' | 'notStarted', ComponentProps<type
   sending: { label: 'Sending', icon: 'paper-plane', tone: 'solid' },
   waiting: { label: 'Waiting', icon: 'pause', tone: 'warning' },
   done: { label: 'Done', icon: 'checkmark-circle', tone: 'success' },
-  cancelled: { label: 'Cancelled', icon: 'close-circle', tone: 'neutral' },
+  cancelled: { label: 'Canceled', icon: 'close-circle', tone: 'neutral' },
 };
 
 export function CampaignStateTag({ campaign }: { campaign: Campaign }) {

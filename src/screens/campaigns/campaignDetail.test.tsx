@@ -81,7 +81,7 @@ test('a sending campaign is cancelled after a confirmation', async () => {
   await pressButton('Cancel campaign');
   await pressButton('Stop sending');
 
-  expect(await screen.findByText('Cancelled after sending 86 of 142 texts.')).toBeOnTheScreen();
+  expect(await screen.findByText('Canceled after sending 86 of 142 texts.')).toBeOnTheScreen();
 });
 
 test('a declined confirmation cancels nothing', async () => {

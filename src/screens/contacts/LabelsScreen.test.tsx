@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildCampaign } from '../../../dev/fakes/api/campaigns';
 import { buildLabel } from '../../../dev/fakes/api/contacts';
 import { pressButton, pressControl } from '../../../dev/testing/press';
-import { renderApp } from '../../../dev/testing/render';
+import { renderApp, renderTab } from '../../../dev/testing/render';
 import { rejectStalledResponses, stallResponse } from '../../../dev/testing/stallResponse';
 import { createTestApp } from '../../../dev/testing/testApp';
 
@@ -76,6 +77,20 @@ test('a label is deleted after a confirmation', async () => {
   await pressButton('Delete label');
 
   expect(await screen.findByText('No labels yet')).toBeOnTheScreen();
+});
+
+test('the confirmation of a deletion counts the label’s scheduled campaigns', async () => {
+  const app = createTestApp();
+  app.records.labels.push(buildLabel());
+  app.records.campaigns.push(buildCampaign({ state: 'scheduled' }));
+  await renderTab(app, 'Business');
+  await screen.findByText('1 scheduled');
+  await pressButton(/^Labels/);
+  await pressButton(/Clients/);
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/1 scheduled campaign will no longer go/)).toBeOnTheScreen();
 });
 
 test('a deletion that fails after the editor was closed is reported', async () => {

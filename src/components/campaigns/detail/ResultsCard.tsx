@@ -15,7 +15,7 @@ const NARROW_WINDOW_WIDTH = 360;
 function describeUnsentTexts({ state, counts, recipientCount, skippedCount }: Campaign): string {
   return [
     state === 'cancelled' &&
-      `Cancelled after sending ${counts.sent} of ${formatCount(recipientCount ?? 0, 'text')}.`,
+      `Canceled after sending ${counts.sent} of ${formatCount(recipientCount ?? 0, 'text')}.`,
     skippedCount > 0 &&
       `Skipped ${formatCount(skippedCount, 'customer')} who opted out or got blocked after it started.`,
   ]

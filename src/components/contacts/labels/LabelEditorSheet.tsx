@@ -10,21 +10,14 @@ import {
   suggestLabelColor,
 } from '../../../contacts/labelForm';
 import type { Label } from '../../../contacts/types';
-import { useDeleteLabel, useSaveLabel } from '../../../contacts/useLabelMutations';
+import { useSaveLabel } from '../../../contacts/useLabelMutations';
 import { useLabels } from '../../../contacts/useLabels';
-import { formatCount } from '../../../lib/formatCount';
 import { playHaptic } from '../../../lib/haptics';
 import { spacing } from '../../../theme';
 import { showRequestError } from '../../system/showRequestError';
-import {
-  BottomSheet,
-  Button,
-  confirmAction,
-  LabelDot,
-  TextField,
-  useSheetDiscardGuard,
-} from '../../ui';
+import { BottomSheet, Button, LabelDot, TextField, useSheetDiscardGuard } from '../../ui';
 import { ColorGrid } from './ColorGrid';
+import { DeleteLabelButton } from './DeleteLabelButton';
 
 interface LabelFormProps {
   /** Without it, the form creates a label. */
@@ -104,39 +97,7 @@ function LabelForm({ label, onSaved, onClose }: LabelFormProps) {
   );
 }
 
-function DeleteLabelButton({ label, onDeleted }: { label: Label; onDeleted: () => void }) {
-  const deletion = useDeleteLabel({ onError: showRequestError });
-
-  async function deleteLabel() {
-    const isConfirmed = await confirmAction({
-      title: `Delete “${label.name}”?`,
-      message:
-        label.contactCount === 0
-          ? 'No contact has this label.'
-          : `The label comes off ${formatCount(label.contactCount, 'contact')}. No contact is deleted.`,
-      icon: 'trash-outline',
-      confirmLabel: 'Delete label',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate(label.id, { onSuccess: onDeleted });
-    }
-  }
-
-  return (
-    <Button
-      variant="dangerSoft"
-      icon="trash-outline"
-      label="Delete"
-      isLoading={deletion.isPending}
-      onPress={deleteLabel}
-      style={styles.deleteButton}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  deleteButton: { paddingHorizontal: spacing.lg },
   saveButton: { flex: 1 },
 });
