@@ -86,6 +86,26 @@ test('expired line', async ({ page, openApp, simulator, owner, saveScreenshot })
   await saveScreenshot('settings-expired');
 });
 
+test('released number', async ({ page, openApp, api, saveScreenshot }) => {
+  const { data: account } = await api.GET('/account');
+  const subscription = { state: 'expired', releasesAt: moment().subtract(1, 'day').toISOString() };
+  await page.route('**/account', async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { ...account, phoneNumber: null, subscription },
+    }),
+  );
+  await openApp();
+  await page.getByRole('tab', { name: 'Business' }).click();
+  await saveScreenshot('business-released');
+
+  await page.getByRole('button', { name: /^Availability/ }).click();
+  await saveScreenshot('availability-released');
+
+  await page.getByRole('button', { name: 'Get a new number' }).click();
+  await saveScreenshot('paywall-released');
+});
+
 test('rejected registration', async ({ page, openApp, simulator, owner, saveScreenshot }) => {
   await simulator.updateOwner(owner, { registrationStatus: 'rejected' });
   await openApp();

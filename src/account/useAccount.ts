@@ -36,6 +36,12 @@ export function useBusinessNumber(): Schemas['PhoneNumber'] | null {
   return getBusinessNumber(useAccount());
 }
 
+/** The number that the owner selected in the picker. A released number is not one. */
+export function useReservedNumber(): Schemas['PhoneNumber'] | null {
+  const { phoneNumber } = useAccount();
+  return phoneNumber?.status === 'reserved' ? phoneNumber : null;
+}
+
 /** Returns a function that applies a mutation's result to the cached account, then refetches it. */
 export function useUpdateAccount(): (changes: Partial<Account>) => Promise<void> {
   const queryClient = useQueryClient();

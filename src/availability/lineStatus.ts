@@ -73,7 +73,10 @@ export function describeLineStatus(availability: Availability): LineStatusText {
 
 /** Returns null while the status is unknown: not loaded yet, or cached past its next change. */
 export function useLineStatus(): LineStatusText | null {
-  const { availability } = useAvailability();
+  const { availability, hasNumber } = useAvailability();
+  if (!hasNumber) {
+    return { state: 'suspended', tone: 'danger', label: 'No number' };
+  }
   if (!availability) {
     return null;
   }

@@ -2,6 +2,7 @@ import { useMutation, useMutationState, useQuery, useQueryClient } from '@tansta
 import type { Moment } from 'moment';
 import { useEffect } from 'react';
 
+import { useBusinessNumber } from '../account/useAccount';
 import { getData } from '../api/client';
 import { useServerEvent } from '../api/events';
 import type { Schemas } from '../api/types';
@@ -25,20 +26,24 @@ function useAvailabilityQuery() {
   return useQuery({ queryKey: AVAILABILITY_KEY, queryFn: () => getData(api.GET('/availability')) });
 }
 
-/** Returns the settings with every pending update applied, so a failed update reverts by itself. */
+/**
+ * Returns the settings with every pending update applied, so a failed update reverts by itself.
+ * An account whose number was released has none, whatever the cache holds.
+ */
 export function useAvailability() {
   const { data, dataUpdatedAt, error, refetch } = useAvailabilityQuery();
   const pendingUpdates = useMutationState({
     filters: { mutationKey: AVAILABILITY_KEY, status: 'pending' },
     select: (mutation) => mutation.state.variables,
   });
+  const hasNumber = useBusinessNumber() !== null;
   const elapsedMs = Math.max(0, useNow() - dataUpdatedAt);
 
   const availability: Availability | undefined = data && {
     ...Object.assign({}, data, ...pendingUpdates),
     now: toZonedTime(data.lineStatus.evaluatedAt, data.timezone).add(elapsedMs),
   };
-  return { availability, error, refetch };
+  return { availability: hasNumber ? availability : undefined, hasNumber, error, refetch };
 }
 
 /** Sends only the changed fields. Updates reach the server in the order in which they were made. */

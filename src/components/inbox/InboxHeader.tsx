@@ -7,7 +7,7 @@ import { usePushPermission } from '../../notifications/usePushPermission';
 import { SEARCH_LABEL } from '../../search/useSearch';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme';
-import { TrialEndBanner } from '../account/TrialEndBanner';
+import { SubscriptionBanner } from '../account/SubscriptionBanner';
 import { LineStatusPill } from '../availability/LineStatusPill';
 import { ConnectionBanner } from '../system/ConnectionBanner';
 import { Banner, Chip, ChipRow, LargeTitle, SearchButton } from '../ui';
@@ -35,7 +35,7 @@ export function InboxHeader({ title, offlineMessage, hasFilterChips = true }: In
       {hasFilterChips && <FilterChips />}
       <ConnectionBanner offlineMessage={offlineMessage} style={styles.banner} />
       <NotificationsWarning />
-      <TrialEndBanner style={styles.banner} />
+      <SubscriptionBanner style={styles.banner} />
     </>
   );
 }

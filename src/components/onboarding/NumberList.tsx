@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useAccount } from '../../account/useAccount';
+import { useReservedNumber } from '../../account/useAccount';
 import { formatPhoneNumber } from '../../lib/phone';
 import { formatDuration } from '../../lib/time';
 import { useCountdown } from '../../lib/useNow';
@@ -24,7 +24,7 @@ interface NumberListProps extends NumberSelection {
 
 export function NumberList({ title, detail, numbers, selectedNumber, onSelect }: NumberListProps) {
   const styles = useStyles();
-  const reservation = useAccount().phoneNumber;
+  const reservation = useReservedNumber();
 
   return (
     <View>

@@ -1,4 +1,4 @@
-import { useAccount } from '../../account/useAccount';
+import { useReservedNumber } from '../../account/useAccount';
 import { useAvailableNumbers } from '../../account/useNumberPicker';
 import { getErrorText } from '../../api/errorTexts';
 import { formatCount } from '../../lib/formatCount';
@@ -12,7 +12,7 @@ interface NumberSearchResultsProps extends NumberSelection {
 
 /** The numbers on offer in `area`, below the owner's reservation if that is not among them. */
 export function NumberSearchResults({ area, onClear, ...selection }: NumberSearchResultsProps) {
-  const reservation = useAccount().phoneNumber;
+  const reservation = useReservedNumber();
   const { data: numbers, error, refetch } = useAvailableNumbers(area);
   const isReservationListed = numbers?.some(({ e164 }) => e164 === reservation?.e164);
 

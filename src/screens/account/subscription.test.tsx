@@ -83,11 +83,39 @@ describe('the Inbox', () => {
     expect(await screen.findByText('Your line pauses at 3 PM.')).toBeOnTheScreen();
   });
 
+  test('warns about an overdue payment', async () => {
+    const expiresAt = moment().add(5, 'days').toISOString();
+    const app = createTestApp({ account: { subscription: { state: 'grace', expiresAt } } });
+
+    await renderTab(app, 'Messages');
+
+    expect(await screen.findByText('Payment overdue')).toBeOnTheScreen();
+  });
+
   test('has no warning at the start of the trial', async () => {
     await renderTab(createTestApp(), 'Messages');
 
     await screen.findByRole('heading', { name: 'Messages' });
     expect(screen.queryByText(/^Trial ends/)).toBeNull();
+  });
+});
+
+describe('after the number is released', () => {
+  const createReleasedApp = () =>
+    createTestApp({ account: { ...buildExpiredAccount(), phoneNumber: null } });
+
+  test('the status pill opens the paywall', async () => {
+    await renderTab(createReleasedApp(), 'Messages');
+
+    await pressButton('No number');
+
+    expect(await screen.findByRole('heading', { name: 'Your line is paused' })).toBeOnTheScreen();
+  });
+
+  test('Availability offers a new number instead of its rules', async () => {
+    await renderApp(createReleasedApp(), 'Availability');
+
+    expect(await screen.findByRole('button', { name: 'Get a new number' })).toBeOnTheScreen();
   });
 });
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useAccount } from '../../account/useAccount';
+import { useAccount, useReservedNumber } from '../../account/useAccount';
 import { useActivateNumber, useReserveNumber } from '../../account/useNumberPicker';
 import { NumberSearchResults } from '../../components/onboarding/NumberSearchResults';
 import { StepBar } from '../../components/onboarding/StepBar';
@@ -16,13 +16,14 @@ const MAX_AREA_LENGTH = 60;
 
 export function PickNumberScreen() {
   const navigation = useNavigation();
-  const { phoneNumber, subscription } = useAccount();
+  const { subscription } = useAccount();
+  const reservedNumber = useReservedNumber();
   const reservation = useReserveNumber();
   const activation = useActivateNumber();
   const [searchText, setSearchText] = useState('');
   const area = useDebouncedValue(searchText.trim());
 
-  const selectedNumber = reservation.isPending ? reservation.variables : phoneNumber?.e164;
+  const selectedNumber = reservation.isPending ? reservation.variables : reservedNumber?.e164;
   // An owner who renews after a release has no trial to start.
   const needsTrial = subscription.state === 'none';
 

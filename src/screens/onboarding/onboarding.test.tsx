@@ -104,6 +104,17 @@ describe('number picker', () => {
     expect(await screen.findByText('No numbers in “907”')).toBeOnTheScreen();
   });
 
+  test('a released number is not preselected', async () => {
+    await startOnboarding({
+      phoneNumber: buildPhoneNumber({ status: 'released' }),
+      subscription: { state: 'active' },
+    });
+
+    await screen.findByText('Where are your customers?');
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
   test('a subscriber gets the number without a trial', async () => {
     await startOnboarding({ subscription: { state: 'active' } });
 
