@@ -11,6 +11,7 @@ use crate::{
     db::ids::UserId,
     error::{ApiError, ApiResult},
     events::Event,
+    providers::messaging::MAX_BODY_LENGTH,
     routing::OfficeInterval,
     state::AppState,
     subscriptions::get_line,
@@ -19,7 +20,6 @@ use crate::{
 
 const MAX_DAY: u8 = 6;
 const MAX_INTERVALS_PER_DAY: usize = 6;
-const MAX_REPLY_LENGTH: usize = 1600;
 
 /// Concurrent updates of different fields all take effect, because each holds the row's lock.
 pub async fn update_availability(
@@ -106,7 +106,7 @@ fn apply_replies(
 /// Returns `None` for a blank or default text, which then keeps following the display name.
 fn parse_reply(field_name: &str, input: &str, default_text: &str) -> ApiResult<Option<String>> {
     let text = remove_nul(input).trim().to_owned();
-    check_length(field_name, &text, MAX_REPLY_LENGTH)?;
+    check_length(field_name, &text, MAX_BODY_LENGTH)?;
     let is_default = text == default_text || normalize_identifier(&text).is_empty();
     Ok((!is_default).then_some(text))
 }

@@ -8,7 +8,7 @@ use super::recipients::Audience;
 use crate::{
     businesses::RegistrationStatus,
     error::{ApiError, ErrorCode},
-    messages::MAX_BODY_LENGTH,
+    providers::messaging::MAX_BODY_LENGTH,
     subscriptions::Line,
 };
 

@@ -31,7 +31,7 @@ pub use self::{
         insert_outbound_message,
     },
     receipts::record_receipt,
-    sending::{MAX_BODY_LENGTH, check_body_length},
+    sending::check_body_length,
     status::SendAttempt,
     with_contact::{MessageWithContact, add_contacts},
 };

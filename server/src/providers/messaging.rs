@@ -3,6 +3,9 @@ use bytes::Bytes;
 
 use crate::phone::{E164, RemoteAddress};
 
+/// Of an outbound text, in Unicode code points.
+pub const MAX_BODY_LENGTH: usize = 1600;
+
 #[derive(Clone)]
 pub struct MediaPart {
     pub content_type: String,
