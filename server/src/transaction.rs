@@ -34,7 +34,7 @@ impl Transaction {
 
     /// Stores `job` with this transaction's other writes. The commit wakes its worker.
     pub async fn enqueue_job(&mut self, job: NewJob) -> ApiResult<()> {
-        job.insert(self).await?;
+        job.insert_row(self).await?;
         self.changed_queues.push(job.queue);
         Ok(())
     }
@@ -48,7 +48,7 @@ impl Transaction {
         AnsiTransactionManager::commit_transaction(&mut *self).await?;
         self.connection = None;
         for (user_id, event) in self.events.drain(..) {
-            self.state.events.publish(user_id, event);
+            self.state.events.publish_event(user_id, event);
         }
         for queue in self.changed_queues.drain(..) {
             self.state.jobs.wake_worker(queue);

@@ -23,7 +23,9 @@ pub async fn open_event_socket(
     start_socket(
         &request,
         payload,
-        state.events.subscribe(owner.user_id, owner.session_id),
+        state
+            .events
+            .subscribe_to_events(owner.user_id, owner.session_id),
     )
 }
 

@@ -161,7 +161,7 @@ pub async fn store_review(
 /// Stores the review and tells the owner's phones.
 pub async fn record_review(state: &AppState, user_id: UserId, review: Review) -> ApiResult<()> {
     store_review(&mut *state.get_connection().await?, user_id, review).await?;
-    state.events.publish(user_id, Event::AccountChanged);
+    state.events.publish_event(user_id, Event::AccountChanged);
     Ok(())
 }
 

@@ -38,6 +38,8 @@ async fn rename_business(
     let display_name = parse_required_line("displayName", &request.display_name, MAX_NAME_LENGTH)?;
     let mut connection = state.get_connection().await?;
     let business = set_display_name(&mut connection, owner.user_id, &display_name).await?;
-    state.events.publish(owner.user_id, Event::AccountChanged);
+    state
+        .events
+        .publish_event(owner.user_id, Event::AccountChanged);
     Ok(Json(business))
 }

@@ -124,7 +124,7 @@ pub async fn set_calls_read(
         .await?;
     for (call_id, thread_id) in changed_calls {
         let event = Event::CallChanged { call_id, thread_id };
-        state.events.publish(user_id, event);
+        state.events.publish_event(user_id, event);
     }
     Ok(())
 }

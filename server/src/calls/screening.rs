@@ -43,6 +43,6 @@ pub async fn store_name(
         .await?;
     state
         .events
-        .publish(header.user_id, header.build_change_event());
+        .publish_event(header.user_id, header.build_change_event());
     Ok(())
 }

@@ -52,7 +52,7 @@ impl EventBus {
     }
 
     /// For a change that is already committed. Otherwise use `Transaction::publish_event`.
-    pub fn publish(&self, user_id: UserId, event: Event) {
+    pub fn publish_event(&self, user_id: UserId, event: Event) {
         self.send_message(BusMessage::Event(user_id, event));
     }
 
@@ -77,7 +77,7 @@ impl EventBus {
         self.subscribers.signals.subscribe()
     }
 
-    pub fn subscribe(&self, user_id: UserId, session_id: SessionId) -> EventStream {
+    pub fn subscribe_to_events(&self, user_id: UserId, session_id: SessionId) -> EventStream {
         let (sender, receiver) = mpsc::channel(SOCKET_BUFFER_SIZE);
         let socket = Socket { session_id, sender };
         self.subscribers
@@ -94,8 +94,8 @@ impl EventBus {
     }
 
     fn send_message(&self, message: BusMessage) {
-        self.subscribers.deliver(&message);
-        self.relay.forward(message);
+        self.subscribers.deliver_message(&message);
+        self.relay.forward_message(message);
     }
 }
 
@@ -110,7 +110,7 @@ pub(super) struct Subscribers {
 }
 
 impl Subscribers {
-    pub(super) fn deliver(&self, message: &BusMessage) {
+    pub(super) fn deliver_message(&self, message: &BusMessage) {
         match message {
             BusMessage::Event(user_id, event) => {
                 self.retain_sockets(*user_id, |socket| {
@@ -133,7 +133,7 @@ impl Subscribers {
     pub(super) fn request_refetch(&self) {
         let user_ids: Vec<UserId> = self.sockets.lock().keys().copied().collect();
         for user_id in user_ids {
-            self.deliver(&BusMessage::Event(user_id, Event::Ready));
+            self.deliver_message(&BusMessage::Event(user_id, Event::Ready));
         }
     }
 

@@ -63,7 +63,7 @@ impl Relay {
         }
     }
 
-    pub(super) fn forward(&self, message: BusMessage) {
+    pub(super) fn forward_message(&self, message: BusMessage) {
         if self.outgoing.try_send(message).is_err() {
             tracing::warn!("event relay buffer is full; other instances miss a message");
         }
@@ -136,13 +136,13 @@ struct Listener {
 impl Listener {
     async fn run(self) {
         loop {
-            let Err(error) = self.listen().await;
+            let Err(error) = self.listen_for_batches().await;
             tracing::warn!("LISTEN connection failed: {error:#}");
             sleep(RETRY_DELAY).await;
         }
     }
 
-    async fn listen(&self) -> anyhow::Result<std::convert::Infallible> {
+    async fn listen_for_batches(&self) -> anyhow::Result<std::convert::Infallible> {
         let mut connection = self.database.open_dedicated_connection().await?;
         connection
             .batch_execute(&format!("LISTEN {CHANNEL}"))
@@ -168,7 +168,7 @@ impl Listener {
                 batch
                     .messages
                     .iter()
-                    .for_each(|message| self.subscribers.deliver(message));
+                    .for_each(|message| self.subscribers.deliver_message(message));
             }
         }
         Ok(())

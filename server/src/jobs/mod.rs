@@ -128,7 +128,7 @@ impl NewJob {
         }
     }
 
-    pub(crate) async fn insert(&self, connection: &mut Connection) -> QueryResult<usize> {
+    pub(crate) async fn insert_row(&self, connection: &mut Connection) -> QueryResult<usize> {
         diesel::insert_into(jobs::table)
             .values(self)
             .on_conflict_do_nothing()

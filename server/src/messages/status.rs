@@ -125,7 +125,7 @@ async fn apply_update(
     let Some((user_id, message_id, thread_id, campaign_id)) = changed_row else {
         return Ok(false);
     };
-    state.events.publish(
+    state.events.publish_event(
         user_id,
         Event::MessageChanged {
             message_id,
@@ -135,7 +135,7 @@ async fn apply_update(
     if let Some(campaign_id) = campaign_id {
         state
             .events
-            .publish(user_id, Event::CampaignChanged { campaign_id });
+            .publish_event(user_id, Event::CampaignChanged { campaign_id });
     }
     Ok(true)
 }

@@ -119,6 +119,6 @@ pub async fn set_voicemail_read(
         voicemail_id,
         thread_id,
     };
-    state.events.publish(user_id, event);
+    state.events.publish_event(user_id, event);
     Ok(())
 }

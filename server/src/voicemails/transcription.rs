@@ -86,7 +86,7 @@ impl TranscribeVoicemail {
                 voicemail_id: self.voicemail_id,
                 thread_id,
             };
-            state.events.publish(user_id, event);
+            state.events.publish_event(user_id, event);
         }
         Ok(())
     }

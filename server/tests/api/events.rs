@@ -23,10 +23,10 @@ async fn event_reaches_only_its_owner() {
 
     app.state
         .events
-        .publish(other_owner.user_id, Event::LabelsChanged);
+        .publish_event(other_owner.user_id, Event::LabelsChanged);
     app.state
         .events
-        .publish(owner.user_id, Event::AccountChanged);
+        .publish_event(owner.user_id, Event::AccountChanged);
 
     assert_eq!(
         socket.receive_event().await,
@@ -47,7 +47,7 @@ async fn event_reaches_a_socket_on_another_instance() {
 
     app.state
         .events
-        .publish(owner.user_id, Event::LabelsChanged);
+        .publish_event(owner.user_id, Event::LabelsChanged);
 
     assert_eq!(
         socket.wait_for_event("labels_changed").await,

@@ -55,7 +55,7 @@ impl Job for DeleteUnusedAttachments {
     }
 }
 
-/// Deletes one expired attachment, or keeps it for good if it is used. Returns false without one.
+/// Deletes one expired attachment, or removes its expiry if it is used. Returns false without one.
 async fn process_expired_attachment(state: &AppState) -> ApiResult<bool> {
     let is_used = sql::<Bool>(
         "EXISTS (
