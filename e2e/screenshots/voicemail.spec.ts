@@ -17,6 +17,9 @@ import {
 
 const PENDING_TRANSCRIPT = { transcript: null, transcriptStatus: 'pending' };
 
+// A handler that still awaits `route.fetch()` would fail when the context closes.
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
 test('Voicemail tab', async ({ page, openApp, saveScreenshot }) => {
   await page.route('**/voicemails', async (route) => {
     const json = await (await route.fetch()).json();

@@ -9,6 +9,7 @@ import {
   createThemedStyles,
   radii,
   spacing,
+  useFontScale,
   useIsLargeText,
 } from '../../theme';
 import { ContactAvatar } from '../contacts/ContactAvatar';
@@ -17,12 +18,17 @@ import { RingPulse } from './RingPulse';
 import { useIsShortWindow } from './useIsShortWindow';
 
 const MAX_LABEL_COUNT = 3;
+/** Two tags fit side by side on a 320-point screen. */
+const MAX_TAG_WIDTH = 132;
+/** A longer name is set smaller, so that more of it shows. */
+const MAX_LARGE_NAME_LENGTH = 24;
 
 /** The other party's avatar, name and tags. `children` is the line below the name. */
 export function CallerIdentity({ call, children }: { call: ActiveCall; children: ReactNode }) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
   const hasSmallAvatar = useIsLargeText() || isShortWindow;
+  const name = getDisplayName(call.contact, call.remoteNumber);
   const avatar = <ContactAvatar contact={call.contact} size={hasSmallAvatar ? 56 : 100} />;
   return (
     <View style={styles.identity}>
@@ -33,14 +39,14 @@ export function CallerIdentity({ call, children }: { call: ActiveCall; children:
       )}
       <Text
         role="heading"
-        variant={isShortWindow ? 'title1' : 'largeTitle'}
+        variant={isShortWindow || name.length > MAX_LARGE_NAME_LENGTH ? 'title1' : 'largeTitle'}
         color="onCall"
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.name}
       >
-        {getDisplayName(call.contact, call.remoteNumber)}
+        {name}
       </Text>
       {children}
       <CallerTags call={call} />
@@ -94,8 +100,9 @@ function CallerTag({
   isGold?: boolean;
 }) {
   const styles = useStyles();
+  const maxWidth = MAX_TAG_WIDTH * useFontScale();
   return (
-    <View style={[styles.tag, isGold && styles.goldTag]}>
+    <View style={[styles.tag, { maxWidth }, isGold && styles.goldTag]}>
       {symbol}
       <Text
         variant="footnote"
@@ -125,7 +132,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
-    maxWidth: '100%',
     minHeight: 32,
     paddingHorizontal: 10,
     borderRadius: radii.full,

@@ -42,14 +42,16 @@ export function ScreeningCard({ screening }: { screening: Schemas['CallScreening
           }
           style={styles.button}
         />
-        <Waveform
-          peaks={peaks.map((peak) => peak / MAX_PEAK)}
-          progress={positionSec / Math.max(1, durationSec)}
-          height={28}
-          color="onCall"
-          trackColor="onCall"
-          style={styles.waveform}
-        />
+        {!isLargeText && (
+          <Waveform
+            peaks={peaks.map((peak) => peak / MAX_PEAK)}
+            progress={positionSec / Math.max(1, durationSec)}
+            height={28}
+            color="onCall"
+            trackColor="onCall"
+            style={styles.waveform}
+          />
+        )}
         <Text variant="footnote" color="onCallMuted" isTabular>
           {formatDuration(durationSec)}
         </Text>
@@ -60,7 +62,7 @@ export function ScreeningCard({ screening }: { screening: Schemas['CallScreening
 
 const styles = StyleSheet.create({
   statement: { gap: spacing.xs },
-  player: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  player: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   button: { minWidth: 116 },
-  waveform: { flex: 1, minWidth: 56 },
+  waveform: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import type { Voicemail } from '../../voicemail/voicemailCache';
 import { useIsShortWindow } from '../calling/useIsShortWindow';
 import { LinkedText } from '../messaging/LinkedText';
@@ -29,6 +29,8 @@ async function copyTranscript(transcript: string) {
 export function TranscriptSection({ voicemail }: { voicemail: Voicemail }) {
   const { transcript, transcriptStatus } = voicemail;
   const isShortWindow = useIsShortWindow();
+  // Otherwise the icon would push the notice's title off the screen.
+  const hasIcon = !useIsLargeText() && !isShortWindow;
   if (transcript) {
     return (
       <Section
@@ -55,13 +57,13 @@ export function TranscriptSection({ voicemail }: { voicemail: Voicemail }) {
     transcriptStatus === 'pending' ? PENDING_NOTICE : FAILED_NOTICE;
   return (
     <Section title="Transcript">
-      <Card style={[styles.notice, !isShortWindow && styles.tallNotice]}>
-        {!isShortWindow && <IconTile icon={icon} tone={tone} size={56} />}
+      <Card style={[styles.notice, hasIcon && styles.tallNotice]}>
+        {hasIcon && <IconTile icon={icon} tone={tone} size={56} />}
         <Text
           role="heading"
           variant="headline"
           align="center"
-          style={!isShortWindow && styles.titleBelowIcon}
+          style={hasIcon && styles.titleBelowIcon}
         >
           {title}
         </Text>

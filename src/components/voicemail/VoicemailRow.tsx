@@ -47,7 +47,8 @@ function useSwipeActions(
       : [],
     rightActions: [
       {
-        label: read ? 'Mark as unread' : 'Mark as read',
+        label: read ? 'Unread' : 'Read',
+        menuLabel: read ? 'Mark as unread' : 'Mark as read',
         icon: read ? 'ellipse' : 'checkmark-circle',
         tone: 'primary',
         onPress: () => setRead.mutate({ id, read: !read }),
