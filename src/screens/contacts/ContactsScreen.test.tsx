@@ -88,6 +88,16 @@ test('a search says that it needs a connection', async () => {
   expect(await screen.findByText('This view needs a connection')).toBeOnTheScreen();
 });
 
+test('sorting by date created requests that order', async () => {
+  const { server } = await renderContacts();
+
+  await pressButton('Sort: Name');
+  await pressControl('radio', /Date created/);
+
+  await screen.findByText('Sort: Date created');
+  expect(server.getRequests('get', '/contacts').at(-1)?.query.sort).toBe('created');
+});
+
 test('a short list has no alphabet index', async () => {
   await renderContacts();
 
