@@ -34,7 +34,7 @@ export function useSubmitCampaign(campaignId: string | undefined) {
 
   return useMutation({
     async mutationFn({ content, sendRequest }: CampaignSubmission) {
-      const campaign = await getData(api.POST('/campaigns', { body: { id, ...content } }));
+      const campaign = await getData(api.POST('/campaigns', { body: { ...content, id } }));
       if (!sendRequest) {
         return campaign;
       }

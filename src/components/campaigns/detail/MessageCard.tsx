@@ -38,7 +38,7 @@ export function MessageCard({ campaign: { body, attachment } }: { campaign: Camp
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  body: { flex: 1 },
+  body: { flex: 1, textAlign: 'auto' },
   placeholder: { backgroundColor: colors.primarySoft },
   thumbnail: { width: 56, height: 56 },
 }));
