@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAccount, useBusinessNumber } from '../../account/useAccount';
 import { formatPhoneNumber } from '../../lib/phone';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing, useIsLargeText } from '../../theme';
 import { FieldError, IconButton, Input, Text } from '../ui';
 
 interface RecipientFieldsProps {
@@ -17,24 +17,13 @@ interface RecipientFieldsProps {
 /** The From and To lines of a new text. */
 export function RecipientFields({ onSubmit, error, hint, ...inputProps }: RecipientFieldsProps) {
   const styles = useStyles();
-  const { business } = useAccount();
-  const businessNumber = useBusinessNumber();
   const [hasKeypad, setHasKeypad] = useState(false);
 
   return (
     <>
       <View style={styles.field}>
         <FieldLine label="From">
-          <View accessible style={styles.sender}>
-            <Text color="textSecondary" numberOfLines={1} style={styles.senderName}>
-              {business?.displayName}
-            </Text>
-            {businessNumber && (
-              <Text color="textSecondary" numberOfLines={1} style={styles.senderNumber}>
-                {`\u00a0· ${formatPhoneNumber(businessNumber.e164)}`}
-              </Text>
-            )}
-          </View>
+          <Sender />
         </FieldLine>
       </View>
       <View style={styles.field}>
@@ -74,6 +63,31 @@ export function RecipientFields({ onSubmit, error, hint, ...inputProps }: Recipi
   );
 }
 
+/** The business name and number. Only the name is ever shortened, and large text omits it. */
+function Sender() {
+  const styles = useStyles();
+  const { business } = useAccount();
+  const businessNumber = useBusinessNumber();
+  const isLargeText = useIsLargeText();
+  const hasName = !isLargeText || !businessNumber;
+
+  return (
+    <View accessible style={styles.sender}>
+      {hasName && (
+        <Text color="textSecondary" numberOfLines={1} style={styles.senderName}>
+          {business?.displayName}
+        </Text>
+      )}
+      {businessNumber && (
+        <Text color="textSecondary" style={hasName ? styles.senderNumber : styles.senderName}>
+          {hasName && '· '}
+          {formatPhoneNumber(businessNumber.e164)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 function FieldLine({ label, children }: PropsWithChildren<{ label: string }>) {
   const styles = useStyles();
   return (
@@ -90,7 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   field: { paddingHorizontal: spacing.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 44 },
   label: { minWidth: 44 },
-  sender: { flex: 1, flexDirection: 'row' },
+  sender: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   senderName: { flexShrink: 1 },
   senderNumber: { flexShrink: 0 },
   input: { flex: 1, minHeight: sizes.control },

@@ -15,7 +15,9 @@ const CUSTOMER_ROW = /\(415\) 555-0177/;
 
 async function runRowAction(actionName: string, name = CUSTOMER_ROW) {
   const row = await screen.findByRole('button', { name });
-  await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
+  await act(
+    async () => void fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
 }
 
 describe('without conversations', () => {
@@ -145,6 +147,27 @@ describe('row actions', () => {
 
     await screen.findByText(/having trouble/);
     expect(await screen.findByLabelText('3 unread')).toBeVisible();
+  });
+
+  test('Block is confirmed by a toast', async () => {
+    const app = createTestApp();
+    app.records.addMessage();
+    await renderTab(app, 'Messages');
+    await runRowAction('Block');
+
+    await pressButton('Block');
+
+    expect(await screen.findByText('(415) 555-0177 is blocked')).toBeOnTheScreen();
+  });
+
+  test('a long press names the Unread action in full', async () => {
+    const app = createTestApp();
+    app.records.addMessage();
+    await renderTab(app, 'Messages');
+
+    fireEvent(await screen.findByRole('button', { name: CUSTOMER_ROW }), 'longPress');
+
+    expect(await screen.findByText('Mark as unread')).toBeOnTheScreen();
   });
 
   test('No reply needed clears needsReply', async () => {
