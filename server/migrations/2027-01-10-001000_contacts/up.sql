@@ -18,7 +18,6 @@ CREATE INDEX contacts_by_name ON contacts (user_id, sort_name, id);
 CREATE INDEX contacts_by_activity ON contacts (user_id, last_activity_at, id);
 CREATE INDEX contacts_by_creation ON contacts (user_id, created_at, id);
 CREATE INDEX contacts_vip ON contacts (user_id) WHERE vip;
-CREATE INDEX contacts_search ON contacts USING gin (user_id, search_text gin_trgm_ops);
 
 -- The primary key gives a number to one contact per owner. Position 0 is the main number.
 CREATE TABLE contact_phones (

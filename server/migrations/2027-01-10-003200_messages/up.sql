@@ -57,9 +57,6 @@ CREATE TABLE messages (
 );
 CREATE INDEX messages_timeline ON messages (thread_id, at, id);
 CREATE INDEX messages_by_time ON messages (user_id, at, id);
--- Every search scans the whole pending list, so it is limited to 256 kB.
-CREATE INDEX messages_search ON messages USING gin (user_id, search_text gin_trgm_ops)
-    WITH (gin_pending_list_limit = 256);
 CREATE INDEX messages_unread ON messages (thread_id) WHERE NOT is_read;
 CREATE INDEX messages_attachments ON messages USING gin (attachment_ids)
     WHERE attachment_ids <> '{}';

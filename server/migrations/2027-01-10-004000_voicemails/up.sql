@@ -17,7 +17,6 @@ CREATE TABLE voicemails (
 CREATE INDEX voicemails_list ON voicemails (user_id, at, id);
 CREATE INDEX voicemails_unread ON voicemails (user_id, at, id) WHERE NOT is_read;
 CREATE INDEX voicemails_thread ON voicemails (thread_id);
-CREATE INDEX voicemails_search ON voicemails USING gin (user_id, search_text gin_trgm_ops);
 
 -- An owner without a row has the default greeting.
 CREATE TABLE greetings (

@@ -90,11 +90,11 @@ impl ContactFilter {
 
 /// Part of a phone number also matches by its digits, so `(415) 555` finds `+1415555…`.
 fn build_search_condition(query: &str) -> Condition {
-    let contains = |text: &str| contacts::search_text.like(build_contains_pattern(text));
-    let contains_text = contains(&fold_for_search(query));
+    let build_condition = |text: &str| contacts::search_text.like(build_contains_pattern(text));
+    let text_condition = build_condition(&fold_for_search(query));
     match extract_phone_digits(query) {
-        Some(digits) => Box::new(contains_text.or(contains(&digits))),
-        None => Box::new(contains_text),
+        Some(digits) => Box::new(text_condition.or(build_condition(&digits))),
+        None => Box::new(text_condition),
     }
 }
 

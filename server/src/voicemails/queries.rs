@@ -62,7 +62,7 @@ pub async fn load_voicemail(
         .ok_or_else(|| ApiError::not_found("voicemail"))
 }
 
-/// `pattern` is a LIKE pattern in the form of `text::fold_for_search`.
+/// Both patterns are for LIKE. `text_pattern` is in the form of `text::fold_for_search`.
 pub async fn search_voicemails(
     state: &AppState,
     connection: &mut Connection,

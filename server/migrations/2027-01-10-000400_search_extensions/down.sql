@@ -1,1 +1,0 @@
-DROP EXTENSION btree_gin, pg_trgm;
