@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../services/useServices';
 import { subscribeToNetworkChanges, useIsOnline } from './connection';
+import type { EventListeners, ServerTransport } from './transport';
 import type { ServerEvent } from './types';
 
 const eventListeners = new Set<(event: ServerEvent) => void>();
@@ -33,6 +34,24 @@ export function useServerEvent<Type extends ServerEvent['type']>(
   }, []);
 }
 
+/** Keeps an event connection open across network changes until the returned function is called. */
+export function keepEventConnection(
+  transport: ServerTransport,
+  token: string,
+  listeners: EventListeners,
+): () => void {
+  let disconnectEvents = transport.connectEvents(token, listeners);
+  // A socket on the previous network goes silent without closing.
+  const unsubscribe = subscribeToNetworkChanges(() => {
+    disconnectEvents();
+    disconnectEvents = transport.connectEvents(token, listeners);
+  });
+  return () => {
+    unsubscribe();
+    disconnectEvents();
+  };
+}
+
 /**
  * Keeps the event connection open while the phone is online. Events are not replayed, so every
  * query is refetched after each connection.
@@ -49,20 +68,9 @@ export function useEventConnection(token: string, onDisconnect: () => void): voi
     if (!isOnline) {
       return;
     }
-    const connectEvents = () =>
-      transport.connectEvents(token, {
-        onEvent: (event) => eventListeners.forEach((listener) => listener(event)),
-        onDisconnect: () => handleDisconnect(),
-      });
-    let disconnectEvents = connectEvents();
-    // A socket on the previous network goes silent without closing.
-    const unsubscribe = subscribeToNetworkChanges(() => {
-      disconnectEvents();
-      disconnectEvents = connectEvents();
+    return keepEventConnection(transport, token, {
+      onEvent: (event) => eventListeners.forEach((listener) => listener(event)),
+      onDisconnect: () => handleDisconnect(),
     });
-    return () => {
-      unsubscribe();
-      disconnectEvents();
-    };
   }, [transport, token, isOnline]);
 }

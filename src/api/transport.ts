@@ -10,7 +10,7 @@ const RECONNECT_MAX_EXPONENT = 5;
 export interface EventListeners {
   onEvent(event: ServerEvent): void;
   /** Called when an established connection drops. */
-  onDisconnect(): void;
+  onDisconnect?(): void;
 }
 
 /** How the app reaches its server. */
@@ -48,7 +48,7 @@ function connectEventSocket(url: string, token: string, listeners: EventListener
       .onClose(({ closedByUser }) => {
         if (isConnected && !closedByUser) {
           isConnected = false;
-          listeners.onDisconnect();
+          listeners.onDisconnect?.();
         }
       })
       .build();

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRingingCall } from '../../dev/fakes/api/calls';
 import { pressButton } from '../../dev/testing/press';
@@ -21,6 +21,15 @@ test('a call keeps its audio when Android destroys the activity', () => {
   screen.unmount();
 
   expect(app.services.callMedia.isOpen).toBe(true);
+});
+
+test('a call without an activity ends when the customer hangs up', async () => {
+  screen.unmount();
+  const call = Object.assign(app.records.calls[0]!, { state: 'ended' });
+
+  app.server.emitEvent({ type: 'call_changed', callId: call.id, threadId: call.threadId });
+
+  await waitFor(() => expect(app.services.callMedia.isOpen).toBe(false));
 });
 
 test('a call is on screen again when Android recreates the activity', async () => {
