@@ -32,3 +32,10 @@ test('a phone that is signed out sends nothing', async () => {
 
   expect(await runTask(app, buildRingingSession())).toEqual([]);
 });
+
+test('the task finishes when the server refuses the decline', async () => {
+  const app = createTestApp();
+  app.server.rejectRoute('post', '/calls/{id}/decline', 503, 'service_unavailable');
+
+  await expect(runTask(app, buildRingingSession())).resolves.toHaveLength(1);
+});

@@ -21,7 +21,8 @@ export function registerDeclineTask({
     const session = await tokenStorage.readSession();
     if (!id || !session) return;
     const api = createApiClient(transport, { token: session.token });
-    await api.POST('/calls/{id}/decline', { params: { path: { id } } });
+    // Android keeps a rejected task running until its timeout. The server's ring timeout applies.
+    await api.POST('/calls/{id}/decline', { params: { path: { id } } }).catch(() => undefined);
   }
 
   AppRegistry.registerHeadlessTask(TASK_NAME, () => declineCall);
