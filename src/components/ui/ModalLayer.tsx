@@ -3,7 +3,9 @@ import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { MAX_FONT_SCALE } from '../../theme';
 import { useIsLayerCovered } from './layerStack';
+import { MaxFontScaleContext } from './Text';
 import { ToastHost } from './Toast';
 
 interface ModalLayerProps {
@@ -25,8 +27,11 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
   const content = (
     <GestureHandlerRootView onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
       <KeyboardDismissal />
-      {children}
-      {!isCovered && <ToastHost />}
+      {/* A layer that opens from a bar does not inherit the bar's limit. */}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        {children}
+        {!isCovered && <ToastHost />}
+      </MaxFontScaleContext>
     </GestureHandlerRootView>
   );
   if (Platform.OS === 'ios') {
