@@ -17,9 +17,13 @@ const SETTINGS_ROWS = {
 const LONG_NAME =
   'Wolfeschlegelsteinhausen & Töchter 🔧 سباكة الميناء Plumbing, Heating and Drain Specialists';
 
-test.afterEach(({ simulator, owner }) =>
-  simulator.updateOwner(owner, { subscriptionState: 'trial', registrationStatus: 'approved' }),
-);
+test.afterEach(async ({ page, simulator, owner }) => {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await simulator.updateOwner(owner, {
+    subscriptionState: 'trial',
+    registrationStatus: 'approved',
+  });
+});
 
 test('Business and Settings', async ({ page, openApp, saveScreenshot }) => {
   await openApp();

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useApi } from '../../api/useApi';
+import { buildNoReplyNeededAction } from '../inbox/noReplyNeededAction';
 import { showRequestError } from '../system/showRequestError';
 import type { SwipeAction } from '../ui';
 
@@ -12,10 +13,5 @@ export function useNoReplyNeededAction(threadId: string): SwipeAction {
       api.PATCH('/threads/{id}', { params: { path: { id } }, body: { needsReply: false } }),
     onError: showRequestError,
   });
-  return {
-    label: 'No reply needed',
-    icon: 'checkmark-circle',
-    tone: 'accent',
-    onPress: () => clearNeedsReply(threadId),
-  };
+  return buildNoReplyNeededAction(() => clearNeedsReply(threadId));
 }

@@ -21,7 +21,7 @@ function BlockNumberForm({ onBlocked }: { onBlocked: () => void }) {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const parsed = parsePhoneInput(text, useBusinessCountry());
   const flagUpdate = useUpdateNumberFlags({ onError: showRequestError });
-  const problem = isSubmitted && !parsed.isValid ? parsed : undefined;
+  const validationError = isSubmitted && !parsed.isValid ? parsed : undefined;
   useSheetDiscardGuard(text.trim() !== '');
 
   function blockNumber() {
@@ -39,8 +39,8 @@ function BlockNumberForm({ onBlocked }: { onBlocked: () => void }) {
         label="Phone number"
         value={text}
         onChangeText={setText}
-        error={problem?.error}
-        hint={problem?.hint}
+        error={validationError?.error}
+        hint={validationError?.hint}
         inputMode="tel"
         autoComplete="off"
         autoFocus

@@ -5,6 +5,7 @@ import { isFullNumber } from '../../lib/phone';
 import type { Thread } from '../../messaging/models';
 import { useUpdateThread } from '../../messaging/useThread';
 import { usePlaceCall } from '../calling/usePlaceCall';
+import { buildNoReplyNeededAction } from '../inbox/noReplyNeededAction';
 import { showRequestError } from '../system/showRequestError';
 import type { SwipeAction } from '../ui';
 import { useBlockThread } from './useBlockThread';
@@ -62,12 +63,7 @@ export function buildSwipeActions(thread: Thread, runAction: RunThreadAction) {
         tone: 'primary',
         onPress: () => runAction('toggleRead', thread),
       },
-      thread.needsReply && {
-        label: 'No reply needed',
-        icon: 'checkmark-circle',
-        tone: 'accent',
-        onPress: () => runAction('clearNeedsReply', thread),
-      },
+      thread.needsReply && buildNoReplyNeededAction(() => runAction('clearNeedsReply', thread)),
     ),
     rightActions: listActions(
       contact && {
