@@ -41,7 +41,11 @@ setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
 // Query updates arrive from timers. Inside `act`, their effects have run before a test goes on.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// While an async `act` is flushing, a second `act` would close its queue, so the update joins it.
+notifyManager.setNotifyFunction((notify) => {
+  const isInsideAct = Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT');
+  return isInsideAct ? notify() : act(notify);
+});
 
 // TanStack Query's timers (cache expiry, throttled writes) must not outlive their test.
 const queryTimers = new Set<NodeJS.Timeout>();
