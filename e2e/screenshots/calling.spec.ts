@@ -69,6 +69,11 @@ test('dialer', async ({ page, context, openApp, saveScreenshot }) => {
   await expect(page.getByRole('button', { name: 'Marcus Lee' })).toBeVisible();
   await saveScreenshot('dialer-search');
 
+  await page.route(/\/contacts\?.*query=tom/, (route) => route.fulfill({ status: 503 }));
+  await page.getByRole('searchbox').fill('tom');
+  await expect(page.getByText('Couldn’t search your contacts')).toBeVisible();
+  await saveScreenshot('dialer-search-error');
+
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await pressKeys(page, '415555011');
   await expect(page.getByText('3 matching contacts')).toBeVisible();

@@ -11,7 +11,7 @@ import { useApi } from '../api/useApi';
 import { matchesQuery } from '../lib/textMatching';
 import { useDebouncedValue } from '../lib/useDebouncedValue';
 import { CONTACTS_QUERY_KEY } from './contactCache';
-import { getQueryDigits, listContactMatches, type ContactMatch } from './contactMatches';
+import { getQueryDigits, listContactMatches } from './contactMatches';
 import type { Contact } from './types';
 
 const MAX_CONTACT_COUNT = 30;
@@ -34,11 +34,11 @@ function searchCachedContacts(queryClient: QueryClient, query: string): Contact[
 }
 
 /** Finds the numbers of contacts by name, digits or note. An empty query lists the first contacts. */
-export function useContactSearch(query: string): { matches: ContactMatch[]; isLoading: boolean } {
+export function useContactSearch(query: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   const debouncedQuery = useDebouncedValue(query.trim(), DEBOUNCE_DELAY_MS);
-  const { data, isPending, isPlaceholderData, isPaused } = useQuery({
+  const { data, error, isPending, isPlaceholderData, isPaused, refetch } = useQuery({
     queryKey: [...CONTACTS_QUERY_KEY, 'search', debouncedQuery],
     queryFn: ({ signal }) =>
       getData(
@@ -56,5 +56,11 @@ export function useContactSearch(query: string): { matches: ContactMatch[]; isLo
     ? searchCachedContacts(queryClient, query)
     : (data?.items ?? []);
   const isOutdated = isPending || isPlaceholderData || debouncedQuery !== query.trim();
-  return { matches: listContactMatches(contacts, query), isLoading: isOutdated && !isPaused };
+  return {
+    matches: listContactMatches(contacts, query),
+    isLoading: isOutdated && !isPaused,
+    // After a failed refetch, the previous answer to this query still applies.
+    error: data || isOutdated ? null : error,
+    refetch,
+  };
 }

@@ -13,6 +13,7 @@ import { formatPhoneNumber, parsePhoneInput } from '../../lib/phone';
 import { spacing } from '../../theme';
 import { ContactAvatar } from '../contacts/ContactAvatar';
 import { ContactMatchRow } from '../contacts/ContactMatchRow';
+import { ContactSearchError } from '../contacts/ContactSearchError';
 import { ContactTitle } from '../contacts/ContactTitle';
 import { BottomSheet, DetailRow, Icon, IconTile, ListRow, SearchField, Text } from '../ui';
 
@@ -77,7 +78,7 @@ function CallerAvatar({ caller, size }: { caller: TestCaller; size: number }) {
 
 function CallerSearch({ onSelect }: { onSelect: (caller: TestCaller) => void }) {
   const [query, setQuery] = useState('');
-  const { matches, isLoading } = useContactSearch(query);
+  const { matches, isLoading, error, refetch } = useContactSearch(query);
   const typedNumber = parsePhoneInput(query, useBusinessCountry());
   const typedCallers =
     typedNumber.isValid && matches.length === 0 ? [{ remoteNumber: typedNumber.e164 }] : [];
@@ -111,7 +112,8 @@ function CallerSearch({ onSelect }: { onSelect: (caller: TestCaller) => void }) 
             onPress={() => onSelect({ remoteNumber: match.phone, contact: match.contact })}
           />
         ))}
-        {!isLoading && matches.length + otherCallers.length === 0 && (
+        {error && <ContactSearchError error={error} onRetry={refetch} />}
+        {!isLoading && !error && matches.length + otherCallers.length === 0 && (
           <Text color="textMuted" align="center" style={styles.empty}>
             No contact matches. Try another name, or a full number.
           </Text>

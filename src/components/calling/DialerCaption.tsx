@@ -12,7 +12,7 @@ const MAX_NOTICE_WIDTH = 270;
 interface DialerCaptionProps {
   input: string;
   error: string | null;
-  /** Null while the search is loading. */
+  /** Null while the search is loading, and after it has failed. */
   matchCount: number | null;
 }
 

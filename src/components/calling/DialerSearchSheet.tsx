@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../api/connection';
 import type { ContactMatch } from '../../contacts/contactMatches';
 import { useContactSearch } from '../../contacts/useContactSearch';
 import { spacing } from '../../theme';
+import { ContactSearchError } from '../contacts/ContactSearchError';
 import { BottomSheet, ListSkeleton, SearchField, Text } from '../ui';
 import { DialerMatches } from './DialerMatches';
 
@@ -43,13 +44,20 @@ function describeEmptyResult(query: string, isOnline: boolean): string {
 
 function ContactSearch({ onCall }: Pick<DialerSearchSheetProps, 'onCall'>) {
   const [query, setQuery] = useState('');
-  const { matches, isLoading } = useContactSearch(query);
+  const { matches, isLoading, error, refetch } = useContactSearch(query);
   const isOnline = useIsOnline();
 
   function renderResults() {
     if (matches.length > 0)
       return <DialerMatches matches={matches} query={query} onCall={onCall} />;
     if (isLoading) return <ListSkeleton rowHeight={60} avatarSize={40} />;
+    if (error) {
+      return (
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          <ContactSearchError error={error} onRetry={refetch} />
+        </ScrollView>
+      );
+    }
     return (
       <Text color="textMuted" align="center" style={styles.empty}>
         {describeEmptyResult(query.trim(), isOnline)}

@@ -6,6 +6,7 @@ import { formatCount } from '../../lib/formatCount';
 import { formatPhoneNumber } from '../../lib/phone';
 import { spacing } from '../../theme';
 import { ContactMatchRow } from '../contacts/ContactMatchRow';
+import { ContactSearchError } from '../contacts/ContactSearchError';
 import { ConnectionBanner } from '../system/ConnectionBanner';
 import { IconTile, ListRow, ListSkeleton, SectionHeader, Text } from '../ui';
 
@@ -17,7 +18,7 @@ interface RecipientSuggestionsProps {
 }
 
 export function RecipientSuggestions({ query, typedNumber, onSelect }: RecipientSuggestionsProps) {
-  const { matches, isLoading } = useContactSearch(query);
+  const { matches, isLoading, error, refetch } = useContactSearch(query);
   // Offline, only the cached contacts were searched.
   const isSearchComplete = useIsOnline() && query.trim() !== '';
   const isNewNumber = typedNumber && !matches.some(({ phone }) => phone === typedNumber);
@@ -54,7 +55,8 @@ export function RecipientSuggestions({ query, typedNumber, onSelect }: Recipient
         />
       ))}
       {isEmpty && isLoading && <ListSkeleton rowCount={3} rowHeight={60} avatarSize={40} />}
-      {isEmpty && !isLoading && (
+      {isEmpty && error && <ContactSearchError error={error} onRetry={refetch} />}
+      {isEmpty && !isLoading && !error && (
         <Text variant="subhead" color="textMuted" align="center" style={styles.note}>
           {isSearchComplete && 'No contact matches. '}
           Enter a full number to text someone new.

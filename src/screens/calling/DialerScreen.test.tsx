@@ -83,6 +83,16 @@ describe('finding a contact', () => {
 
     await expectCallTo(app, NUMBER);
   });
+
+  test('a failed search is reported as an error', async () => {
+    const app = createTestApp();
+    app.server.rejectRoute('get', '/contacts', 503, 'service_unavailable');
+    await renderApp(app, 'Dialer');
+
+    await pressButton('Search contacts');
+
+    expect(await screen.findByText('Couldn’t search your contacts')).toBeOnTheScreen();
+  });
 });
 
 describe('when a call cannot be placed', () => {

@@ -39,6 +39,7 @@ function Dialer({ initialNumber }: { initialNumber: string }) {
   const isEmergencyNumber = Boolean(parseEmergencyNumber(input));
   const search = useContactSearch(searchQuery);
   const matches = searchQuery ? search.matches : [];
+  const isMatchCountKnown = matches.length > 0 || !(search.isLoading || search.error);
 
   function rejectInput(error: string, hint?: string) {
     playHaptic('error');
@@ -66,7 +67,7 @@ function Dialer({ initialNumber }: { initialNumber: string }) {
           <DialerCaption
             input={input}
             error={rejection?.input === input ? rejection.error : null}
-            matchCount={search.isLoading && matches.length === 0 ? null : matches.length}
+            matchCount={isMatchCountKnown ? matches.length : null}
           />
         </View>
       </View>

@@ -26,6 +26,15 @@ test.each([
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');
 });
 
+test('a failed contact search is reported as an error', async () => {
+  const app = createTestApp();
+  app.server.rejectRoute('get', '/contacts', 503, 'service_unavailable');
+
+  await renderApp(app, 'NewText');
+
+  expect(await screen.findByText('Couldn’t search your contacts')).toBeOnTheScreen();
+});
+
 test('choosing a recipient moves the draft to the conversation', async () => {
   await renderNewText('415 555 0101');
   await typeMessage('On my way');
