@@ -33,8 +33,8 @@ test('the exclusion summary omits reasons that apply to nobody', () => {
 test.each([
   [1600, undefined],
   [1601, 'Remove 1 character to leave room for first names and the STOP line'],
-])('a longest text of %i characters has the error %s', (longestBodyLength, expectedError) => {
-  expect(findLengthError(buildCampaignPreview({ longestBodyLength }))).toBe(expectedError);
+])('a longest text of %i characters has the error %s', (bodyLength, expectedError) => {
+  expect(findLengthError(bodyLength)).toBe(expectedError);
 });
 
 test.each<[CampaignState[], string]>([

@@ -110,8 +110,8 @@ export function summarizeExclusions({
   return parts.length > 0 ? `Skips ${parts.join(', ')}` : 'Nobody is skipped';
 }
 
-export function findLengthError({ longestBodyLength }: CampaignPreview): string | undefined {
-  const excessLength = longestBodyLength - MAX_BODY_LENGTH;
+export function findLengthError(bodyLength: number): string | undefined {
+  const excessLength = bodyLength - MAX_BODY_LENGTH;
   return excessLength > 0
     ? `Remove ${formatCount(excessLength, 'character')} to leave room for first names and the STOP line`
     : undefined;

@@ -13,9 +13,14 @@ export interface TextFieldProps extends InputProps, FieldProps {
   trailing?: ReactNode;
 }
 
-/** Formats a character counter, such as "92/1,600". `text` is counted in Unicode code points. */
+/** Formats a character counter, such as "92/1,600". */
+export function formatLengthCounter(length: number, limit: number): string {
+  return `${length.toLocaleString('en-US')}/${limit.toLocaleString('en-US')}`;
+}
+
+/** Formats the character counter of `text`, which is counted in Unicode code points. */
 export function formatCounter(text: string, limit: number): string {
-  return `${countCodePoints(text).toLocaleString('en-US')}/${limit.toLocaleString('en-US')}`;
+  return formatLengthCounter(countCodePoints(text), limit);
 }
 
 export function TextField({

@@ -54,7 +54,7 @@ export function CampaignFormScreen({ route }: CampaignFormScreenProps) {
     body: content.body,
     scheduledAt: sendSheet?.scheduledAt?.toISOString(),
   });
-  const { preview } = previewQuery;
+  const { preview, bodyLength } = previewQuery;
   const isScheduled = campaign?.state === 'scheduled';
   const hasPendingRequest = imageUpload.isPending || submitting.isPending;
 
@@ -141,8 +141,9 @@ export function CampaignFormScreen({ route }: CampaignFormScreenProps) {
       </SettingsGroup>
       <MessageEditor
         body={content.body}
+        bodyLength={bodyLength}
         onChangeBody={fields.body.onChange}
-        error={errors.body?.message ?? (preview && findLengthError(preview))}
+        error={errors.body?.message ?? findLengthError(bodyLength)}
         attachment={fields.attachment.value}
         imageUpload={imageUpload}
         onRemoveImage={() => fields.attachment.onChange(null)}

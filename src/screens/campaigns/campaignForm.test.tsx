@@ -114,6 +114,14 @@ describe('editing', () => {
     );
   });
 
+  test('the counter includes the STOP line', async () => {
+    app.records.campaignPreview.longestBodyLength = 1613;
+
+    await renderEditForm({ body: 'a'.repeat(1590) });
+
+    expect(screen.getByText('1,613/1,600')).toBeOnTheScreen();
+  });
+
   test('a message above 1,600 characters is not saved', async () => {
     await renderFilledForm();
     await typeMessage('é'.repeat(1601));

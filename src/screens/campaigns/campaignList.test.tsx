@@ -37,6 +37,7 @@ test.each<[string, Campaign]>([
   ],
   ['Nobody with its labels could get it.', buildCampaign({ startFailure: 'no_recipients' })],
   ['Untitled campaign', buildCampaign({ name: '' })],
+  ['Closed on Monday', buildCampaign({ name: '', body: 'Closed on Monday' })],
 ])('a card shows "%s"', async (expectedText, campaign) => {
   app.records.campaigns.push(campaign);
 

@@ -11,7 +11,15 @@ import { MAX_BODY_LENGTH, type Attachment } from '../../../messaging/models';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { ImageErrorBanner } from '../../messaging/ImageErrorBanner';
 import { showImageSourceSheet } from '../../messaging/showImageSourceSheet';
-import { Card, Chip, FieldError, formatCounter, IconButton, ProgressBar, Text } from '../../ui';
+import {
+  Card,
+  Chip,
+  FieldError,
+  formatLengthCounter,
+  IconButton,
+  ProgressBar,
+  Text,
+} from '../../ui';
 import { CampaignImage } from '../CampaignImage';
 import { TemplateInput } from './TemplateInput';
 
@@ -19,6 +27,8 @@ const THUMBNAIL_SIZE = 56;
 
 interface MessageEditorProps {
   body: string;
+  /** The result of `measureBodyLength`. */
+  bodyLength: number;
   onChangeBody: (body: string) => void;
   error?: string;
   attachment: Attachment | null;
@@ -26,7 +36,13 @@ interface MessageEditorProps {
   onRemoveImage: () => void;
 }
 
-export function MessageEditor({ body, onChangeBody, error, ...imageProps }: MessageEditorProps) {
+export function MessageEditor({
+  body,
+  bodyLength,
+  onChangeBody,
+  error,
+  ...imageProps
+}: MessageEditorProps) {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const selection = useRef<TextSelection>(null);
@@ -78,7 +94,7 @@ export function MessageEditor({ body, onChangeBody, error, ...imageProps }: Mess
             />
           )}
           <Text variant="footnote" color={error ? 'danger' : 'textMuted'} style={styles.counter}>
-            {formatCounter(body, MAX_BODY_LENGTH)}
+            {formatLengthCounter(bodyLength, MAX_BODY_LENGTH)}
           </Text>
         </View>
       </Card>
