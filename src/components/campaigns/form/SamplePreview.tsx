@@ -8,7 +8,8 @@ import { GROUP_GAP, MAX_BUBBLE_WIDTH } from '../../messaging/MessageBubble';
 import { Card, Section, Text } from '../../ui';
 import { CampaignImage } from '../CampaignImage';
 
-const IMAGE_HEIGHT = 108;
+/** A landscape image is cropped to this, which keeps the text below it in view. Others are square. */
+const LANDSCAPE_ASPECT_RATIO = 7 / 3;
 
 interface SamplePreviewProps {
   sample: CampaignPreview['sample'];
@@ -25,7 +26,7 @@ export function SamplePreview({ sample, attachment }: SamplePreviewProps) {
           {attachment && (
             <CampaignImage
               attachment={attachment}
-              style={[styles.image, { width: IMAGE_HEIGHT * getAspectRatio(attachment) }]}
+              style={[styles.image, getAspectRatio(attachment) > 1 && styles.landscapeImage]}
             />
           )}
           <View style={[styles.bubble, attachment && styles.groupedBubble]}>
@@ -46,12 +47,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: 10 },
   message: { alignItems: 'flex-start', gap: GROUP_GAP, maxWidth: MAX_BUBBLE_WIDTH },
   image: {
-    height: IMAGE_HEIGHT,
-    minWidth: IMAGE_HEIGHT / 2,
-    maxWidth: '100%',
+    width: '100%',
+    aspectRatio: 1,
     borderRadius: radii.card,
     borderBottomLeftRadius: spacing.tight,
   },
+  landscapeImage: { aspectRatio: LANDSCAPE_ASPECT_RATIO },
   bubble: {
     maxWidth: '100%',
     paddingHorizontal: 13,
