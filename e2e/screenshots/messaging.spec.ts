@@ -54,7 +54,12 @@ test('Messages and a conversation', async ({
   await saveScreenshot('messages-offline');
 });
 
-test('an unknown number and saved replies', async ({ openApp, messagesPage, saveScreenshot }) => {
+test('an unknown number and saved replies', async ({
+  page,
+  openApp,
+  messagesPage,
+  saveScreenshot,
+}) => {
   await openApp();
   await messagesPage.getRow('(415) 555-0177').click();
   await messagesPage.getButton('Saved replies').click();
@@ -66,6 +71,25 @@ test('an unknown number and saved replies', async ({ openApp, messagesPage, save
 
   await messagesPage.getRow('Free estimate').click();
   await saveScreenshot('saved-reply-form');
+
+  await messagesPage.getButton('Cancel').click();
+  await page.context().setOffline(true);
+  await expect(messagesPage.getText('No connection')).toBeVisible();
+  await saveScreenshot('saved-replies-offline');
+});
+
+test('Saved replies when empty', async ({
+  page,
+  simulator,
+  openApp,
+  messagesPage,
+  saveScreenshot,
+}) => {
+  await openApp({ session: await simulator.createOwner() });
+  await page.getByRole('tab', { name: 'Business' }).click();
+  await messagesPage.getRow('Saved replies').click();
+  await expect(messagesPage.getText('No saved replies yet')).toBeVisible();
+  await saveScreenshot('saved-replies-empty');
 });
 
 test('New text', async ({ page, openApp, messagesPage, saveScreenshot }) => {
