@@ -74,6 +74,8 @@ test('contact sheet and form', async ({ page, openApp, saveScreenshot }) => {
 
   await page.getByRole('textbox', { name: 'Other number 1' }).fill('(415) 555-0125');
   await expect(page.getByText('Tom Becker already has this number')).toBeVisible();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('textbox', { name: 'Other number 1' })).toBeFocused();
   await saveScreenshot('contact-form-saved-number');
 });
 

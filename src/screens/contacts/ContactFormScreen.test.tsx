@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { buildContact, buildLabel } from '../../../dev/fakes/api/contacts';
 import { pressButton, pressControl } from '../../../dev/testing/press';
@@ -59,6 +60,32 @@ test('a number that is already saved leads to its contact', async () => {
   await pressButton('Open that contact');
 
   expect(await screen.findByRole('heading', { name: 'Maria Alvarez' })).toBeOnTheScreen();
+});
+
+test('a save with a duplicate number is reported only at its field', async () => {
+  const app = await renderNewContactForm();
+  app.server.rejectRoute('post', '/contacts', 409, 'number_already_saved');
+  await fillField('Main number', '4155550118');
+  await waitFor(() => expect(app.server.getRequests('get', '/number-flags')).toHaveLength(1));
+  app.records.contacts.push(buildContact());
+
+  await pressButton('Save');
+
+  await screen.findByText('Maria Alvarez already has this number');
+  expect(screen.getAllByText(/already has this number/)).toHaveLength(1);
+});
+
+test('a new contact keeps its avatar color when it is saved', async () => {
+  const getInitialsText = () => screen.getByText('MA', { includeHiddenElements: true });
+  await renderNewContactForm();
+  await fillField('Name', 'Maria Alvarez');
+  await fillField('Main number', '4155550118');
+  const { color } = StyleSheet.flatten(getInitialsText().props.style);
+
+  await pressButton('Save');
+
+  await screen.findByRole('heading', { name: 'Maria Alvarez' });
+  expect(getInitialsText()).toHaveStyle({ color });
 });
 
 test('a label created in the form is chosen', async () => {

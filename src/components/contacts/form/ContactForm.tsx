@@ -42,6 +42,11 @@ interface ContactFormProps {
   onDeleted?: () => void;
 }
 
+/** `PhoneFields` shows this error, at the number that another contact has. */
+function isDuplicateNumberError(error: Error | null): boolean {
+  return hasErrorCode(error, 'number_already_saved');
+}
+
 export function ContactForm({
   defaultValues,
   contact,
@@ -60,7 +65,7 @@ export function ContactForm({
     playHaptic('error');
     if (hasErrorCode(error, 'invalid_email')) {
       form.setError('email', { message: getErrorText(error) }, { shouldFocus: true });
-    } else {
+    } else if (!isDuplicateNumberError(error)) {
       showRequestError(error);
     }
   }
@@ -112,7 +117,7 @@ export function ContactForm({
           />
         )}
         <View style={styles.nameRow}>
-          <Avatar name={name} colorKey={contact?.id ?? ''} size={72} />
+          <Avatar name={name} size={72} />
           <ContactTextField
             name="name"
             label="Name"
@@ -125,7 +130,10 @@ export function ContactForm({
             containerStyle={styles.nameField}
           />
         </View>
-        <PhoneFields contactId={contact?.id} />
+        <PhoneFields
+          contactId={contact?.id}
+          shouldFocusDuplicate={isDuplicateNumberError(saving.error)}
+        />
         <ContactTextField
           name="email"
           label="E-mail"

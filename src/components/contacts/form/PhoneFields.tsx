@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useController, useFieldArray } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useController, useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useBusinessCountry } from '../../../account/useAccount';
@@ -14,7 +15,13 @@ import { parsePhoneInput } from '../../../lib/phone';
 import { spacing, useIsLargeText } from '../../../theme';
 import { Field, IconButton, Text, TextField, TextLink } from '../../ui';
 
-export function PhoneFields({ contactId }: { contactId: string | undefined }) {
+interface PhoneFieldsProps {
+  contactId: string | undefined;
+  /** Focuses a number that another contact has, which scrolls its error into view. */
+  shouldFocusDuplicate: boolean;
+}
+
+export function PhoneFields(props: PhoneFieldsProps) {
   const { fields, append, remove } = useFieldArray<ContactFormValues, 'phones'>({ name: 'phones' });
   return (
     <Field label="Numbers">
@@ -23,7 +30,7 @@ export function PhoneFields({ contactId }: { contactId: string | undefined }) {
           <PhoneField
             key={field.id}
             index={index}
-            contactId={contactId}
+            {...props}
             onRemove={fields.length > 1 ? () => remove(index) : undefined}
           />
         ))}
@@ -40,24 +47,29 @@ export function PhoneFields({ contactId }: { contactId: string | undefined }) {
   );
 }
 
-interface PhoneFieldProps {
+interface PhoneFieldProps extends PhoneFieldsProps {
   index: number;
-  contactId: string | undefined;
   onRemove?: () => void;
 }
 
-function PhoneField({ index, contactId, onRemove }: PhoneFieldProps) {
+function PhoneField({ index, contactId, shouldFocusDuplicate, onRemove }: PhoneFieldProps) {
   const navigation = useNavigation();
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, name, value, onChange, onBlur },
     fieldState: { error },
   } = useController<ContactFormValues, `phones.${number}.value`>({ name: `phones.${index}.value` });
+  const { setFocus } = useFormContext<ContactFormValues>();
   const country = useBusinessCountry();
   const isLargeText = useIsLargeText();
   const parsed = parsePhoneInput(value, country);
   const matchingContact = useContactWithNumber(parsed.isValid ? parsed.e164 : undefined);
   const otherContact = matchingContact?.id === contactId ? null : matchingContact;
   const label = index === 0 ? 'Main number' : `Other number ${index}`;
+  const shouldFocus = shouldFocusDuplicate && otherContact !== null;
+
+  useEffect(() => {
+    if (shouldFocus) setFocus(name);
+  }, [shouldFocus, setFocus, name]);
 
   function formatAndValidate() {
     if (parsed.isValid) {
