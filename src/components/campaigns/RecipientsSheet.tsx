@@ -80,10 +80,10 @@ function RecipientLists({ preview }: { preview: CampaignPreview }) {
 }
 
 function MemberRow({ member }: { member: Schemas['AudienceMember'] }) {
-  const { name, remoteNumber, labelCount, exclusionReason } = member;
+  const { contactId, name, remoteNumber, labelCount, exclusionReason } = member;
   const duplicateTag = labelCount > 1 && <Tag label={`In ${labelCount} labels`} />;
   return (
-    <ListRow accessible leading={<ContactAvatar contact={{ name }} size={40} />}>
+    <ListRow accessible leading={<ContactAvatar contact={{ id: contactId, name }} size={40} />}>
       <TaggedContent
         tag={exclusionReason ? <Tag {...EXCLUSION_TAGS[exclusionReason]} /> : duplicateTag}
       >

@@ -3,10 +3,10 @@ import { Avatar } from '../ui';
 
 interface ContactAvatarProps {
   /** Null draws the avatar of an unknown number. */
-  contact: Pick<ContactSummary, 'name'> | null | undefined;
+  contact: Pick<ContactSummary, 'id' | 'name'> | null | undefined;
   size?: number;
 }
 
 export function ContactAvatar({ contact, size }: ContactAvatarProps) {
-  return <Avatar name={contact?.name} size={size} />;
+  return <Avatar name={contact?.name} colorKey={contact?.id} size={size} />;
 }

@@ -8,8 +8,8 @@ import { Text } from './Text';
 interface AvatarProps {
   /** Without a name that contains a letter, the avatar shows a person icon. */
   name?: string | null;
-  /** Selects the color. Defaults to the initials, so that a contact has its color before it is saved. */
-  colorKey?: string;
+  /** Selects the color. Pass the contact ID, so that renaming keeps the color. */
+  colorKey?: string | null;
   /** 44 in the Inbox, 40 in contact lists, 68 on the contact sheet, 100 in a call. */
   size?: number;
 }

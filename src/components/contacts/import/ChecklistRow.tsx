@@ -41,7 +41,7 @@ export function ChecklistRow({ entry, isSelected, isSaved, onChange }: Checklist
       leading={
         <View style={styles.leading}>
           <CheckIndicator isChecked={isChecked} isDisabled={isUnusable} />
-          <Avatar name={entry.record.name} size={40} />
+          <Avatar name={entry.record.name} colorKey={entry.id} size={40} />
         </View>
       }
     >

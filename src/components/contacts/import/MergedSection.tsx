@@ -38,7 +38,7 @@ export function MergedSection({ merged, labelIds }: Pick<ImportSummary, 'merged'
           keyExtractor={({ index }) => String(index)}
           renderItem={({ item: { contactId, name } }) => (
             <SettingsRow
-              leading={<Avatar name={name} size={36} />}
+              leading={<Avatar name={name} colorKey={contactId} size={36} />}
               title={name || 'No name'}
               onPress={() => openContact(contactId)}
             />
