@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Route } from '@playwright/test';
 
+import { createMaximumLabels } from '../contacts/records';
 import { createApi } from '../support/fixtures';
 import { MessagesPage } from '../support/messaging';
 import { test as base, expect, waitForSkeleton } from '../support/screenshots';
@@ -199,12 +200,7 @@ test('long names, 50 labels and the longest text', async ({
 }) => {
   const session = await simulator.createOwner();
   const api = createApi(serverUrl, session.token);
-  const labelIds: string[] = [];
-  for (let index = 0; index < 50; index++) {
-    const body = { name: `Annual maintenance plan, no ${index}`, color: '#0E9888' };
-    const { data: label } = await api.POST('/labels', { body });
-    labelIds.push(label!.id);
-  }
+  const labelIds = await createMaximumLabels(api);
   const customers = [
     {
       name: 'عبد الرحمن بن محمد الهاشمي',

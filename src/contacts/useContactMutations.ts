@@ -22,7 +22,7 @@ export function useSaveContact(contactId: string | undefined) {
   const invalidateContacts = useInvalidateContacts();
   return useMutation({
     mutationKey: SAVE_MUTATION_KEY,
-    mutationFn: (body: ContactFields) =>
+    mutationFn: (body: ContactFields & Partial<Pick<Contact, 'vip' | 'muted'>>) =>
       contactId
         ? getData(api.PATCH('/contacts/{id}', { params: { path: { id: contactId } }, body }))
         : getData(api.POST('/contacts', { body })),

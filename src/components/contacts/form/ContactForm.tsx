@@ -71,8 +71,10 @@ export function ContactForm({
   }
 
   function saveContact(fields: ContactFields) {
+    // The form has no field for these, and a contact that is added again would lose them.
+    const flags = isDeleted && { vip: contact?.vip, muted: contact?.muted };
     saving.mutate(
-      { ...fields, labelIds },
+      { ...fields, ...flags, labelIds },
       {
         onSuccess(savedContact) {
           allowLeaving();
@@ -117,7 +119,7 @@ export function ContactForm({
           />
         )}
         <View style={styles.nameRow}>
-          <Avatar name={name} size={72} />
+          <Avatar name={name} colorKey={contact?.id ?? ''} size={72} />
           <ContactTextField
             name="name"
             label="Name"
