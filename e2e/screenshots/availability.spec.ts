@@ -38,6 +38,8 @@ test('Availability', async ({ page, openApp, saveScreenshot }) => {
   await page.getByRole('button', { name: /^Unknown callers/ }).click();
   await saveScreenshot('availability-screening');
   await page.getByRole('button', { name: 'Close', exact: true }).click();
+  // The closed sheet returns the focus to its row, which scrolls the screen.
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.context().setOffline(true);
   await page.getByText('Your rules keep working').scrollIntoViewIfNeeded();
