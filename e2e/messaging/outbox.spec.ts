@@ -118,8 +118,11 @@ test('a text whose response is lost is sent once, although Retry and the outbox 
   messagesPage,
   listSentBodies,
 }) => {
-  // The server handles every request, and no response arrives.
+  // The server handles every request, and no response arrives. The route stays registered, because
+  // Playwright reports no event for a request that starts while interception is being turned off.
+  let isLosingResponses = true;
   await page.route(`${serverUrl}/**`, async (route) => {
+    if (!isLosingResponses) return route.continue();
     await route.fetch();
     await route.abort();
   });
@@ -129,7 +132,7 @@ test('a text whose response is lost is sent once, although Retry and the outbox 
   await messagesPage.chooseAction(messagesPage.getBubble('On my way'), 'Retry');
   await page.waitForEvent('requestfailed', (request) => request.url().endsWith('/messages'));
   const response = page.waitForResponse(`${serverUrl}/messages`, { timeout: 60_000 });
-  await page.unrouteAll({ behavior: 'wait' });
+  isLosingResponses = false;
   await response;
 
   await expect(messagesPage.getText(/^Delivered/)).toBeVisible();
